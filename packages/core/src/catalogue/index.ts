@@ -1,0 +1,3 @@
+export * from './genres.ts';
+export * from './title.ts';
+export * from './title-key.ts';

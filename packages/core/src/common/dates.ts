@@ -1,0 +1,57 @@
+import { z } from 'zod';
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+/** A calendar date without a time zone, as YYYY-MM-DD. String order is date order. */
+export type LocalDate = string;
+
+export const localDateSchema = z.iso
+  .date()
+  .refine((date) => date >= '1000-01-01', 'The year must be 1000 or later');
+
+/** Milliseconds since the Unix epoch. */
+export const timestampSchema = z.int().min(0).max(Date.UTC(9999, 0));
+
+// Constructing an Intl.DateTimeFormat costs far more than using one.
+const dateFormatsByTimeZone = new Map<string, Intl.DateTimeFormat>();
+
+function getDateFormat(timeZone: string): Intl.DateTimeFormat {
+  const cacheKey = timeZone.toLowerCase();
+  let format = dateFormatsByTimeZone.get(cacheKey);
+  if (!format) {
+    format = new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+    });
+    dateFormatsByTimeZone.set(cacheKey, format);
+  }
+  return format;
+}
+
+/** The only definition of a member's "today": the date of `timestamp` in `timeZone`. */
+export function getLocalDate(timestamp: number, timeZone: string): LocalDate {
+  const [month, day, year] = getDateFormat(timeZone).format(timestamp).split('/');
+  return `${year}-${month}-${day}`;
+}
+
+export function isTimeZone(name: string): boolean {
+  try {
+    getDateFormat(name);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+export function addDays(date: LocalDate, dayCount: number): LocalDate {
+  return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
+}
+
+/** Negative when `end` is before `start`. */
+export function countDaysBetween(start: LocalDate, end: LocalDate): number {
+  return (Date.parse(end) - Date.parse(start)) / DAY_MS;
+}

@@ -1,0 +1,6 @@
+export * from './dates.ts';
+export * from './errors.ts';
+export * from './health-route.ts';
+export * from './region.ts';
+export * from './route.ts';
+export * from './text.ts';

@@ -1,0 +1,27 @@
+import { deburr } from 'es-toolkit';
+import { z } from 'zod';
+
+// In a Unicode pattern the surrogate range matches unpaired surrogates only.
+const UNSTORABLE_CHARACTER = /[\0\ud800-\udfff]/u;
+
+/** Text of at most `maxLength` UTF-16 code units that PostgreSQL can store unchanged. */
+export function createTextSchema(maxLength: number): z.ZodString {
+  return z
+    .string()
+    .max(maxLength, `Use at most ${maxLength.toLocaleString('en-US')} characters`)
+    .refine((text) => !UNSTORABLE_CHARACTER.test(text), 'Contains a character that is not text');
+}
+
+const APOSTROPHES = /['’‘`´]/g;
+// Whitespace and the ASCII, Latin-1, general and CJK punctuation ranges.
+const SEPARATORS = /[\s!-/:-@[-`{-~\u00a1-\u00bf\u2000-\u206f\u3001-\u3003\u3008-\u3011\u30fb]+/g;
+
+/** Folds case, accents and punctuation for searching and matching. Non-Latin letters are kept. */
+export function normalizeText(text: string): string {
+  return deburr(text.replace(APOSTROPHES, '').normalize('NFKD'))
+    .toLowerCase()
+    .replace(/&/g, ' and ')
+    .replace(SEPARATORS, ' ')
+    .trim()
+    .normalize('NFC');
+}

@@ -1,0 +1,45 @@
+import type { TitleKey, TrackedTitle } from '../catalogue/index.ts';
+import type { LocalDate } from '../common/index.ts';
+import type { MemberRecord } from './member-record.ts';
+import type { TitleRecord } from './title-record.ts';
+
+/** The patches that one tap produces. */
+export interface Edit {
+  titlePatch?: TitleRecord;
+  memberPatch?: MemberRecord;
+}
+
+export interface MemberActionContext {
+  memberRecord: MemberRecord;
+  /** The Top 10 as displayed, without titles that have left the library. */
+  topTen: TitleKey[];
+  /** Higher than every stamp in the records of this context. */
+  stamp: number;
+  now: number;
+  today: LocalDate;
+}
+
+export interface TitleActionContext extends MemberActionContext {
+  title: TrackedTitle;
+  record: TitleRecord;
+}
+
+export type MemberAction = (context: MemberActionContext) => Edit;
+export type TitleAction = (context: TitleActionContext) => Edit;
+
+type TitleCells = Omit<TitleRecord, 'title_key'>;
+
+/** An edit that writes `cells` and does not add the title to the library. */
+export function createTitleEdit({ record }: TitleActionContext, cells: TitleCells): Edit {
+  return { titlePatch: { title_key: record.title_key, ...cells } };
+}
+
+/**
+ * An edit that writes `cells` and puts the title in the library. It restamps `added_at`, so the
+ * entry survives an earlier removal that this device has not received yet.
+ */
+export function createEntryEdit(context: TitleActionContext, cells: TitleCells): Edit {
+  const { record, now, stamp } = context;
+  const addedAt = record.added_at ? record.added_at.value : now;
+  return createTitleEdit(context, { added_at: { value: addedAt, stamp }, ...cells });
+}

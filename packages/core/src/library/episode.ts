@@ -1,0 +1,32 @@
+import { z } from 'zod';
+
+export const SPECIALS_SEASON = 0;
+
+export interface EpisodeNumber {
+  season: number;
+  episode: number;
+}
+
+/** `season:episode`, the key of a mark within a record. */
+export type EpisodeKey = string;
+
+export const episodeKeySchema = z
+  .string()
+  .regex(/^(?:0|[1-9]\d{0,3}):(?:0|[1-9]\d{0,5})$/, 'Expected season:episode, such as 2:4');
+
+export function createEpisodeKey(season: number, episode: number): EpisodeKey {
+  return `${season}:${episode}`;
+}
+
+export function parseEpisodeKey(episodeKey: EpisodeKey): EpisodeNumber {
+  const [season, episode] = episodeKey.split(':');
+  return { season: Number(season), episode: Number(episode) };
+}
+
+export function compareEpisodes(left: EpisodeNumber, right: EpisodeNumber): number {
+  return left.season - right.season || left.episode - right.episode;
+}
+
+export function formatEpisode({ season, episode }: EpisodeNumber): string {
+  return `S${season}E${episode}`;
+}
