@@ -1,0 +1,40 @@
+import type { FastifyInstance } from 'fastify';
+import { authenticateToken } from './features/account/index.ts';
+import { registerHealthRoute } from './platform/http/health.ts';
+import { createHttpApp } from './platform/http/http-app.ts';
+import { createRouter } from './platform/http/router.ts';
+import { serveWebApp } from './platform/http/web-app.ts';
+import type { JobHandler } from './platform/jobs.ts';
+import type { Mailer } from './platform/mailer.ts';
+import type { Feature, Platform } from './platform/platform.ts';
+import { createRateLimitCleanupJob } from './platform/rate-limit.ts';
+
+/** An entry point builds these: real adapters in production, stand-ins in development. */
+export interface ServerParts {
+  platform: Platform;
+  mailer: Mailer;
+  publicUrl: string;
+  operatorEmail: string;
+  trustProxy?: string;
+  webDirectory?: string;
+}
+
+export interface Server {
+  /** Not listening yet. */
+  app: FastifyInstance;
+  jobHandlers: JobHandler[];
+}
+
+export async function createServer(parts: ServerParts): Promise<Server> {
+  const { platform } = parts;
+  const features: Feature[] = [];
+
+  const app = await createHttpApp(platform.logger, parts.trustProxy);
+  const router = createRouter(app, (token) => authenticateToken(platform, token));
+  registerHealthRoute(router, platform.db);
+  for (const feature of features) feature.registerRoutes(router);
+  await serveWebApp(app, parts.webDirectory);
+
+  const featureJobHandlers = features.flatMap((feature) => feature.jobHandlers);
+  return { app, jobHandlers: [createRateLimitCleanupJob(platform), ...featureJobHandlers] };
+}

@@ -1,0 +1,1 @@
+export { authenticateToken, createSession } from './sessions.ts';

@@ -1,0 +1,23 @@
+import type { Genre } from '@tracker/core/catalogue';
+import type { Generated } from 'kysely';
+
+export interface AccountTables {
+  accounts: {
+    id: Generated<string>;
+    email: string;
+    suspended_at: Date | null;
+    created_at: Generated<Date>;
+  };
+  sessions: { token_hash: Buffer; user_id: string; expires_at: Date };
+  profiles: {
+    id: string;
+    handle: string;
+    display_name: string;
+    avatar_url: string | null;
+    favourite_genres: Generated<Genre[]>;
+    region: string;
+    time_zone: Generated<string>;
+    streaming_services: Generated<number[]>;
+    created_at: Generated<Date>;
+  };
+}
