@@ -1,0 +1,13 @@
+import type { Keychain } from './keychain.ts';
+import { createRequiredContext } from './required-context.ts';
+
+/** What an entry point hands to the app: everything that differs by platform, or in development. */
+export interface Services {
+  /** The backend's origin, without a trailing slash. */
+  apiUrl: string;
+  sessionKeychain: Keychain;
+  /** Holds media-server credentials. In a browser they last as long as the tab. */
+  credentialKeychain: Keychain;
+}
+
+export const [ServicesContext, useServices] = createRequiredContext<Services>('ServicesContext');

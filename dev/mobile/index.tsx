@@ -1,0 +1,11 @@
+import '@expo/metro-runtime';
+import { createProductionServices } from '@tracker/mobile/src/production-services.ts';
+import { Root } from '@tracker/mobile/src/Root.tsx';
+import { registerRootComponent } from 'expo';
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL is unset: start this app with `npm run dev`');
+
+const services = createProductionServices(apiUrl);
+
+registerRootComponent(() => <Root services={services} />);
