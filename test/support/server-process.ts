@@ -1,0 +1,47 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createServer, type AddressInfo } from 'node:net';
+import { createInterface } from 'node:readline';
+import { fileURLToPath } from 'node:url';
+
+const SERVER_BUNDLE = fileURLToPath(new URL('../../apps/server/dist/main.js', import.meta.url));
+
+export async function findFreePort() {
+  const server = createServer().listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  const { port } = server.address() as AddressInfo;
+  await new Promise((resolve) => server.close(resolve));
+  return port;
+}
+
+/** Runs the built production server, as `npm start` does, and waits until it listens. */
+export async function startServerProcess(environment: Record<string, string>) {
+  const port = environment.PORT ?? String(await findFreePort());
+  const url = `http://127.0.0.1:${port}`;
+  const child = spawn(process.execPath, [SERVER_BUNDLE], {
+    env: { ...process.env, ...environment, HOST: '127.0.0.1', PORT: port, PUBLIC_URL: url },
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  const exit = once(child, 'exit');
+  const logLines: string[] = [];
+
+  await new Promise<void>((resolve, reject) => {
+    createInterface(child.stdout).on('line', (line) => {
+      logLines.push(line);
+      if (line.includes('Server listening')) resolve();
+    });
+    child.once('exit', (exitCode) => {
+      reject(new Error(`The server exited with code ${exitCode}:\n${logLines.join('\n')}`));
+    });
+  });
+
+  return {
+    url,
+    pid: child.pid,
+    logLines,
+    async stop(signal: NodeJS.Signals = 'SIGTERM') {
+      child.kill(signal);
+      await exit;
+    },
+  };
+}

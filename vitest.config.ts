@@ -1,0 +1,23 @@
+import { defineConfig } from 'vitest/config';
+
+const sharedOptions = {
+  testTimeout: 60_000,
+  hookTimeout: 60_000,
+  setupFiles: ['test/support/seed-properties.ts'],
+};
+
+export default defineConfig({
+  test: {
+    projects: [
+      {
+        test: {
+          ...sharedOptions,
+          name: 'node',
+          include: ['test/node/**/*.test.ts'],
+          isolate: false,
+        },
+      },
+      { test: { ...sharedOptions, name: 'reference', include: ['test/reference/**/*.test.ts'] } },
+    ],
+  },
+});
