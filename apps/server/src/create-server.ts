@@ -33,7 +33,7 @@ export async function createServer(parts: ServerParts): Promise<Server> {
   const router = createRouter(app, (token) => authenticateToken(platform, token));
   registerHealthRoute(router, platform.db);
   for (const feature of features) feature.registerRoutes(router);
-  await serveWebApp(app, parts.webDirectory);
+  if (parts.webDirectory) await serveWebApp(app, parts.webDirectory);
 
   const featureJobHandlers = features.flatMap((feature) => feature.jobHandlers);
   return { app, jobHandlers: [createRateLimitCleanupJob(platform), ...featureJobHandlers] };

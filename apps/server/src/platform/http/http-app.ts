@@ -1,6 +1,7 @@
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
+import { ApiError } from '@tracker/core/common';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import {
   jsonSchemaTransform,
@@ -26,6 +27,9 @@ export async function createHttpApp(
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendErrorReply);
+  app.setNotFoundHandler((request) => {
+    throw new ApiError('not_found', `No route matches this ${request.method} request`);
+  });
 
   await app.register(helmet, {
     contentSecurityPolicy: {

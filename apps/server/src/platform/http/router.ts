@@ -80,6 +80,7 @@ export function createRouter(app: FastifyInstance, authenticateToken: TokenAuthe
         },
         onRequest: (request) => authorizeRequest(route, request),
         async handler(request, reply) {
+          reply.header('Cache-Control', 'no-store');
           const session = sessionsByRequest.get(request);
           const replyBody = await handleRequest({
             params: request.params,

@@ -1,17 +1,33 @@
 import fastifyStatic from '@fastify/static';
-import { ApiError } from '@tracker/core/common';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 
-/** Serves the web build. A page request that matches no route gets index.html, for deep links. */
-export async function serveWebApp(
-  app: FastifyInstance,
-  webDirectory: string | undefined,
-): Promise<void> {
-  if (webDirectory) await app.register(fastifyStatic, { root: webDirectory, wildcard: false });
+const CONTENT_HASH = /[0-9a-f]{32}[^/]*$/;
 
-  app.setNotFoundHandler((request, reply) => {
-    const isPageRequest = request.method === 'GET' && request.headers.accept?.includes('text/html');
-    if (webDirectory && isPageRequest) return reply.sendFile('index.html');
-    throw new ApiError('not_found', `No route matches this ${request.method} request`);
+// Paths that a browser's address bar must reach: the health check, and files such as openapi.json.
+const NON_PAGE_URL = /^\/health$|^[^?]*\./;
+
+function isPageRequest({ method, url, headers }: FastifyRequest): boolean {
+  if (method !== 'GET' || headers.authorization) return false;
+  return Boolean(headers.accept?.includes('text/html')) && !NON_PAGE_URL.test(url);
+}
+
+/** Serves the web build. Every page request gets index.html, and the app routes it. */
+export async function serveWebApp(app: FastifyInstance, webDirectory: string): Promise<void> {
+  await app.register(fastifyStatic, {
+    root: webDirectory,
+    wildcard: false,
+    preCompressed: true,
+    globIgnore: ['**/*.gz'],
+    cacheControl: false,
+    setHeaders(response, path) {
+      const isImmutable = CONTENT_HASH.test(path);
+      response.setHeader('Cache-Control', isImmutable ? 'max-age=31536000, immutable' : 'no-cache');
+    },
+  });
+
+  // A hook, not a fallback, because a screen and an API route can share a path such as /friends.
+  app.addHook('onRequest', (request, reply, continueRequest) => {
+    if (isPageRequest(request)) void reply.sendFile('index.html');
+    else continueRequest();
   });
 }
