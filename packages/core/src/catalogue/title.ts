@@ -44,3 +44,12 @@ export const titleDetailsSchema = trackedTitleSchema.extend({
   tvdb_id: z.int().nullable(),
 });
 export type TitleDetails = z.infer<typeof titleDetailsSchema>;
+
+export const episodeDetailsSchema = z.object({
+  episode_number: z.int(),
+  name: z.string(),
+  air_date: z.string().nullable(),
+  /** In minutes. */
+  runtime: z.int().nullable(),
+});
+export type EpisodeDetails = z.infer<typeof episodeDetailsSchema>;

@@ -11,6 +11,9 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       source_id text not null,
       title text not null,
       original_title text,
+      -- normalizeText of the two titles, for matching media-server items.
+      normalized_title text collate "C",
+      normalized_original_title text collate "C",
       year integer,
       poster_url text,
       backdrop_url text,
@@ -30,5 +33,24 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     );
     create index on titles (imdb_id) where imdb_id is not null;
     create index on titles (tvdb_id) where tvdb_id is not null;
+    create index on titles (normalized_title);
+    create index on titles (normalized_original_title) where normalized_original_title is not null;
+    create index on titles (fetched_at);
+
+    -- Every other catalogue reply: searches, lists, seasons, offers and look-ups.
+    create table catalogue_replies (
+      key_hash bytea primary key,
+      value json not null,
+      fetched_at timestamptz not null,
+      delete_at timestamptz not null
+    );
+    create index on catalogue_replies (delete_at);
+
+    -- One token bucket per source, stored as the time at which it is full again.
+    -- Unlogged, because a crash that empties the table only refills the buckets.
+    create unlogged table catalogue_rate_budgets (
+      source text primary key,
+      full_at timestamptz not null
+    );
   `.execute(db);
 }

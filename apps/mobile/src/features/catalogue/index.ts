@@ -1,0 +1,7 @@
+export {
+  useFetchTitleDetails,
+  useOffers,
+  useSeason,
+  useStreamingServices,
+  useTitleDetails,
+} from './queries.ts';
