@@ -23,19 +23,19 @@ export const ratingSchema = z
 /** The value of a mark whose episode was watched on an unknown date. */
 export const UNKNOWN_DATE = 'unknown';
 
-const statusValueSchema = z.object({
+export const statusValueSchema = z.object({
   /** What the member last chose. Read the effective status with `getStatus`. */
   choice: statusSchema,
   finished_at: timestampSchema.nullable(),
 });
 
-const commentSchema = z.object({
+export const commentSchema = z.object({
   text: createTextSchema(MAX_COMMENT_LENGTH).min(1),
   is_spoiler: z.boolean(),
 });
 export type EntryComment = z.infer<typeof commentSchema>;
 
-const readingProgressSchema = z.discriminatedUnion('unit', [
+export const readingProgressSchema = z.discriminatedUnion('unit', [
   z.object({ unit: z.literal('page'), amount: z.int().min(0).max(MAX_PAGE_COUNT) }),
   z.object({ unit: z.literal('percent'), amount: z.int().min(0).max(100) }),
 ]);
@@ -50,7 +50,7 @@ export const viewingSchema = z.object({
 export type Viewing = z.infer<typeof viewingSchema>;
 
 /** A uuid, or a date for a viewing that two devices must log only once. */
-const viewingIdSchema = z.string().regex(/^[0-9a-f-]{1,36}$/, 'Expected a uuid or a date');
+export const viewingIdSchema = z.string().regex(/^[0-9a-f-]{1,36}$/, 'Expected a uuid or a date');
 
 /** All that one member has stored about one title. A patch has the same shape. */
 export const titleRecordSchema = z.object({

@@ -1,0 +1,94 @@
+import { z } from 'zod';
+import { titleKeySchema } from '../catalogue/index.ts';
+import { localDateSchema, timestampSchema } from '../common/index.ts';
+import {
+  commentSchema,
+  episodeKeySchema,
+  isInLibrary,
+  listIdSchema,
+  listSchema,
+  MAX_PAGE_COUNT,
+  MAX_READING_GOAL,
+  ratingSchema,
+  readingProgressSchema,
+  statusValueSchema,
+  TOP_TEN_SIZE,
+  UNKNOWN_DATE,
+  viewingIdSchema,
+  viewingSchema,
+  type CellMap,
+  type MemberRecord,
+  type TitleRecord,
+} from '../library/index.ts';
+import { IMPORT_LIMITS } from './limits.ts';
+
+function createBoundedMapSchema<Value>(
+  keySchema: z.ZodType<string, string>,
+  valueSchema: z.ZodType<Value, Value>,
+  maxSize: number,
+): z.ZodType<Record<string, Value>, Record<string, Value>> {
+  return z
+    .record(keySchema, valueSchema)
+    .refine((map) => Object.keys(map).length <= maxSize, `Expected at most ${maxSize} keys`);
+}
+
+/** Every value of a `TitleRecord`, without stamps and cleared cells. */
+export const titleValuesSchema = z.object({
+  is_in_library: z.boolean(),
+  added_at: timestampSchema.nullable(),
+  status: statusValueSchema.nullable(),
+  rating: ratingSchema.nullable(),
+  comment: commentSchema.nullable(),
+  reading_progress: readingProgressSchema.nullable(),
+  page_count: z.int().min(1).max(MAX_PAGE_COUNT).nullable(),
+  marks: createBoundedMapSchema(
+    episodeKeySchema,
+    z.union([localDateSchema, z.literal(UNKNOWN_DATE)]),
+    IMPORT_LIMITS.episodesPerTitle,
+  ),
+  viewings: createBoundedMapSchema(viewingIdSchema, viewingSchema, IMPORT_LIMITS.viewingsPerTitle),
+  is_private: z.boolean().nullable(),
+  list_positions: createBoundedMapSchema(listIdSchema, z.number(), IMPORT_LIMITS.listCount),
+} satisfies Record<
+  Exclude<keyof TitleRecord, 'title_key' | 'removed_at'> | 'is_in_library',
+  unknown
+>);
+export type TitleValues = z.infer<typeof titleValuesSchema>;
+
+/** Every value of a `MemberRecord`. An import sends it once, beside its items. */
+export const memberValuesSchema = z.object({
+  top_ten: z.array(titleKeySchema).max(TOP_TEN_SIZE),
+  lists: createBoundedMapSchema(listIdSchema, listSchema, IMPORT_LIMITS.listCount),
+  reading_goals: z.record(z.string().regex(/^[1-9]\d{3}$/), z.int().min(1).max(MAX_READING_GOAL)),
+} satisfies Record<keyof MemberRecord, unknown>);
+export type MemberValues = z.infer<typeof memberValuesSchema>;
+
+function getCellValues<Value>(cells: CellMap<Value> = {}): Record<string, Value> {
+  return Object.fromEntries(
+    Object.entries(cells).flatMap(([key, { value }]) => (value === null ? [] : [[key, value]])),
+  );
+}
+
+export function getTitleValues(record: TitleRecord): TitleValues {
+  return {
+    is_in_library: isInLibrary(record),
+    added_at: record.added_at?.value ?? null,
+    status: record.status?.value ?? null,
+    rating: record.rating?.value ?? null,
+    comment: record.comment?.value ?? null,
+    reading_progress: record.reading_progress?.value ?? null,
+    page_count: record.page_count?.value ?? null,
+    marks: getCellValues(record.marks),
+    viewings: getCellValues(record.viewings),
+    is_private: record.is_private?.value ?? null,
+    list_positions: getCellValues(record.list_positions),
+  };
+}
+
+export function getMemberValues(memberRecord: MemberRecord): MemberValues {
+  return {
+    top_ten: memberRecord.top_ten?.value ?? [],
+    lists: getCellValues(memberRecord.lists),
+    reading_goals: getCellValues(memberRecord.reading_goals),
+  };
+}
