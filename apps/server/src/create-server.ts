@@ -1,5 +1,5 @@
 import type { FastifyInstance } from 'fastify';
-import { authenticateToken } from './features/account/index.ts';
+import { authenticateToken, createAccountFeature } from './features/account/index.ts';
 import { registerHealthRoute } from './platform/http/health.ts';
 import { createHttpApp } from './platform/http/http-app.ts';
 import { createRouter } from './platform/http/router.ts';
@@ -27,7 +27,7 @@ export interface Server {
 
 export async function createServer(parts: ServerParts): Promise<Server> {
   const { platform } = parts;
-  const features: Feature[] = [];
+  const features: Feature[] = [createAccountFeature(platform, parts)];
 
   const app = await createHttpApp(platform.logger, parts.trustProxy);
   const router = createRouter(app, (token) => authenticateToken(platform, token));

@@ -12,6 +12,10 @@ export interface RateLimit {
   message: string;
 }
 
+function computeKeyHash(limit: RateLimit, subject: string): Buffer {
+  return computeSha256(`${limit.name}:${subject}`);
+}
+
 /** Counts one request by `subject` in a fixed window that all servers share. Throws past the limit. */
 export async function consumeRateLimit(
   { db, getNow }: Platform,
@@ -23,7 +27,7 @@ export async function consumeRateLimit(
   const { request_count } = await db
     .insertInto('rate_limits')
     .values({
-      key_hash: computeSha256(`${limit.name}:${subject}`),
+      key_hash: computeKeyHash(limit, subject),
       request_count: 1,
       expires_at: new Date(now + limit.windowMs),
     })
@@ -36,6 +40,19 @@ export async function consumeRateLimit(
     .returning('request_count')
     .executeTakeFirstOrThrow();
   if (request_count > limit.maxRequestCount) throw new ApiError('rate_limited', limit.message);
+}
+
+/** Reverses one consumeRateLimit call, for a request that the server failed to serve. */
+export async function refundRateLimit(
+  { db }: Platform,
+  limit: RateLimit,
+  subject: string,
+): Promise<void> {
+  await db
+    .updateTable('rate_limits')
+    .set({ request_count: sql`greatest(request_count - 1, 0)` })
+    .where('key_hash', '=', computeKeyHash(limit, subject))
+    .execute();
 }
 
 export function createRateLimitCleanupJob({ db, getNow }: Platform): JobHandler {

@@ -1,8 +1,13 @@
+import { uniq } from 'es-toolkit';
 import { z } from 'zod';
 import { genreSchema } from '../catalogue/index.ts';
 import { createTextSchema, isTimeZone, regionSchema } from '../common/index.ts';
 
 export const MAX_FAVOURITE_GENRES = 10;
+export const HANDLE_TAKEN_MESSAGE = 'That handle is taken';
+
+// Anything but whitespace, zero-width characters and blank filler letters.
+const VISIBLE_CHARACTER = /[^\s\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\u2800\u3164]/;
 
 export const handleSchema = z
   .string()
@@ -13,15 +18,18 @@ export const handleSchema = z
 export const profileSchema = z.object({
   id: z.uuid(),
   handle: handleSchema,
-  display_name: createTextSchema(50).trim().min(1, 'Enter a name'),
+  display_name: createTextSchema(50)
+    .overwrite((name) => name.replace(/\s+/g, ' ').trim())
+    .refine((name) => VISIBLE_CHARACTER.test(name), 'Enter a name'),
   avatar_url: z.string().nullable(),
   favourite_genres: z
     .array(genreSchema)
-    .max(MAX_FAVOURITE_GENRES, `Choose at most ${MAX_FAVOURITE_GENRES} genres`),
+    .max(MAX_FAVOURITE_GENRES, `Choose at most ${MAX_FAVOURITE_GENRES} genres`)
+    .overwrite(uniq),
   region: regionSchema,
   time_zone: z.string().max(64).refine(isTimeZone, 'Expected an IANA time zone name'),
   /** TMDB provider ids of the member's subscriptions. */
-  streaming_services: z.array(z.int32().positive()).max(200),
+  streaming_services: z.array(z.int32().positive()).max(200).overwrite(uniq),
 });
 export type Profile = z.infer<typeof profileSchema>;
 
@@ -31,3 +39,7 @@ export type PublicMember = z.infer<typeof publicMemberSchema>;
 
 export const friendSchema = publicMemberSchema.extend({ display_name: z.string() });
 export type Friend = z.infer<typeof friendSchema>;
+
+/** The fields that a member edits. The avatar has routes of its own. */
+export const profileFieldsSchema = profileSchema.omit({ id: true, avatar_url: true });
+export type ProfileFields = z.infer<typeof profileFieldsSchema>;

@@ -1,1 +1,2 @@
+export { createAccountFeature } from './feature.ts';
 export { authenticateToken, createSession } from './sessions.ts';

@@ -1,10 +1,12 @@
 import { randomBytes } from 'node:crypto';
 import { ApiError, DAY_MS } from '@tracker/core/common';
+import type { Database } from '../../platform/database/connection.ts';
 import { computeSha256 } from '../../platform/hash.ts';
 import type { Session } from '../../platform/http/router.ts';
 import type { Platform } from '../../platform/platform.ts';
 
 const SESSION_LIFETIME_MS = 180 * DAY_MS;
+const RENEWAL_INTERVAL_MS = DAY_MS;
 
 /** Returns the Bearer token. Only its hash is stored. */
 export async function createSession({ db, getNow }: Platform, userId: string): Promise<string> {
@@ -20,17 +22,50 @@ export async function createSession({ db, getNow }: Platform, userId: string): P
   return token;
 }
 
+/** `account_deleted` makes a device wipe its data, so a token that is merely unknown never gets it. */
+async function createInvalidTokenError(db: Database, tokenHash: Buffer): Promise<ApiError> {
+  const deletedAccountToken = await db
+    .selectFrom('deleted_account_tokens')
+    .select('token_hash')
+    .where('token_hash', '=', tokenHash)
+    .executeTakeFirst();
+  return deletedAccountToken
+    ? new ApiError('account_deleted', 'This account was deleted')
+    : new ApiError('unauthenticated', 'Sign in again');
+}
+
+/** Runs on every request: one query, plus one renewal per session per RENEWAL_INTERVAL_MS. */
 export async function authenticateToken({ db, getNow }: Platform, token: string): Promise<Session> {
+  const now = getNow();
   const tokenHash = computeSha256(token);
   const row = await db
     .selectFrom('sessions')
+    .innerJoin('accounts', 'accounts.id', 'sessions.user_id')
     .leftJoin('profiles', 'profiles.id', 'sessions.user_id')
-    .select(['sessions.user_id', 'profiles.region', 'profiles.time_zone'])
+    .select(['user_id', 'expires_at', 'suspended_at', 'region', 'time_zone'])
     .where('token_hash', '=', tokenHash)
-    .where('expires_at', '>', new Date(getNow()))
     .executeTakeFirst();
-  if (!row) throw new ApiError('unauthenticated', 'Sign in again');
+  if (!row || row.expires_at.getTime() <= now) throw await createInvalidTokenError(db, tokenHash);
+  if (row.suspended_at) throw new ApiError('account_suspended', 'This account is suspended');
+
+  const renewedAt = row.expires_at.getTime() - SESSION_LIFETIME_MS;
+  if (now - renewedAt >= RENEWAL_INTERVAL_MS) {
+    await db
+      .updateTable('sessions')
+      .set({ expires_at: new Date(now + SESSION_LIFETIME_MS) })
+      .where('token_hash', '=', tokenHash)
+      .execute();
+  }
+
   const { user_id: userId, region, time_zone: timeZone } = row;
   const member = region && timeZone ? { id: userId, region, timeZone } : null;
   return { userId, tokenHash, member };
+}
+
+export async function deleteSession(db: Database, tokenHash: Buffer): Promise<void> {
+  await db.deleteFrom('sessions').where('token_hash', '=', tokenHash).execute();
+}
+
+export async function deleteAllSessions(db: Database, userId: string): Promise<void> {
+  await db.deleteFrom('sessions').where('user_id', '=', userId).execute();
 }

@@ -1,0 +1,28 @@
+import type { JobHandler } from '../../platform/jobs.ts';
+import type { Feature, Platform } from '../../platform/platform.ts';
+import { registerAccountRoutes } from './account-routes.ts';
+import { registerAvatarRoutes } from './avatar-routes.ts';
+import { registerSessionRoutes, type SignInParts } from './session-routes.ts';
+
+function createCleanupJob({ db, getNow }: Platform): JobHandler {
+  return {
+    name: 'delete_expired_sign_ins',
+    schedule: '23 * * * *',
+    async run() {
+      const now = new Date(getNow());
+      await db.deleteFrom('sign_in_codes').where('expires_at', '<=', now).execute();
+      await db.deleteFrom('sessions').where('expires_at', '<=', now).execute();
+    },
+  };
+}
+
+export function createAccountFeature(platform: Platform, signInParts: SignInParts): Feature {
+  return {
+    registerRoutes(router) {
+      registerSessionRoutes(router, platform, signInParts);
+      registerAccountRoutes(router, platform.db);
+      registerAvatarRoutes(router, platform);
+    },
+    jobHandlers: [createCleanupJob(platform)],
+  };
+}
