@@ -4,6 +4,12 @@ import type { DataSetTitle } from './data-set.ts';
 
 export type ExternalIdSource = 'imdb_id' | 'tvdb_id' | 'isbn';
 
+export interface EpisodeMatch {
+  title: DataSetTitle;
+  season: number;
+  episode: number;
+}
+
 /** In-memory queries over a data set's titles. Lists keep the data set's order unless ranked. */
 export interface TitleIndex {
   /** Adds the title, or replaces the one with the same key. */
@@ -14,6 +20,7 @@ export interface TitleIndex {
   /** Each word of `query` must start a word of the title or an author. Exact titles come first. */
   searchTitles(query: string, types: readonly TitleType[]): DataSetTitle[];
   findByExternalId(source: ExternalIdSource, id: string | number): DataSetTitle | undefined;
+  findEpisodeByExternalId(source: ExternalIdSource, id: string | number): EpisodeMatch | undefined;
   /** Titles of the same type, by descending count of shared genres. */
   listSimilarTitles(title: DataSetTitle): DataSetTitle[];
 }
@@ -25,7 +32,7 @@ interface IndexedTitle {
   searchText: string;
 }
 
-function listExternalIds({ imdb_id, tvdb_id, isbns }: DataSetTitle): string[] {
+function listExternalIds({ imdb_id, tvdb_id, isbns = [] }: Partial<DataSetTitle>): string[] {
   return [
     ...(imdb_id ? [`imdb_id:${imdb_id}`] : []),
     ...(tvdb_id ? [`tvdb_id:${tvdb_id}`] : []),
@@ -36,11 +43,15 @@ function listExternalIds({ imdb_id, tvdb_id, isbns }: DataSetTitle): string[] {
 export function createTitleIndex(titles: DataSetTitle[]): TitleIndex {
   const rowsByKey = new Map<TitleKey, IndexedTitle>();
   const titlesByExternalId = new Map<string, DataSetTitle>();
+  const episodesByExternalId = new Map<string, EpisodeMatch>();
 
   function removeExternalIds(titleKey: TitleKey): void {
     const row = rowsByKey.get(titleKey);
     if (!row) return;
     for (const externalId of listExternalIds(row.title)) titlesByExternalId.delete(externalId);
+    for (const externalId of row.title.episode_ids.flatMap(listExternalIds)) {
+      episodesByExternalId.delete(externalId);
+    }
   }
 
   function putTitle(title: DataSetTitle): void {
@@ -50,6 +61,10 @@ export function createTitleIndex(titles: DataSetTitle[]): TitleIndex {
     const searchText = ` ${normalizedTitle} ${otherText}`;
     rowsByKey.set(title.id, { title, normalizedTitle, searchText });
     for (const externalId of listExternalIds(title)) titlesByExternalId.set(externalId, title);
+    for (const { season, episode, ...ids } of title.episode_ids) {
+      const match = { title, season, episode };
+      for (const externalId of listExternalIds(ids)) episodesByExternalId.set(externalId, match);
+    }
   }
 
   function listTitles(type: TitleType): DataSetTitle[] {
