@@ -1,23 +1,34 @@
+import { loadSampleCatalogue } from '../../dev/sample-catalogue/index.ts';
 import { createTestDatabase } from './database.ts';
+import { startOpenLibraryServer } from './open-library-server.ts';
 import { startSmtpServer } from './smtp-server.ts';
+import { startTmdbServer, TMDB_TOKEN } from './tmdb-server.ts';
 
 /** Starts a database and a local server for each outside service, with settings that name them. */
-export async function startOutsideServices() {
+export async function startOutsideServices(dataSet = loadSampleCatalogue()) {
   const database = await createTestDatabase();
   const smtp = await startSmtpServer();
+  const tmdb = await startTmdbServer(dataSet);
+  const openLibrary = await startOpenLibraryServer(dataSet);
 
   return {
     database,
     smtp,
+    tmdb,
+    openLibrary,
     environment: {
       DATABASE_URL: database.url,
       PUBLIC_URL: 'https://tracker.example',
       SMTP_URL: smtp.url,
       MAIL_FROM: 'tracker@example.org',
-      TMDB_TOKEN: 'test-token',
+      TMDB_TOKEN,
+      TMDB_URL: tmdb.url,
+      OPEN_LIBRARY_URL: openLibrary.url,
     },
     async stop() {
       await smtp.stop();
+      await tmdb.stop();
+      await openLibrary.stop();
       await database.drop();
     },
   };
