@@ -2,10 +2,12 @@ import type { Migration } from 'kysely';
 import * as platform from './001-platform.ts';
 import * as account from './002-account.ts';
 import * as catalogue from './003-catalogue.ts';
+import * as library from './004-library.ts';
 
 /** Applied in name order. A released migration never changes: add a new one. */
 export const migrations: Record<string, Migration> = {
   '001-platform': platform,
   '002-account': account,
   '003-catalogue': catalogue,
+  '004-library': library,
 };

@@ -1,5 +1,6 @@
 import type { AccountTables } from './account.ts';
 import type { CatalogueTables } from './catalogue.ts';
+import type { LibraryTables } from './library.ts';
 import type { PlatformTables } from './platform.ts';
 
-export type Tables = PlatformTables & AccountTables & CatalogueTables;
+export type Tables = PlatformTables & AccountTables & CatalogueTables & LibraryTables;
