@@ -84,6 +84,7 @@ export function createTitleIndex(titles: DataSetTitle[]): TitleIndex {
     },
     getTitle: (titleKey) => rowsByKey.get(titleKey)?.title,
     findByExternalId: (source, id) => titlesByExternalId.get(`${source}:${id}`),
+    findEpisodeByExternalId: (source, id) => episodesByExternalId.get(`${source}:${id}`),
     searchTitles(query, types) {
       const normalizedQuery = normalizeText(query);
       if (!normalizedQuery) return [];

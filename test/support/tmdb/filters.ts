@@ -1,6 +1,6 @@
 import type { DataSetTitle } from '../../../dev/sample-catalogue/index.ts';
 import type { LocalRequest } from '../local-server.ts';
-import { getTmdbGenres } from './genres.ts';
+import { hasTmdbGenre } from './genres.ts';
 
 type Query = LocalRequest['query'];
 
@@ -20,8 +20,9 @@ function matchesDateRange(query: Query, parameter: string, getDates: () => (stri
 /** In `expression` a comma means AND and a pipe means OR. An empty filter matches everything. */
 function matchesGenres(title: DataSetTitle, expression: string | undefined) {
   if (!expression) return true;
-  const genreIds = getTmdbGenres(title).map(({ id }) => String(id));
-  return expression.split(',').every((term) => term.split('|').some((id) => genreIds.includes(id)));
+  return expression
+    .split(',')
+    .every((term) => term.split('|').some((id) => hasTmdbGenre(title, Number(id))));
 }
 
 export function matchesSearchFilters(title: DataSetTitle, query: Query) {
