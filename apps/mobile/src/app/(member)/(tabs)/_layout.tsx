@@ -1,0 +1,18 @@
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+import { TabBar, type TabDefinition } from '../../../ui/index.ts';
+
+export default function TabsLayout(): ReactElement {
+  const tabs: TabDefinition[] = [
+    { routeName: 'index', label: 'Home', icon: 'house' },
+    { routeName: 'search', label: 'Search', icon: 'search' },
+    { routeName: 'library', label: 'Library', icon: 'library-big' },
+    { routeName: 'friends', label: 'Friends', icon: 'users' },
+  ];
+  return (
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      tabBar={(tabBarProps) => <TabBar {...tabBarProps} tabs={tabs} />}
+    />
+  );
+}

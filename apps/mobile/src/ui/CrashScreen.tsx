@@ -1,0 +1,20 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Column } from './Flex.tsx';
+import { EmptyState } from './States.tsx';
+import { useTheme } from './theme.ts';
+
+/** Replaces a route that threw while rendering, so it relies on no provider. */
+export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Column role="alert" isFlexible justify="center" style={{ backgroundColor: colors.background }}>
+      <EmptyState
+        icon="triangle-alert"
+        title="Something went wrong"
+        message="This screen could not be shown. Your library is safe."
+        action={{ label: 'Try again', onPress: () => void retry() }}
+      />
+    </Column>
+  );
+}

@@ -1,0 +1,64 @@
+import type { TitleSummary } from '@tracker/core/catalogue';
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { getCoverFontSize, getCoverGradient } from './cover.ts';
+import { CoverImage } from './CoverImage.tsx';
+import { getInitials } from './format.ts';
+import { ICONS } from './icon-set.ts';
+import { TITLE_TYPE_DISPLAY } from './title-types.ts';
+import { COVER_INK, fonts, radii, sizes } from './tokens.ts';
+
+interface PosterProps {
+  title: Pick<TitleSummary, 'id' | 'type' | 'title' | 'poster_url'>;
+  width?: number;
+  /** Stickers, positioned absolutely over the artwork. */
+  children?: ReactNode;
+}
+
+export const POSTER_HEIGHT_RATIO = 1.5;
+const MIN_WIDTH_FOR_NAME = 80;
+
+/** The artwork is hidden from screen readers: the control or text beside it names the title. */
+export function Poster({ title, width = sizes.posterCard, children }: PosterProps): ReactElement {
+  const TypeGlyph = ICONS[TITLE_TYPE_DISPLAY[title.type].icon];
+  const isThumbnail = width < MIN_WIDTH_FOR_NAME;
+  const padding = Math.round(width / 10);
+  const fontSize = isThumbnail ? width / 3 : getCoverFontSize(title.title, width - 2 * padding);
+  const ringLayout = {
+    width,
+    height: width,
+    top: -width / 4,
+    right: -width / 3,
+    borderWidth: width / 5,
+  };
+  return (
+    <View style={{ width, height: width * POSTER_HEIGHT_RATIO }}>
+      <View
+        aria-hidden
+        style={[styles.artwork, { borderRadius: isThumbnail ? radii.sm : radii.md }]}
+      >
+        <LinearGradient colors={getCoverGradient(title.id)} style={[styles.cover, { padding }]}>
+          <View style={[styles.ring, ringLayout]} />
+          <TypeGlyph size={Math.max(12, width / 7)} color={COVER_INK} />
+          <Text
+            allowFontScaling={false}
+            numberOfLines={5}
+            style={[styles.name, { fontSize, lineHeight: fontSize * 1.15 }]}
+          >
+            {isThumbnail ? getInitials(title.title) : title.title}
+          </Text>
+        </LinearGradient>
+        <CoverImage url={title.poster_url} />
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  artwork: { flex: 1, overflow: 'hidden' },
+  cover: { flex: 1, justifyContent: 'space-between' },
+  ring: { position: 'absolute', borderRadius: radii.pill, borderColor: COVER_INK, opacity: 0.09 },
+  name: { fontFamily: fonts.heavy, color: COVER_INK },
+});

@@ -1,0 +1,176 @@
+import type { Href } from 'expo-router';
+import { use, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  Platform,
+  RefreshControl,
+  ScrollView,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './Button.tsx';
+import { goBack } from './navigation.ts';
+import { ScreenBannerContext, ScreenLayoutContext } from './screen-context.ts';
+import { ScreenHeader } from './ScreenHeader.tsx';
+import { createStylesHook, useTheme } from './theme.ts';
+import { showErrorToast } from './toast.ts';
+import { sizes, spacing } from './tokens.ts';
+
+interface ScreenProps {
+  title?: string;
+  /** `tab` has a large title, `stack` a Back button, `modal` a Close button, `bare` no header. */
+  variant?: 'tab' | 'stack' | 'modal' | 'bare';
+  /** Where Back leads when there is no history. Defaults to Home. */
+  backHref?: Href;
+  /** Replaces the navigation of the Back or Close button. */
+  onBack?: () => void;
+  actions?: ReactNode;
+  /** Set to false when the content scrolls itself, as ScreenList and PosterGrid do. */
+  isScrollable?: boolean;
+  /** Allows more columns on a wide window. Tabs are wide by default. */
+  isWide?: boolean;
+  /** Adds pull-to-refresh, and a Refresh button as its visible equivalent. */
+  onRefresh?: () => Promise<unknown>;
+  /** Drawn edge to edge behind the header and the top of the content, and scrolls with it. */
+  backdrop?: ReactNode;
+  /** Pinned below the content, and above the keyboard. */
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+export function Screen({
+  title,
+  variant = 'stack',
+  backHref,
+  onBack = () => goBack(backHref),
+  actions,
+  isScrollable = true,
+  isWide = variant === 'tab',
+  onRefresh,
+  backdrop,
+  footer,
+  children,
+}: ScreenProps): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const { width: windowWidth } = useWindowDimensions();
+  const banner = use(ScreenBannerContext);
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const [isScrolled, setIsScrolled] = useState(false);
+
+  function refreshContent(): void {
+    setIsRefreshing(true);
+    void onRefresh?.()
+      .catch(showErrorToast)
+      .finally(() => setIsRefreshing(false));
+  }
+
+  const availableWidth = windowWidth - 2 * (sizes.gutter + Math.max(insets.left, insets.right));
+  const contentWidth = Math.min(availableWidth, isWide ? sizes.wideContent : sizes.regularContent);
+  const paddingHorizontal = (windowWidth - contentWidth) / 2;
+  // The tab bar already covers the bottom inset.
+  const bottomInset = variant === 'tab' ? 0 : insets.bottom;
+  const contentPadding = {
+    paddingHorizontal,
+    paddingBottom: spacing.xxl + (footer ? 0 : bottomInset),
+  };
+  const refreshControl = onRefresh && (
+    <RefreshControl
+      refreshing={isRefreshing}
+      onRefresh={refreshContent}
+      tintColor={colors.accentGraphic}
+      colors={[colors.accentGraphic]}
+      progressBackgroundColor={colors.surfaceRaised}
+    />
+  );
+  const hasBackdrop = Boolean(backdrop);
+  const isOverBackdrop = hasBackdrop && !isScrolled;
+  // An iOS scroll view can avoid the keyboard itself, and then also reveals the focused field.
+  const hasNativeKeyboardInsets = Platform.OS === 'ios' && isScrollable && !footer;
+
+  return (
+    <KeyboardAvoidingView
+      role="main"
+      behavior="padding"
+      enabled={!hasNativeKeyboardInsets}
+      style={styles.screen}
+    >
+      <View
+        style={[
+          hasBackdrop && styles.floatingHeader,
+          !isOverBackdrop && styles.opaqueHeader,
+          { paddingTop: insets.top, paddingHorizontal },
+        ]}
+      >
+        {variant !== 'bare' && (
+          <ScreenHeader
+            variant={variant}
+            title={title}
+            isHeading={!hasBackdrop}
+            isOverBackdrop={isOverBackdrop}
+            onBack={onBack}
+            actions={
+              <>
+                {onRefresh && (
+                  <IconButton
+                    label="Refresh"
+                    icon="refresh-cw"
+                    isBusy={isRefreshing}
+                    onPress={refreshContent}
+                  />
+                )}
+                {actions}
+              </>
+            }
+          />
+        )}
+        {banner}
+      </View>
+      <ScreenLayoutContext value={{ contentWidth, contentPadding, refreshControl }}>
+        {isScrollable ? (
+          <ScrollView
+            automaticallyAdjustKeyboardInsets={hasNativeKeyboardInsets}
+            keyboardShouldPersistTaps="handled"
+            refreshControl={refreshControl}
+            scrollEventThrottle={32}
+            onScroll={
+              hasBackdrop
+                ? (event) => setIsScrolled(event.nativeEvent.contentOffset.y > sizes.header)
+                : undefined
+            }
+            contentContainerStyle={[styles.scrollContent, contentPadding]}
+          >
+            {hasBackdrop && <View style={styles.backdrop}>{backdrop}</View>}
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.fixedContent, { paddingHorizontal }]}>{children}</View>
+        )}
+      </ScreenLayoutContext>
+      {footer ? (
+        <View
+          style={[styles.footer, { paddingHorizontal, paddingBottom: spacing.md + bottomInset }]}
+        >
+          {footer}
+        </View>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  floatingHeader: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
+  opaqueHeader: { backgroundColor: colors.background },
+  backdrop: { position: 'absolute', top: 0, left: 0, right: 0 },
+  scrollContent: { flexGrow: 1, gap: spacing.xl, paddingTop: spacing.sm },
+  fixedContent: { flex: 1, gap: spacing.md, paddingTop: spacing.xs },
+  footer: {
+    gap: spacing.sm,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+}));

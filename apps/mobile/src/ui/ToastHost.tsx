@@ -1,0 +1,70 @@
+import { useEffect, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { Button } from './Button.tsx';
+import { Icon } from './Icon.tsx';
+import { Text } from './Text.tsx';
+import { createStylesHook } from './theme.ts';
+import { presentActiveToast, TOAST_TYPE, type ToastContent } from './toast.ts';
+import { radii, sizes, spacing } from './tokens.ts';
+
+function ToastCard({ kind, message, action }: ToastContent): ReactElement {
+  const styles = useStyles();
+  const isError = kind === 'error';
+  function runAction(): void {
+    Toast.hide();
+    action?.onPress();
+  }
+  return (
+    <View role={isError ? 'alert' : 'status'} style={styles.card}>
+      <Icon
+        name={isError ? 'circle-alert' : 'circle-check'}
+        color={isError ? 'danger' : 'success'}
+      />
+      <Text variant="label" numberOfLines={4} style={styles.message}>
+        {message}
+      </Text>
+      {action && <Button label={action.label} variant="ghost" size="small" onPress={runAction} />}
+    </View>
+  );
+}
+
+const TOAST_CONFIG: ToastConfig = {
+  // A hidden toast is unmounted, so that its action cannot be reached by keyboard or screen reader.
+  [TOAST_TYPE]: ({ isVisible, props }: ToastConfigParams<ToastContent>) =>
+    isVisible && <ToastCard {...props} />,
+};
+
+/** The root has one host and each modal has its own, since a modal covers the root's. */
+export function ToastHost({ position }: { position: 'top' | 'bottom' }): ReactElement {
+  const insets = useSafeAreaInsets();
+  // A toast raised just before its modal closes moves to the host below.
+  useEffect(() => presentActiveToast, []);
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      position={position}
+      topOffset={insets.top + spacing.lg}
+      bottomOffset={insets.bottom + sizes.tabBar + spacing.xl}
+    />
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    width: '92%',
+    maxWidth: sizes.dialog,
+    minHeight: 52,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+    borderRadius: radii.xl,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.surfaceRaised,
+    boxShadow: '0 6px 20px rgba(0, 0, 0, 0.28)',
+  },
+  message: { flex: 1, padding: spacing.md },
+}));

@@ -1,0 +1,25 @@
+import { StyleSheet, useColorScheme } from 'react-native';
+import { palettes, type Colors } from './tokens.ts';
+
+export interface Theme {
+  scheme: 'dark' | 'light';
+  colors: Colors;
+}
+
+const darkTheme: Theme = { scheme: 'dark', colors: palettes.dark };
+const lightTheme: Theme = { scheme: 'light', colors: palettes.light };
+
+export function useTheme(): Theme {
+  return useColorScheme() === 'light' ? lightTheme : darkTheme;
+}
+
+/** Returns a hook that gives the current theme's styles. Each theme's are built once. */
+export function createStylesHook<Styles extends StyleSheet.NamedStyles<Styles>>(
+  createStyles: (theme: Theme) => Styles,
+): () => Styles {
+  const stylesByScheme: Partial<Record<Theme['scheme'], Styles>> = {};
+  return function useStyles() {
+    const theme = useTheme();
+    return (stylesByScheme[theme.scheme] ??= StyleSheet.create(createStyles(theme)));
+  };
+}
