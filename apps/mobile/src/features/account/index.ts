@@ -1,0 +1,2 @@
+export { useUpdateProfile } from './profile-queries.ts';
+export { useProfile } from './session/session-context.ts';
