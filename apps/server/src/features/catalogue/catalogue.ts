@@ -1,6 +1,22 @@
 import type { Genre, TitleDetails, TitleKey, TitleOffers } from '@tracker/core/catalogue';
-import type { LocalDate } from '@tracker/core/common';
+import { addDays, type LocalDate } from '@tracker/core/common';
+import { sortBy, uniq, uniqBy } from 'es-toolkit';
+import pLimit from 'p-limit';
+import type { Platform } from '../../platform/platform.ts';
+import {
+  createDetailsEntry,
+  createListEntry,
+  createReplyEntry,
+  createSearchKey,
+} from './cache/cache-entries.ts';
+import { createReadThroughCache } from './cache/read-through.ts';
+import { readReplies, type ReplyKey } from './cache/reply-store.ts';
 import type { CatalogueProvider, ListedTitle, RequestPriority } from './provider.ts';
+
+const UPCOMING_DAY_COUNT = 90;
+/** A cached upcoming list serves members in every time zone for half a day. */
+const UPCOMING_MARGIN_DAYS = 2;
+const REFRESH_CONCURRENCY = 4;
 
 export interface UpcomingRequest {
   /** A title needs one of them. Empty means any genre. */
@@ -30,4 +46,109 @@ export interface Catalogue extends Omit<
    * Resolves to the keys that could not be fetched because their source failed.
    */
   refreshTitles(titleKeys: readonly TitleKey[]): Promise<TitleKey[]>;
+}
+
+export function createCatalogue(platform: Platform, provider: CatalogueProvider): Catalogue {
+  const cache = createReadThroughCache(platform.logger);
+
+  function getReply<Value>(
+    replyKey: ReplyKey,
+    priority: RequestPriority,
+    fetchValue: () => Promise<Value>,
+  ): Promise<Value> {
+    return cache.getValue(createReplyEntry(platform, replyKey, fetchValue), priority);
+  }
+
+  function getList(
+    replyKey: ReplyKey,
+    priority: RequestPriority,
+    fetchTitles: () => Promise<ListedTitle[]>,
+  ): Promise<ListedTitle[]> {
+    return cache.getValue(createListEntry(platform, replyKey, fetchTitles), priority);
+  }
+
+  return {
+    searchTitles: (search, priority) =>
+      getList(createSearchKey(search), priority, () => provider.searchTitles(search, priority)),
+
+    getTitleDetails: (titleKey, priority) =>
+      cache.getValue(createDetailsEntry(platform, provider, titleKey), priority),
+
+    getSeason: (titleKey, season, priority) =>
+      getReply(['season', titleKey, season], priority, () =>
+        provider.getSeason(titleKey, season, priority),
+      ),
+
+    getOffers: (titleKey, region, priority) =>
+      getReply(['offers', titleKey, region], priority, () =>
+        provider.getOffers(titleKey, region, priority),
+      ),
+
+    listSimilarTitles: (titleKey, priority) =>
+      getList(['similar', titleKey], priority, () =>
+        provider.listSimilarTitles(titleKey, priority),
+      ),
+
+    listPopularTitles: (filter, priority) =>
+      getList(['popular', filter.type, filter.genre], priority, () =>
+        provider.listPopularTitles(filter, priority),
+      ),
+
+    listStreamingServices: (region, priority) =>
+      getReply(['services', region], priority, () =>
+        provider.listStreamingServices(region, priority),
+      ),
+
+    findEpisode: (externalId, priority) =>
+      getReply(['episode_lookup', externalId.source, externalId.id], priority, () =>
+        provider.findEpisode(externalId, priority),
+      ),
+
+    async findTitle(externalId, priority) {
+      const replyKey: ReplyKey = ['title_lookup', externalId.source, externalId.id];
+      const titles = await getList(replyKey, priority, async () => {
+        const title = await provider.findTitle(externalId, priority);
+        return title ? [title] : [];
+      });
+      return titles[0] ?? null;
+    },
+
+    // Cached per genre, so members with different sets of favourite genres share the same calls.
+    async listUpcomingTitles({ genres, region, today }, priority) {
+      const lastDate = addDays(today, UPCOMING_DAY_COUNT);
+      const startDate = addDays(today, -UPCOMING_MARGIN_DAYS);
+      const endDate = addDays(lastDate, UPCOMING_MARGIN_DAYS);
+      const lists = await Promise.all(
+        (genres.length === 0 ? [null] : uniq(genres)).map((genre) =>
+          getList(['upcoming', region, genre], priority, () =>
+            provider.listUpcomingTitles({ genre, region, startDate, endDate }, priority),
+          ),
+        ),
+      );
+      const titles = uniqBy(lists.flat(), (title) => title.id).filter(
+        ({ release_date }) => release_date && release_date >= today && release_date <= lastDate,
+      );
+      return sortBy(titles, ['release_date']);
+    },
+
+    async readCachedOffers(titleKeys, region) {
+      const replyKeys = titleKeys.map((titleKey): ReplyKey => ['offers', titleKey, region]);
+      const replies = await readReplies<TitleOffers>(platform, replyKeys);
+      const offersByKey = new Map<TitleKey, TitleOffers>();
+      titleKeys.forEach((titleKey, index) => {
+        const reply = replies[index];
+        if (reply) offersByKey.set(titleKey, reply.value);
+      });
+      return offersByKey;
+    },
+
+    async refreshTitles(titleKeys) {
+      const failedKeys: TitleKey[] = [];
+      await pLimit(REFRESH_CONCURRENCY).map(titleKeys, async (titleKey) => {
+        const entry = createDetailsEntry(platform, provider, titleKey);
+        await cache.getFreshValue(entry, 'background').catch(() => failedKeys.push(titleKey));
+      });
+      return failedKeys;
+    },
+  };
 }

@@ -1,6 +1,9 @@
-export type { Catalogue, UpcomingRequest } from './catalogue.ts';
+export { createTitleRow } from './cache/title-store.ts';
+export { createCatalogue, type Catalogue, type UpcomingRequest } from './catalogue.ts';
+export { createCatalogueFeature } from './feature.ts';
 export { fetchTitleDetailsJob, titleChangedJob } from './job-definitions.ts';
 export type * from './provider.ts';
+export { createHttpCatalogueProvider } from './sources/http-provider.ts';
 export {
   readTitleSummaries,
   readTrackedTitles,

@@ -46,11 +46,11 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     );
     create index on catalogue_replies (delete_at);
 
-    -- One token bucket per source, stored as the time at which it is full again.
-    -- Unlogged, because a crash that empties the table only refills the buckets.
+    -- The earliest time of each source's next request.
+    -- Unlogged, because a row matters for a few seconds only.
     create unlogged table catalogue_rate_budgets (
       source text primary key,
-      full_at timestamptz not null
+      next_slot_at timestamptz not null
     );
   `.execute(db);
 }

@@ -17,5 +17,5 @@ export interface CatalogueTables {
     fetched_at: Date;
     delete_at: Date;
   };
-  catalogue_rate_budgets: { source: string; full_at: Date };
+  catalogue_rate_budgets: { source: string; next_slot_at: Date };
 }
