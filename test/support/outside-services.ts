@@ -24,6 +24,8 @@ export async function startOutsideServices(dataSet = loadSampleCatalogue()) {
       TMDB_TOKEN,
       TMDB_URL: tmdb.url,
       OPEN_LIBRARY_URL: openLibrary.url,
+      TMDB_REQUESTS_PER_SECOND: '10000',
+      OPEN_LIBRARY_REQUESTS_PER_SECOND: '10000',
     },
     async stop() {
       await smtp.stop();

@@ -1,5 +1,10 @@
 import type { FastifyInstance } from 'fastify';
 import { authenticateToken, createAccountFeature } from './features/account/index.ts';
+import {
+  createCatalogue,
+  createCatalogueFeature,
+  type CatalogueProvider,
+} from './features/catalogue/index.ts';
 import { registerHealthRoute } from './platform/http/health.ts';
 import { createHttpApp } from './platform/http/http-app.ts';
 import { createRouter } from './platform/http/router.ts';
@@ -13,6 +18,7 @@ import { createRateLimitCleanupJob } from './platform/rate-limit.ts';
 export interface ServerParts {
   platform: Platform;
   mailer: Mailer;
+  catalogueProvider: CatalogueProvider;
   publicUrl: string;
   operatorEmail: string;
   trustProxy?: string;
@@ -27,7 +33,11 @@ export interface Server {
 
 export async function createServer(parts: ServerParts): Promise<Server> {
   const { platform } = parts;
-  const features: Feature[] = [createAccountFeature(platform, parts)];
+  const catalogue = createCatalogue(platform, parts.catalogueProvider);
+  const features: Feature[] = [
+    createAccountFeature(platform, parts),
+    createCatalogueFeature(platform, catalogue, []),
+  ];
 
   const app = await createHttpApp(platform.logger, parts.trustProxy);
   const router = createRouter(app, (token) => authenticateToken(platform, token));

@@ -1,4 +1,5 @@
 import type { ServerParts } from './create-server.ts';
+import { createHttpCatalogueProvider } from './features/catalogue/index.ts';
 import { createSmtpMailer } from './platform/mailer.ts';
 import type { Platform } from './platform/platform.ts';
 import type { Settings } from './platform/settings.ts';
@@ -9,6 +10,7 @@ export function createProductionParts(settings: Settings, platform: Platform): S
   return {
     platform,
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    catalogueProvider: createHttpCatalogueProvider(platform.db, settings, operatorEmail),
     publicUrl: settings.PUBLIC_URL,
     operatorEmail,
     trustProxy: settings.TRUST_PROXY,

@@ -4,6 +4,7 @@ const requiredText = z.string('is required');
 const httpUrl = z
   .url({ protocol: /^https?$/, error: 'must be set to an http or https URL' })
   .transform((url) => url.replace(/\/+$/, ''));
+const requestRate = z.coerce.number('must be a number').min(1, 'must be 1 or more');
 
 export const settingsSchema = z.object({
   DATABASE_URL: requiredText,
@@ -14,7 +15,9 @@ export const settingsSchema = z.object({
   MAIL_FROM: requiredText,
   TMDB_TOKEN: requiredText,
   TMDB_URL: httpUrl.default('https://api.themoviedb.org/3'),
+  TMDB_REQUESTS_PER_SECOND: requestRate.default(35),
   OPEN_LIBRARY_URL: httpUrl.default('https://openlibrary.org'),
+  OPEN_LIBRARY_REQUESTS_PER_SECOND: requestRate.default(3),
   EXPO_PUSH_URL: httpUrl.default('https://exp.host'),
   OPERATOR_EMAIL: z.email('must be an e-mail address').optional(),
   TRUST_PROXY: z.string().optional(),

@@ -15,8 +15,8 @@ import {
 import { convertTmdbGenres } from './tmdb-genres.ts';
 import { backdropUrlSchema, posterUrlSchema } from './tmdb-images.ts';
 
-const idSchema = z.int32().positive();
-// The ranges that an episode mark can hold.
+// The ranges that a title key and an episode mark can hold.
+const idSchema = z.int().min(1).max(9_999_999_999);
 const seasonNumberSchema = z.int().min(0).max(9999);
 const episodeNumberSchema = z.int().min(0).max(999_999);
 
