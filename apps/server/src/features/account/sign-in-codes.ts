@@ -12,7 +12,8 @@ import { consumeRateLimit, refundRateLimit, type RateLimit } from '../../platfor
 
 const MAX_ATTEMPT_COUNT = 5;
 
-// With MAX_ATTEMPT_COUNT, these allow 100 guesses a day at one address, from all clients together.
+// These count the codes that did not lead to a sign-in. With MAX_ATTEMPT_COUNT, they allow 100
+// guesses a day at one address, from all clients together.
 const ADDRESS_LIMITS: RateLimit[] = [
   {
     name: 'sign_in_codes_per_address',
@@ -27,6 +28,10 @@ const ADDRESS_LIMITS: RateLimit[] = [
     message: 'Too many codes were sent to this address. Try again tomorrow',
   },
 ];
+
+async function refundAddressLimits(platform: Platform, email: string): Promise<void> {
+  for (const limit of ADDRESS_LIMITS) await refundRateLimit(platform, limit, email);
+}
 
 function computeCodeHash(email: string, code: string): Buffer {
   return computeSha256(`${email}:${code}`);
@@ -61,7 +66,7 @@ export async function sendSignInCode(
     const reason = String(error).replaceAll(email, '[recipient]');
     platform.logger.warn({ reason }, 'Sending a sign-in code failed');
     // An unsent code is never stored, so the refund allows no further guess.
-    for (const limit of ADDRESS_LIMITS) await refundRateLimit(platform, limit, email);
+    await refundAddressLimits(platform, email);
     throw new ApiError('unavailable', SIGN_IN_UNAVAILABLE_MESSAGE);
   }
 
@@ -82,10 +87,11 @@ export async function sendSignInCode(
  * each one statement, so concurrent requests get neither extra attempts nor a second use.
  */
 export async function consumeSignInCode(
-  { db, getNow }: Platform,
+  platform: Platform,
   email: string,
   code: string,
 ): Promise<void> {
+  const { db, getNow } = platform;
   const emailHash = computeSha256(email);
   const attempt = await db
     .updateTable('sign_in_codes')
@@ -104,7 +110,10 @@ export async function consumeSignInCode(
     .where('email_hash', '=', emailHash)
     .where('code_hash', '=', computeCodeHash(email, code))
     .executeTakeFirstOrThrow();
-  if (numDeletedRows > 0) return;
+  if (numDeletedRows > 0) {
+    await refundAddressLimits(platform, email);
+    return;
+  }
 
   const message =
     attempt.attempt_count < MAX_ATTEMPT_COUNT
