@@ -1,12 +1,21 @@
 import { Platform } from 'react-native';
+import { createBackendAuthProvider, EmailSignInSheet } from './features/account/index.ts';
 import { createBrowserKeychain, createDeviceKeychain } from './platform/keychain.ts';
+import { createPhotoPicker } from './platform/photo-picker.ts';
 import type { Services } from './platform/services.ts';
 
 export function createProductionServices(apiUrl: string): Services {
   const isBrowser = Platform.OS === 'web';
+  const sessionKeychain = isBrowser ? createBrowserKeychain(localStorage) : createDeviceKeychain();
   return {
     apiUrl,
-    sessionKeychain: isBrowser ? createBrowserKeychain(localStorage) : createDeviceKeychain(),
+    authProvider: createBackendAuthProvider({
+      apiUrl,
+      keychain: sessionKeychain,
+      SignInForm: EmailSignInSheet,
+    }),
+    photoPicker: createPhotoPicker(),
+    sessionKeychain,
     credentialKeychain: isBrowser ? createBrowserKeychain(sessionStorage) : createDeviceKeychain(),
   };
 }

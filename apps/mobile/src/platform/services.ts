@@ -1,10 +1,14 @@
+import type { AuthProvider } from './auth-provider.ts';
 import type { Keychain } from './keychain.ts';
+import type { PhotoPicker } from './photo-picker.ts';
 import { createRequiredContext } from './required-context.ts';
 
 /** What an entry point hands to the app: everything that differs by platform, or in development. */
 export interface Services {
   /** The backend's origin, without a trailing slash. */
   apiUrl: string;
+  authProvider: AuthProvider;
+  photoPicker: PhotoPicker;
   sessionKeychain: Keychain;
   /** Holds media-server credentials. In a browser they last as long as the tab. */
   credentialKeychain: Keychain;
