@@ -5,6 +5,7 @@ import {
   createCatalogueFeature,
   type CatalogueProvider,
 } from './features/catalogue/index.ts';
+import { createLibraryFeature, findTrackedTitleKeys } from './features/library/index.ts';
 import { registerHealthRoute } from './platform/http/health.ts';
 import { createHttpApp } from './platform/http/http-app.ts';
 import { createRouter } from './platform/http/router.ts';
@@ -36,7 +37,8 @@ export async function createServer(parts: ServerParts): Promise<Server> {
   const catalogue = createCatalogue(platform, parts.catalogueProvider);
   const features: Feature[] = [
     createAccountFeature(platform, parts),
-    createCatalogueFeature(platform, catalogue, []),
+    createCatalogueFeature(platform, catalogue, [findTrackedTitleKeys]),
+    createLibraryFeature(platform),
   ];
 
   const app = await createHttpApp(platform.logger, parts.trustProxy);

@@ -1,3 +1,4 @@
+export * from './action-context.ts';
 export * from './activity.ts';
 export * from './cursor.ts';
 export * from './diff.ts';

@@ -1,0 +1,81 @@
+import type { MemberRecord, TitleRecord } from '@tracker/core/library';
+import {
+  createEndCursor,
+  createStartCursor,
+  isTitleTracked,
+  unpackRecord,
+  type Cursor,
+  type Patch,
+  type SyncReply,
+} from '@tracker/core/sync';
+import { isEqual } from 'es-toolkit';
+import type { Database } from '../../platform/database/connection.ts';
+import type { Platform } from '../../platform/platform.ts';
+import { readTrackedTitles } from '../catalogue/index.ts';
+import { writeParsedPatches } from './patches.ts';
+import { PAGE_SIZE, readHead, readPage, type LibraryHead } from './queries.ts';
+
+type Page = Omit<SyncReply, 'refusals' | 'server_time'>;
+
+const INITIAL_CURSOR = createStartCursor({ version: 0, token: '' });
+
+function createEmptyPage(head: LibraryHead): Page {
+  return {
+    cursor: createEndCursor(head),
+    is_restored: false,
+    has_more: false,
+    records: [],
+    titles: [],
+    member_record: null,
+    inbox_version: head.inbox_version,
+  };
+}
+
+async function pullPage(db: Database, userId: string, cursor: Cursor): Promise<Page> {
+  const row = await readPage(db, userId, cursor);
+  const page = createEmptyPage(row);
+  if (!row.is_checkpoint_known) {
+    return { ...page, cursor: createStartCursor(row), is_restored: true, has_more: true };
+  }
+
+  const titleKeys = [];
+  for (const [packedRecord, version, titleVersion] of row.entries) {
+    const record = unpackRecord<TitleRecord>(packedRecord);
+    page.records.push(record);
+    if (titleVersion > cursor.title_version && isTitleTracked(record)) {
+      titleKeys.push(record.title_key);
+    }
+    if (page.records.length === PAGE_SIZE) {
+      page.has_more = true;
+      page.cursor = {
+        ...page.cursor,
+        record_version: version,
+        title_version: cursor.title_version,
+      };
+    }
+  }
+  page.titles = [...(await readTrackedTitles(db, titleKeys)).values()];
+  page.member_record = row.member_record && unpackRecord<MemberRecord>(row.member_record);
+  return page;
+}
+
+export async function syncLibrary(
+  platform: Platform,
+  userId: string,
+  request: { cursor: Cursor | null; patches: (Patch | null)[] },
+): Promise<SyncReply> {
+  const { db, getNow } = platform;
+  const cursor = request.cursor ?? INITIAL_CURSOR;
+  const write =
+    request.patches.length > 0
+      ? await writeParsedPatches(platform, userId, request.patches)
+      : undefined;
+  const head = write?.head ?? (await readHead(db, userId));
+
+  // A device that had everything before its own patches gets the same records by merging them.
+  const isDeviceCurrent =
+    isEqual(cursor, createEndCursor(write?.previousHead ?? head)) &&
+    !write?.outdatedTitleKeys.length;
+  const page = isDeviceCurrent ? createEmptyPage(head) : await pullPage(db, userId, cursor);
+  return { ...page, refusals: write?.update.refusals ?? [], server_time: getNow() };
+}

@@ -1,0 +1,106 @@
+import { groupBy } from 'es-toolkit';
+import { CompiledQuery, type Selectable } from 'kysely';
+import type { Database } from '../../platform/database/connection.ts';
+import { executePrepared } from '../../platform/database/prepared.ts';
+import type { LibraryTables } from '../../platform/database/tables/library.ts';
+import type { LibraryHead } from './queries.ts';
+
+const PRIMARY_KEYS = {
+  library_checkpoints: 'user_id, version',
+  entries: 'user_id, title_key',
+  episode_marks: 'user_id, title_key, season, episode',
+  viewings: 'user_id, title_key, id',
+  list_items: 'user_id, title_key, list_id',
+  activities: 'user_id, title_key, local_date',
+  top_tens: 'user_id',
+  top_ten_items: 'user_id, position',
+  lists: 'user_id, id',
+  reading_goals: 'user_id, year',
+};
+
+type TableName = keyof typeof PRIMARY_KEYS;
+export type Row<Table extends TableName> = Omit<Selectable<LibraryTables[Table]>, 'user_id'>;
+
+export interface RowChange {
+  operation: 'upsert' | 'delete';
+  table: TableName;
+  row: object;
+}
+
+export function createUpsert<Table extends TableName>(table: Table, row: Row<Table>): RowChange {
+  return { operation: 'upsert', table, row };
+}
+
+/** Deletes the member's rows that match every column of `row`. */
+export function createDelete<Table extends TableName>(
+  table: Table,
+  row: Partial<Row<Table>>,
+): RowChange {
+  return { operation: 'delete', table, row };
+}
+
+// Yields one row if the library is still at the head that was read, and holds its row lock.
+const GUARD_SQL = `guard as (
+  insert into libraries (user_id, version, token, member_record_version, record_count)
+  values ($1, $2, $3, $4, $5)
+  on conflict (user_id) do update
+  set version = $2, token = $3, member_record_version = $4, record_count = $5
+  where libraries.token = $6
+  returning version
+)`;
+
+function createChangeSql({ operation, table, row }: RowChange, parameterIndex: number): string {
+  const columns = Object.keys(row);
+  const source = `guard, json_populate_recordset(null::${table}, $${parameterIndex}) as change`;
+  if (operation === 'delete') {
+    const conditions = columns.map((column) => `and ${table}.${column} = change.${column}`);
+    return `delete from ${table} using ${source} where ${table}.user_id = $1 ${conditions.join(' ')}`;
+  }
+  const assignments = columns.map((column) => `${column} = excluded.${column}`);
+  return `insert into ${table} (user_id, ${columns.join()}) select $1, ${columns.join()} from ${source}
+    on conflict (${PRIMARY_KEYS[table]}) do update set ${assignments.join()}`;
+}
+
+function getGroupKey({ operation, table, row }: RowChange): string {
+  return operation === 'upsert' ? table : `${table} delete ${Object.keys(row).join()}`;
+}
+
+/** A tap changes at most this many groups. Larger combinations are too many to keep prepared. */
+const MAX_PREPARED_GROUP_COUNT = 4;
+
+/**
+ * Moves the library from `previousHead` to `head` and applies `changes`, in one atomic statement.
+ * Returns false, and writes nothing, when another write has replaced `previousHead`.
+ */
+export async function writeChanges(
+  db: Database,
+  userId: string,
+  { previousHead, head }: { previousHead: LibraryHead; head: LibraryHead },
+  changes: RowChange[],
+): Promise<boolean> {
+  const clauses = [GUARD_SQL];
+  const parameters: unknown[] = [
+    userId,
+    head.version,
+    head.token,
+    head.member_record_version,
+    head.record_count,
+    previousHead.token,
+  ];
+  const groups = Object.values(groupBy(changes, getGroupKey));
+  for (const group of groups) {
+    const [firstChange] = group;
+    if (!firstChange) continue;
+    parameters.push(JSON.stringify(group.map(({ row }) => row)));
+    clauses.push(
+      `change_${clauses.length} as (${createChangeSql(firstChange, parameters.length)})`,
+    );
+  }
+
+  const query = CompiledQuery.raw(`with ${clauses.join()} select version from guard`, parameters);
+  const rows =
+    groups.length <= MAX_PREPARED_GROUP_COUNT
+      ? await executePrepared(db, query)
+      : (await db.executeQuery(query)).rows;
+  return rows.length > 0;
+}
