@@ -7,7 +7,7 @@ import {
   type CatalogueDataSet,
   type DataSetTitle,
 } from '../../dev/sample-catalogue/index.ts';
-import { startLocalServer, type LocalReply, type LocalRequest } from './local-server.ts';
+import { startLocalServer, type LocalReply, type LocalRequest } from '../../dev/local-server.ts';
 import { createTitleControls } from './title-controls.ts';
 
 type Query = LocalRequest['query'];

@@ -1,5 +1,5 @@
 import type { DataSetTitle } from '../../../dev/sample-catalogue/index.ts';
-import type { LocalRequest } from '../local-server.ts';
+import type { LocalRequest } from '../../../dev/local-server.ts';
 import { hasTmdbGenre } from './genres.ts';
 
 type Query = LocalRequest['query'];

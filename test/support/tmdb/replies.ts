@@ -1,6 +1,6 @@
 import { getSourceId } from '@tracker/core/catalogue';
 import type { DataSetPlatform, DataSetTitle } from '../../../dev/sample-catalogue/index.ts';
-import type { LocalReply } from '../local-server.ts';
+import type { LocalReply } from '../../../dev/local-server.ts';
 import { getTmdbGenres } from './genres.ts';
 
 const PAGE_SIZE = 20;

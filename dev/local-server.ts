@@ -27,6 +27,27 @@ export interface RequestFilter {
   count?: number;
 }
 
+export interface LocalServerOptions {
+  /** An address of this machine. Defaults to loopback. */
+  host?: string;
+  /** Defaults to a free port. */
+  port?: number;
+  /** Answers CORS preflights, for a server that the web build calls directly. */
+  isCorsEnabled?: boolean;
+}
+
+export interface LocalServer {
+  url: string;
+  requests: LocalRequest[];
+  /** Answers with `reply`, or with that HTTP status, until the returned function is called. */
+  failRequests(reply?: number | LocalReply, filter?: RequestFilter): () => void;
+  /** Leaves requests pending until the returned function is called, then answers them normally. */
+  holdRequests(filter?: RequestFilter): () => void;
+  /** Removes every fault and clears the request log. */
+  reset(): void;
+  stop(): Promise<void>;
+}
+
 type RequestHandler = (request: LocalRequest) => LocalReply | Promise<LocalReply>;
 
 interface Interceptor {
@@ -36,31 +57,41 @@ interface Interceptor {
   remove(): void;
 }
 
-function isIntercepted(request: LocalRequest, { match, remainingCount }: Interceptor) {
+function isIntercepted(request: LocalRequest, { match, remainingCount }: Interceptor): boolean {
   if (remainingCount === 0) return false;
   return match instanceof RegExp ? match.test(request.path) : (match?.(request) ?? true);
 }
 
-function sendReply(response: ServerResponse, { status = 200, headers, body = '' }: LocalReply) {
+function sendReply(
+  response: ServerResponse,
+  { status = 200, headers, body = '' }: LocalReply,
+): void {
   const isText = typeof body === 'string';
   const contentType = isText ? 'text/html; charset=utf-8' : 'application/json; charset=utf-8';
   response.writeHead(status, { 'content-type': contentType, ...headers });
   response.end(isText ? body : JSON.stringify(body));
 }
 
-/** An HTTP server on loopback, with a request log and fault injection. */
-export async function startLocalServer(handleRequest: RequestHandler) {
+/** An HTTP server on this machine, with a request log and fault injection. */
+export async function startLocalServer(
+  handleRequest: RequestHandler,
+  { host = '127.0.0.1', port = 0, isCorsEnabled = false }: LocalServerOptions = {},
+): Promise<LocalServer> {
   const requests: LocalRequest[] = [];
   const interceptors = new Set<Interceptor>();
 
-  function getReply(request: LocalRequest) {
+  function getReply(request: LocalRequest): LocalReply | Promise<LocalReply> {
     const interceptor = [...interceptors].find((candidate) => isIntercepted(request, candidate));
     if (!interceptor) return handleRequest(request);
     interceptor.remainingCount -= 1;
     return interceptor.handleRequest(request);
   }
 
-  function addInterceptor(handler: RequestHandler, filter: RequestFilter, onRemove?: () => void) {
+  function addInterceptor(
+    handler: RequestHandler,
+    filter: RequestFilter,
+    onRemove?: () => void,
+  ): () => void {
     const interceptor: Interceptor = {
       match: filter.match,
       remainingCount: filter.count ?? Infinity,
@@ -75,6 +106,11 @@ export async function startLocalServer(handleRequest: RequestHandler) {
   }
 
   const server = createServer(async (message, response) => {
+    if (isCorsEnabled) {
+      response.setHeader('access-control-allow-origin', '*');
+      response.setHeader('access-control-allow-headers', '*, authorization');
+      if (message.method === 'OPTIONS') return sendReply(response, { status: 204 });
+    }
     try {
       const url = new URL(`http://127.0.0.1${message.url}`);
       const request: LocalRequest = {
@@ -93,23 +129,20 @@ export async function startLocalServer(handleRequest: RequestHandler) {
   });
   // Closing an idle connection races with a client that reuses it.
   server.keepAliveTimeout = 0;
-  await once(server.listen(0, '127.0.0.1'), 'listening');
+  await once(server.listen(port, host), 'listening');
 
   return {
-    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    url: `http://${host}:${(server.address() as AddressInfo).port}`,
     requests,
-    /** Answers with `reply`, or with that HTTP status, until the returned function is called. */
-    failRequests(reply: number | LocalReply = 503, filter: RequestFilter = {}) {
+    failRequests(reply = 503, filter = {}) {
       return addInterceptor(() => (typeof reply === 'number' ? { status: reply } : reply), filter);
     },
-    /** Leaves requests pending until the returned function is called, then answers them normally. */
-    holdRequests(filter: RequestFilter = {}) {
+    holdRequests(filter = {}) {
       const controller = new AbortController();
       const release = once(controller.signal, 'abort');
       const handler: RequestHandler = (request) => release.then(() => handleRequest(request));
       return addInterceptor(handler, filter, () => controller.abort());
     },
-    /** Removes every fault and clears the request log. */
     reset() {
       for (const interceptor of interceptors) interceptor.remove();
       requests.length = 0;
@@ -121,5 +154,3 @@ export async function startLocalServer(handleRequest: RequestHandler) {
     },
   };
 }
-
-export type LocalServer = Awaited<ReturnType<typeof startLocalServer>>;
