@@ -1,5 +1,5 @@
 import { uniqBy } from 'es-toolkit';
-import { createTitleKey, type TitleKey } from '../catalogue/index.ts';
+import type { TitleKey } from '../catalogue/index.ts';
 import type { ServerItem } from './server-item.ts';
 
 /** One of the titles of a type that share a normalised name. */
@@ -31,7 +31,7 @@ export interface ItemMatch {
   unverifiedName: string | null;
 }
 
-type MatchableItem = Omit<ServerItem, 'server_item_id'>;
+type MatchableItem = Omit<ServerItem, 'server_item_id' | 'type' | 'tmdb_id'>;
 
 /** One result for each external id that both sides have. */
 function compareExternalIds(item: MatchableItem, title: CandidateTitle): boolean[] {
@@ -69,14 +69,14 @@ function matchByName(item: MatchableItem, candidates: MatchCandidates): ItemMatc
   return null;
 }
 
-/** Matches by external id, and otherwise by name and year. Any ambiguity gives null. */
+/**
+ * Matches an item that has no TMDB id: by its IMDb or TVDB id, and otherwise by name and year.
+ * Any ambiguity gives null.
+ */
 export function matchServerItem(
   item: MatchableItem,
   candidates: MatchCandidates,
 ): ItemMatch | null {
-  if (item.tmdb_id !== null) {
-    return { titleKey: createTitleKey(item.type, item.tmdb_id), unverifiedName: null };
-  }
   const { cachedTitles } = candidates;
   const titleWithId = cachedTitles.find((title) => compareExternalIds(item, title).includes(true));
   if (titleWithId) return { titleKey: titleWithId.key, unverifiedName: null };

@@ -5,7 +5,7 @@ import { MAX_ITEMS_PER_LINK, MAX_ITEMS_PER_UPLOAD, serverItemSchema } from './se
 import { serverKindSchema } from './server-kind.ts';
 import { serverLinkInputSchema, serverLinkSchema } from './server-link.ts';
 
-const linkParamsSchema = z.object({ id: z.uuid() });
+const linkParamsSchema = z.object({ id: z.uuid().toLowerCase() });
 const syncParamsSchema = linkParamsSchema.extend({
   sync_number: z.coerce.number<number>().pipe(z.int32().positive()),
 });

@@ -1,0 +1,95 @@
+import type { TitleKey } from '@tracker/core/catalogue';
+import { DAY_MS, normalizeText } from '@tracker/core/common';
+import type { Namesake } from '@tracker/core/media-servers';
+import { uniqBy } from 'es-toolkit';
+import { sql } from 'kysely';
+import { z } from 'zod';
+import type { JobDefinition } from '../../platform/jobs.ts';
+import type { Platform } from '../../platform/platform.ts';
+import type { Catalogue, RequestPriority } from '../catalogue/index.ts';
+import { matchUnidentifiedItems, type LinkedItemMatch } from './item-matches.ts';
+
+/** A remake can be announced later, and TMDB's terms limit how long its data is kept. */
+const NAME_SEARCH_LIFETIME_MS = 90 * DAY_MS;
+const MAX_SEARCHES_PER_JOB = 200;
+
+export const searchLibraryNamesJob: JobDefinition<{ user_id: string }> = {
+  name: 'search_server_item_names',
+  payloadSchema: z.object({ user_id: z.uuid() }),
+};
+
+export interface UnverifiedName {
+  /** The only cached title that has the name. */
+  titleKey: TitleKey;
+  normalizedTitle: string;
+}
+
+export function listUnverifiedNames(matches: LinkedItemMatch[]): UnverifiedName[] {
+  const names = matches.flatMap(({ titleKey, unverifiedName }) =>
+    unverifiedName === null ? [] : [{ titleKey, normalizedTitle: unverifiedName }],
+  );
+  return uniqBy(names, ({ titleKey, normalizedTitle }) => `${titleKey} ${normalizedTitle}`);
+}
+
+/** Records every catalogue title with one name. The result serves all members. */
+export async function searchName(
+  { db, getNow }: Platform,
+  catalogue: Catalogue,
+  { titleKey, normalizedTitle }: UnverifiedName,
+  priority: RequestPriority,
+): Promise<void> {
+  const title = await db
+    .selectFrom('titles')
+    .select(['type', 'title', 'original_title'])
+    .where('key', '=', titleKey)
+    .executeTakeFirst();
+  if (!title || title.type === 'book') return;
+
+  const findSpelling = (candidate: typeof title): string | null | undefined =>
+    [candidate.title, candidate.original_title].find(
+      (name) => name !== null && normalizeText(name) === normalizedTitle,
+    );
+  const query = findSpelling(title) ?? normalizedTitle;
+  const results = await catalogue.searchTitles({ type: title.type, query }, priority);
+  const namesakes = results
+    .filter(findSpelling)
+    .map(({ id, year }): Namesake => ({ key: id, year }));
+  await db
+    .insertInto('searched_title_names')
+    .values({
+      normalized_title: normalizedTitle,
+      type: title.type,
+      namesakes: JSON.stringify(namesakes),
+      searched_at: new Date(getNow()),
+    })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+/** Settles unverified matches of library titles, so that the Library filter needs no title opened. */
+export async function searchLibraryNames(
+  platform: Platform,
+  catalogue: Catalogue,
+  userId: string,
+): Promise<void> {
+  const names = listUnverifiedNames(await matchUnidentifiedItems(platform.db, userId));
+  const entries = await platform.db
+    .selectFrom('entries')
+    .select('title_key')
+    .where('user_id', '=', userId)
+    .where('title_key', '=', sql<string>`any(${names.map(({ titleKey }) => titleKey)})`)
+    .where('added_at', 'is not', null)
+    .limit(MAX_SEARCHES_PER_JOB)
+    .execute();
+  const libraryKeys = new Set(entries.map((entry) => entry.title_key));
+  for (const name of names.filter(({ titleKey }) => libraryKeys.has(titleKey))) {
+    await searchName(platform, catalogue, name, 'background');
+  }
+}
+
+export async function deleteExpiredNameSearches({ db, getNow }: Platform): Promise<void> {
+  await db
+    .deleteFrom('searched_title_names')
+    .where('searched_at', '<', new Date(getNow() - NAME_SEARCH_LIFETIME_MS))
+    .execute();
+}
