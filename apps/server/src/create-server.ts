@@ -6,6 +6,7 @@ import {
   type CatalogueProvider,
 } from './features/catalogue/index.ts';
 import { createLibraryFeature, findTrackedTitleKeys } from './features/library/index.ts';
+import { createMediaServersFeature } from './features/media-servers/index.ts';
 import { registerHealthRoute } from './platform/http/health.ts';
 import { createHttpApp } from './platform/http/http-app.ts';
 import { createRouter } from './platform/http/router.ts';
@@ -39,6 +40,7 @@ export async function createServer(parts: ServerParts): Promise<Server> {
     createAccountFeature(platform, parts),
     createCatalogueFeature(platform, catalogue, [findTrackedTitleKeys]),
     createLibraryFeature(platform),
+    createMediaServersFeature(platform, catalogue),
   ];
 
   const app = await createHttpApp(platform.logger, parts.trustProxy);

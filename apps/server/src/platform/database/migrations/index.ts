@@ -3,6 +3,7 @@ import * as platform from './001-platform.ts';
 import * as account from './002-account.ts';
 import * as catalogue from './003-catalogue.ts';
 import * as library from './004-library.ts';
+import * as mediaServers from './008-media-servers.ts';
 
 /** Applied in name order. A released migration never changes: add a new one. */
 export const migrations: Record<string, Migration> = {
@@ -10,4 +11,5 @@ export const migrations: Record<string, Migration> = {
   '002-account': account,
   '003-catalogue': catalogue,
   '004-library': library,
+  '008-media-servers': mediaServers,
 };
