@@ -56,8 +56,8 @@ export const importItemSchema = z.object({
   /** The title may be a film or a series: Letterboxd lists mini-series as films. */
   is_type_uncertain: z.boolean(),
   /**
-   * The row names one episode and no series, as IMDb's do. The series is found through the id in
-   * `episodes`. `title`, `year` and `rating` describe the episode and do not apply to the series.
+   * The row names one episode and no series, as IMDb's do. `ids`, `title`, `year` and `rating`
+   * describe the episode, and `alternative_titles` holds the possible titles of its series.
    */
   is_episode: z.boolean(),
   /** Empty when the source gives only an id. */

@@ -1,3 +1,20 @@
+export { applyImportItem, applyMemberValues, type AppliedItem } from './apply/apply-import.ts';
+export type { ImportContext, ImportTarget } from './apply/import-context.ts';
+export {
+  undoMemberImport,
+  undoTitleImport,
+  type RemainingItem,
+  type RemainingMemberValues,
+} from './apply/undo-import.ts';
+export { createExportArchive } from './export/export-archive.ts';
+export {
+  createExportDocument,
+  exportDocumentSchema,
+  type ExportDocument,
+  type ExportInput,
+} from './export/export-document.ts';
+export { ImportError } from './files/import-error.ts';
+export { assertPickedSize, type PickedFile } from './files/picked-files.ts';
 export {
   createImportItem,
   FILE_SOURCE_LABELS,
@@ -7,5 +24,8 @@ export {
   type ImportEpisode,
   type ImportItem,
 } from './import-item.ts';
+export { summarizeImport, type ImportSummary } from './import-summary.ts';
 export { memberValuesSchema, type MemberValues } from './library-values.ts';
 export { IMPORT_LIMITS } from './limits.ts';
+export { readImportFiles, type ImportContent } from './read-import.ts';
+export type { ImportWarning, SkippedRow } from './sources/collector.ts';

@@ -1,0 +1,119 @@
+import { isUndefined, mapValues, omitBy } from 'es-toolkit';
+import {
+  isInLibrary,
+  UNKNOWN_DATE,
+  type MemberRecord,
+  type TitleRecord,
+  type Viewing,
+} from '../../library/index.ts';
+import type { ImportItem } from '../import-item.ts';
+import type { MemberValues, TitleValues } from '../library-values.ts';
+import { isFurtherStatus } from '../precedence.ts';
+import { createImportedCell, fillCell, fillCellMap, type ValueCombiner } from './fill-cells.ts';
+import type { ImportContext, ImportTarget } from './import-context.ts';
+import { createItemValues, getMarkKey } from './item-values.ts';
+import { combineViewings, createViewingIdResolver } from './item-viewings.ts';
+
+export interface AppliedItem {
+  outcome: 'imported' | 'already_there';
+  /** Null when the outcome is `already_there`. */
+  titlePatch: TitleRecord | null;
+  /** Episodes that cannot be marked, because neither the source nor the matcher numbered them. */
+  unnumberedEpisodeCount: number;
+}
+
+type TitleCells = Omit<TitleRecord, 'title_key' | 'removed_at'>;
+
+const combineStatuses: ValueCombiner<NonNullable<TitleValues['status']>> = (stored, added) => {
+  if (stored.choice !== added.choice)
+    return isFurtherStatus(added.choice, stored.choice) ? added : stored;
+  return (added.finished_at ?? 0) > (stored.finished_at ?? 0) ? added : stored;
+};
+
+const combineMarks: ValueCombiner<string> = (stored, added) =>
+  stored === UNKNOWN_DATE ? added : stored;
+
+function fillEntryCells(record: TitleRecord, values: TitleValues, source: number): TitleCells {
+  const resolveViewingId = createViewingIdResolver(record.viewings);
+  const viewings = Object.entries(values.viewings).map(
+    ([viewingId, viewing]): [string, Viewing] => [
+      resolveViewingId(viewingId, viewing.viewed_on),
+      viewing,
+    ],
+  );
+  const isNewEntry = values.is_in_library && !isInLibrary(record);
+  return {
+    added_at: isNewEntry ? createImportedCell(values.added_at, source) : undefined,
+    status: fillCell(record.status, values.status, source, combineStatuses),
+    rating: fillCell(record.rating, values.rating, source),
+    comment: fillCell(record.comment, values.comment, source),
+    reading_progress: fillCell(record.reading_progress, values.reading_progress, source),
+    page_count: fillCell(record.page_count, values.page_count, source),
+    marks: fillCellMap(record.marks, Object.entries(values.marks), source, combineMarks),
+    viewings: fillCellMap(record.viewings, viewings, source, combineViewings),
+  };
+}
+
+/** The patch for one matched item. It only fills cells that the member has not set or cleared. */
+export function applyImportItem(
+  item: ImportItem,
+  target: ImportTarget,
+  context: ImportContext,
+): AppliedItem {
+  const { title, record, memberRecord } = target;
+  const { source, areNewEntriesPrivate } = context;
+  const values = item.exported_values ?? createItemValues(item, target, context);
+
+  // A removal outranks every import stamp, so the merge would drop these cells.
+  const entryCells = record.removed_at ? {} : fillEntryCells(record, values, source);
+  const isPrivate = areNewEntriesPrivate && entryCells.added_at ? true : values.is_private;
+  const listPositions = Object.entries(values.list_positions).filter(
+    ([listId]) => memberRecord.lists?.[listId]?.value !== null,
+  );
+  const cells: TitleCells = omitBy(
+    {
+      ...entryCells,
+      is_private: fillCell(record.is_private, isPrivate, source),
+      list_positions: fillCellMap(record.list_positions, listPositions, source),
+    },
+    isUndefined,
+  );
+
+  const hasChanges = Object.keys(cells).length > 0;
+  return {
+    outcome: hasChanges ? 'imported' : 'already_there',
+    titlePatch: hasChanges ? { title_key: record.title_key, ...cells } : null,
+    unnumberedEpisodeCount: item.episodes.filter(
+      (episode) => getMarkKey(episode, title.schedule) === null,
+    ).length,
+  };
+}
+
+/** The patch for an import's lists, Top 10 and reading goals. Empty when nothing is new. */
+export function applyMemberValues(
+  values: MemberValues,
+  memberRecord: MemberRecord,
+  { source, areNewEntriesPrivate }: ImportContext,
+): MemberRecord {
+  // Only our own export has shared lists, which the member chose to share in this app.
+  const lists = mapValues(values.lists, (list) => ({
+    ...list,
+    is_shared: list.is_shared && !areNewEntriesPrivate,
+  }));
+  return omitBy(
+    {
+      top_ten: fillCell(
+        memberRecord.top_ten,
+        values.top_ten.length > 0 ? values.top_ten : null,
+        source,
+      ),
+      lists: fillCellMap(memberRecord.lists, Object.entries(lists), source),
+      reading_goals: fillCellMap(
+        memberRecord.reading_goals,
+        Object.entries(values.reading_goals),
+        source,
+      ),
+    },
+    isUndefined,
+  );
+}

@@ -1,0 +1,101 @@
+import {
+  combineMemberCells,
+  combineTitleCells,
+  isInLibrary,
+  mergeMemberRecords,
+  mergeTitleRecords,
+  type Cell,
+  type CellCombiner,
+  type MemberRecord,
+  type TitleRecord,
+} from '../../library/index.ts';
+import type { ImportItem } from '../import-item.ts';
+import type { MemberValues } from '../library-values.ts';
+import { applyImportItem, applyMemberValues } from './apply-import.ts';
+import type { ImportContext, ImportTarget } from './import-context.ts';
+
+/** An item of an import that stays, with the context in which it was applied. */
+export interface RemainingItem {
+  item: ImportItem;
+  context: ImportContext;
+}
+
+export interface RemainingMemberValues {
+  values: MemberValues;
+  context: ImportContext;
+}
+
+function createSourceFilter(removedSources: number[]): CellCombiner {
+  return (cell) =>
+    cell?.source !== undefined && removedSources.includes(cell.source) ? undefined : cell;
+}
+
+/** A cell with a value that only an entry in the library can have. */
+function findEntryCell(record: TitleRecord): Cell<unknown> | undefined {
+  const { status, rating, comment, reading_progress, marks = {}, viewings = {} } = record;
+  const cells = [
+    status,
+    rating,
+    comment,
+    reading_progress,
+    ...Object.values(marks),
+    ...Object.values(viewings),
+  ];
+  return cells.find((cell) => cell !== undefined && cell.value !== null);
+}
+
+/**
+ * The record without the import `source`. It replaces the stored record: cells are deleted rather
+ * than cleared, so the same file can be imported again.
+ *
+ * `remainingItems` holds, oldest first, all items that other imports matched to this title. They
+ * are applied again, because they wrote nothing where `source` had written first.
+ */
+export function undoTitleImport(
+  source: number,
+  target: ImportTarget,
+  remainingItems: RemainingItem[],
+): TitleRecord {
+  const storedRecord = target.record;
+  const removedSources = [source, ...remainingItems.map(({ context }) => context.source)];
+  let record = combineTitleCells(storedRecord, storedRecord, createSourceFilter(removedSources));
+  if (storedRecord.removed_at) record.removed_at = storedRecord.removed_at;
+
+  for (const { item, context } of remainingItems) {
+    const { titlePatch } = applyImportItem(item, { ...target, record }, context);
+    if (titlePatch) record = mergeTitleRecords(record, titlePatch);
+  }
+
+  const entryCell = record.added_at ?? findEntryCell(record);
+  if (!entryCell) return record;
+  // The entry stays, so it needs added_at and must not become visible to friends.
+  const entrySource = entryCell.source ?? source;
+  if (!isInLibrary(record) && storedRecord.added_at)
+    record.added_at = { ...storedRecord.added_at, source: entrySource };
+  if (!record.is_private && storedRecord.is_private?.value)
+    record.is_private = { ...storedRecord.is_private, source: entrySource };
+  return record;
+}
+
+/**
+ * The member record without the import `source`, to replace the stored one. Call it after
+ * `undoTitleImport`: a list stays if it is in `usedListIds`, the lists that still hold a title.
+ */
+export function undoMemberImport(
+  source: number,
+  memberRecord: MemberRecord,
+  usedListIds: ReadonlySet<string>,
+  remainingImports: RemainingMemberValues[],
+): MemberRecord {
+  const usedLists = Object.fromEntries(
+    Object.entries(memberRecord.lists ?? {}).filter(([listId]) => usedListIds.has(listId)),
+  );
+  let record = mergeMemberRecords(
+    combineMemberCells(memberRecord, memberRecord, createSourceFilter([source])),
+    { lists: usedLists },
+  );
+  for (const { values, context } of remainingImports) {
+    record = mergeMemberRecords(record, applyMemberValues(values, record, context));
+  }
+  return record;
+}
