@@ -11,6 +11,11 @@ export const MAX_SEARCH_LENGTH = 200;
 
 export type SearchType = TitleType | 'all';
 
+const searchTypeSchema = z
+  .enum([...TITLE_TYPES, 'all', ''])
+  .optional()
+  .transform((type): SearchType => type || 'all');
+
 /** A path's `id` is the source's id (`438631`), or a search result's `id` (`film:438631`). */
 export function getTitleKeyFromPath(type: TitleType, id: string): string {
   return id.startsWith(`${type}:`) ? id : `${type}:${id}`;
@@ -39,11 +44,17 @@ export const searchTitlesRoute = defineRoute({
     query: createTextSchema(MAX_SEARCH_LENGTH)
       .trim()
       .min(MIN_SEARCH_LENGTH, `Enter at least ${MIN_SEARCH_LENGTH} characters`),
-    type: z
-      .enum([...TITLE_TYPES, 'all', ''])
-      .optional()
-      .transform((type): SearchType => type || 'all'),
+    type: searchTypeSchema,
   }),
+  reply: searchResultsSchema,
+});
+
+export const listCataloguePopularRoute = defineRoute({
+  method: 'GET',
+  path: '/catalogue/popular',
+  summary: 'List the titles that are popular in the catalogues',
+  access: 'session',
+  query: z.object({ type: searchTypeSchema }),
   reply: searchResultsSchema,
 });
 

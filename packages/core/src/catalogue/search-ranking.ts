@@ -6,8 +6,8 @@ import type { TitleSummary } from './title.ts';
  * Merges lists that their sources have already ranked. Scores of different sources cannot be
  * compared, so the lists take turns, and within a turn a title equal to `query` comes first.
  */
-export function mergeSearchResults(lists: TitleSummary[][], query: string): TitleSummary[] {
-  const normalizedQuery = normalizeText(query);
+export function mergeRankedLists(lists: TitleSummary[][], query?: string): TitleSummary[] {
+  const normalizedQuery = query && normalizeText(query);
   const rankedTitles = lists.flatMap((titles) => titles.map((title, rank) => ({ title, rank })));
   return sortBy(rankedTitles, [
     'rank',

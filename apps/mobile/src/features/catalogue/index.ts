@@ -1,3 +1,4 @@
+export { deleteCatalogueCache } from './device-cache.ts';
 export {
   useFetchTitleDetails,
   useOffers,
@@ -5,3 +6,7 @@ export {
   useStreamingServices,
   useTitleDetails,
 } from './queries.ts';
+export { SearchScreen } from './SearchScreen.tsx';
+export { ServiceLogo } from './ServiceLogo.tsx';
+export { StreamingServicesScreen } from './StreamingServicesScreen.tsx';
+export { WhereToWatch } from './WhereToWatch.tsx';

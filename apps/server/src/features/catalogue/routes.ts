@@ -3,16 +3,19 @@ import {
   getSeasonRoute,
   getTitleDetailsRoute,
   getTitleKeyFromPath,
+  listCataloguePopularRoute,
   listCatalogueUpcomingRoute,
   listStreamingServicesRoute,
   searchTitlesRoute,
   TITLE_TYPES,
+  type SearchType,
+  type TitleType,
 } from '@tracker/core/catalogue';
 import { ApiError, getLocalDate } from '@tracker/core/common';
 import type { Router, Session } from '../../platform/http/router.ts';
 import type { Platform } from '../../platform/platform.ts';
 import type { Catalogue } from './catalogue.ts';
-import { limitUncachedSearch, searchTypes } from './search.ts';
+import { getPopularResults, getSearchResults, limitUncachedSearch } from './search.ts';
 
 // For an account that has no profile yet.
 const DEFAULT_REGION = 'US';
@@ -22,16 +25,24 @@ function resolveRegion(requestedRegion: string | undefined, session: Session): s
   return requestedRegion ?? session.member?.region ?? DEFAULT_REGION;
 }
 
+function listTypes(type: SearchType): readonly TitleType[] {
+  return type === 'all' ? TITLE_TYPES : [type];
+}
+
 export function registerCatalogueRoutes(
   router: Router,
   platform: Platform,
   catalogue: Catalogue,
 ): void {
   router.addRoute(searchTitlesRoute, async ({ query: { query, type }, session }) => {
-    const types = type === 'all' ? TITLE_TYPES : [type];
+    const types = listTypes(type);
     await limitUncachedSearch(platform, session.userId, query, types);
-    return searchTypes(catalogue, query, types);
+    return getSearchResults(catalogue, query, types);
   });
+
+  router.addRoute(listCataloguePopularRoute, ({ query }) =>
+    getPopularResults(catalogue, listTypes(query.type)),
+  );
 
   router.addRoute(getTitleDetailsRoute, async ({ params }) => {
     const titleKey = getTitleKeyFromPath(params.type, params.id);

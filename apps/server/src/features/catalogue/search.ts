@@ -1,4 +1,4 @@
-import { mergeSearchResults, type SearchResults, type TitleType } from '@tracker/core/catalogue';
+import { mergeRankedLists, type SearchResults, type TitleType } from '@tracker/core/catalogue';
 import { MINUTE_MS } from '@tracker/core/common';
 import { withTimeout } from 'es-toolkit';
 import type { Platform } from '../../platform/platform.ts';
@@ -32,27 +32,43 @@ export async function limitUncachedSearch(
   await consumeRateLimit(platform, UNCACHED_SEARCH_LIMIT, userId);
 }
 
-/** Reports the types that failed or were too slow. Rejects only when every type fails. */
-export async function searchTypes(
+/** Omits the types that failed or were too slow. Rejects only when every type fails. */
+async function fetchTitlesByType(
+  types: readonly TitleType[],
+  fetchTitles: (type: TitleType) => Promise<ListedTitle[]>,
+): Promise<{ lists: ListedTitle[][]; unavailableTypes: TitleType[] }> {
+  const titlesByType = new Map<TitleType, ListedTitle[]>();
+  const calls = types.map(async (type) => titlesByType.set(type, await fetchTitles(type)));
+  try {
+    await withTimeout(() => Promise.allSettled(calls), SLOW_SOURCE_TIMEOUT_MS);
+  } catch {
+    // Past the timeout, the first type that succeeds is enough.
+    await Promise.allSettled([Promise.any(calls)]);
+  }
+  if (titlesByType.size === 0) throw createUnavailableError();
+  return {
+    lists: types.map((type) => titlesByType.get(type) ?? []),
+    unavailableTypes: types.filter((type) => !titlesByType.has(type)),
+  };
+}
+
+export async function getSearchResults(
   catalogue: Catalogue,
   query: string,
   types: readonly TitleType[],
 ): Promise<SearchResults> {
-  const titlesByType = new Map<TitleType, ListedTitle[]>();
-  const searches = types.map(async (type) => {
-    titlesByType.set(type, await catalogue.searchTitles({ query, type }, 'live'));
-  });
-  try {
-    await withTimeout(() => Promise.allSettled(searches), SLOW_SOURCE_TIMEOUT_MS);
-  } catch {
-    // Past the timeout, the first type that succeeds is enough.
-    await Promise.allSettled([Promise.any(searches)]);
-  }
-  if (titlesByType.size === 0) throw createUnavailableError();
+  const { lists, unavailableTypes } = await fetchTitlesByType(types, (type) =>
+    catalogue.searchTitles({ query, type }, 'live'),
+  );
+  return { results: mergeRankedLists(lists, query), unavailable_types: unavailableTypes };
+}
 
-  const lists = types.map((type) => titlesByType.get(type) ?? []);
-  return {
-    results: mergeSearchResults(lists, query),
-    unavailable_types: types.filter((type) => !titlesByType.has(type)),
-  };
+export async function getPopularResults(
+  catalogue: Catalogue,
+  types: readonly TitleType[],
+): Promise<SearchResults> {
+  const { lists, unavailableTypes } = await fetchTitlesByType(types, (type) =>
+    catalogue.listPopularTitles({ type, genre: null }, 'live'),
+  );
+  return { results: mergeRankedLists(lists), unavailable_types: unavailableTypes };
 }

@@ -1,0 +1,1 @@
+export { StreamingServicesScreen as default } from '../../../features/catalogue/index.ts';
