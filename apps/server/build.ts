@@ -8,7 +8,7 @@ const externalPackages = Object.keys(manifest.dependencies).filter(
 
 await build({
   absWorkingDir: import.meta.dirname,
-  entryPoints: ['main.ts'],
+  entryPoints: ['main.ts', 'operator.ts'],
   outdir: 'dist',
   bundle: true,
   platform: 'node',

@@ -5,8 +5,13 @@ import {
   createCatalogueFeature,
   type CatalogueProvider,
 } from './features/catalogue/index.ts';
+import { createFriendsFeature } from './features/friends/index.ts';
 import { createLibraryFeature, findTrackedTitleKeys } from './features/library/index.ts';
 import { createMediaServersFeature } from './features/media-servers/index.ts';
+import {
+  createRecommendationsFeature,
+  findRecommendedTitleKeys,
+} from './features/recommendations/index.ts';
 import { registerHealthRoute } from './platform/http/health.ts';
 import { createHttpApp } from './platform/http/http-app.ts';
 import { createRouter } from './platform/http/router.ts';
@@ -38,8 +43,10 @@ export async function createServer(parts: ServerParts): Promise<Server> {
   const catalogue = createCatalogue(platform, parts.catalogueProvider);
   const features: Feature[] = [
     createAccountFeature(platform, parts),
-    createCatalogueFeature(platform, catalogue, [findTrackedTitleKeys]),
+    createCatalogueFeature(platform, catalogue, [findTrackedTitleKeys, findRecommendedTitleKeys]),
     createLibraryFeature(platform),
+    createFriendsFeature(platform, parts),
+    createRecommendationsFeature(platform, catalogue),
     createMediaServersFeature(platform, catalogue),
   ];
 

@@ -3,6 +3,9 @@ import * as platform from './001-platform.ts';
 import * as account from './002-account.ts';
 import * as catalogue from './003-catalogue.ts';
 import * as library from './004-library.ts';
+import * as friends from './005-friends.ts';
+import * as recommendations from './006-recommendations.ts';
+import * as notifications from './007-notifications.ts';
 import * as mediaServers from './008-media-servers.ts';
 
 /** Applied in name order. A released migration never changes: add a new one. */
@@ -11,5 +14,8 @@ export const migrations: Record<string, Migration> = {
   '002-account': account,
   '003-catalogue': catalogue,
   '004-library': library,
+  '005-friends': friends,
+  '006-recommendations': recommendations,
+  '007-notifications': notifications,
   '008-media-servers': mediaServers,
 };

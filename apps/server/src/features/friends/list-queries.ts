@@ -1,0 +1,51 @@
+import type { Friend } from '@tracker/core/account';
+import type { TitleKey, TitleSummary } from '@tracker/core/catalogue';
+import type { PageCursor } from '@tracker/core/friends';
+import { uniq } from 'es-toolkit';
+import { sql, type Expression } from 'kysely';
+import { selectFriends } from '../../platform/access.ts';
+import type { Database } from '../../platform/database/connection.ts';
+import { readTitleSummaries } from '../catalogue/index.ts';
+
+/** The condition for rows after `cursor` in a list sorted by `sortKey`, descending. */
+export function isBeforeCursor(
+  sortKey: Record<keyof PageCursor, Expression<unknown>>,
+  cursor: PageCursor | undefined,
+): Expression<boolean> {
+  if (!cursor) return sql.lit(true);
+  const date = new Date(cursor.timestamp);
+  // The first comparison stands alone so that an index on the timestamp can serve it.
+  return sql`${sortKey.timestamp} <= ${date}
+    and (${sortKey.timestamp} < ${date} or (${sortKey.id}) collate "C" < ${cursor.id})`;
+}
+
+/** Leaves out a row whose title is not cached yet, which can happen during a catalogue outage. */
+export async function attachTitles<Row extends { title_key: TitleKey }>(
+  db: Database,
+  rows: Row[],
+): Promise<(Row & { title: TitleSummary })[]> {
+  const titleKeys = rows.map((row) => row.title_key);
+  const titles = await readTitleSummaries(db, titleKeys);
+  return rows.flatMap((row) => {
+    const title = titles.get(row.title_key);
+    return title ? [{ ...row, title }] : [];
+  });
+}
+
+/** Leaves out a row whose `friend_id` has stopped being a friend since the row was read. */
+export async function attachFriends<Row extends { friend_id: string }>(
+  db: Database,
+  viewerId: string,
+  rows: Row[],
+): Promise<(Row & { friend: Friend })[]> {
+  if (rows.length === 0) return [];
+  const friends = await db
+    .selectFrom(selectFriends(db, viewerId).as('friends'))
+    .select(['id', 'handle', 'avatar_url', 'display_name'])
+    .where('id', 'in', uniq(rows.map((row) => row.friend_id)))
+    .execute();
+  return rows.flatMap((row) => {
+    const friend = friends.find(({ id }) => id === row.friend_id);
+    return friend ? [{ ...row, friend }] : [];
+  });
+}

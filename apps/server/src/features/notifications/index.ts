@@ -1,0 +1,1 @@
+export { createNotification, deleteNotificationsFrom } from './create-notification.ts';

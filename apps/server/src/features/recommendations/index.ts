@@ -1,0 +1,3 @@
+export { createRecommendationsFeature } from './feature.ts';
+export { findRecommendedTitleKeys } from './inbox.ts';
+export { sendRecommendation } from './send-recommendation.ts';
