@@ -15,9 +15,8 @@ import {
   TextField,
 } from '@tracker/mobile/src/ui/index.ts';
 import { useState, type ReactElement } from 'react';
+import { DEMO_EMAIL } from '../demo/demo-email.ts';
 import { getLatestMailRoute } from '../mailbox-route.ts';
-
-const DEMO_EMAIL = 'demo@example.org';
 
 async function readCodeFromMailbox(apiUrl: string, email: string): Promise<string> {
   const api = createApiClient({ baseUrl: apiUrl });
