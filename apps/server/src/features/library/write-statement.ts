@@ -46,7 +46,7 @@ const GUARD_SQL = `guard as (
   on conflict (user_id) do update
   set version = $2, token = $3, member_record_version = $4, record_count = $5
   where libraries.token = $6
-  returning version
+  returning true as is_written
 )`;
 
 function createChangeSql({ operation, table, row }: RowChange, parameterIndex: number): string {
@@ -97,7 +97,7 @@ export async function writeChanges(
     );
   }
 
-  const query = CompiledQuery.raw(`with ${clauses.join()} select version from guard`, parameters);
+  const query = CompiledQuery.raw(`with ${clauses.join()} select is_written from guard`, parameters);
   const rows =
     groups.length <= MAX_PREPARED_GROUP_COUNT
       ? await executePrepared(db, query)
