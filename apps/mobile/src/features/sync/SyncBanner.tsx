@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useIsOnline } from '../../platform/connectivity.ts';
+import { createStylesHook, formatCount, joinDetails, Notice, spacing } from '../../ui/index.ts';
+import { useSyncEngine, useSyncState } from './engine-context.ts';
+import { useHasSyncFailed, useUnsentEditCount } from './hooks.ts';
+
+/** Shows nothing while sync works, so that a tap does not move the screen. */
+export function SyncBanner(): ReactElement | null {
+  const styles = useStyles();
+  const { requestSync } = useSyncEngine();
+  const isOnline = useIsOnline();
+  const hasSyncFailed = useHasSyncFailed();
+  const hasStorageFailed = useSyncState((state) => state.hasStorageFailed);
+  const unsentEditCount = useUnsentEditCount();
+  const isWaiting = !isOnline || hasSyncFailed;
+  if (!isWaiting && !hasStorageFailed) return null;
+
+  const message = joinDetails([
+    isOnline ? 'Sync delayed' : 'Offline',
+    unsentEditCount > 0 ? formatCount(unsentEditCount, 'unsent edit') : null,
+  ]);
+  return (
+    <View style={styles.banner}>
+      {isWaiting && (
+        <Notice
+          icon="cloud-off"
+          message={message}
+          action={{ label: 'Sync now', onPress: requestSync }}
+        />
+      )}
+      {hasStorageFailed && (
+        <Notice
+          tone="danger"
+          icon="triangle-alert"
+          message="This device's storage is full or failing. Unsent edits may be lost if you close the app."
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(() => ({
+  banner: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+}));

@@ -1,0 +1,88 @@
+import { titleSummarySchema, type TitleSummary, type TrackedTitle } from '@tracker/core/catalogue';
+import type { LocalDate } from '@tracker/core/common';
+import {
+  createUndoEdit,
+  type Edit,
+  type MemberAction,
+  type TitleAction,
+} from '@tracker/core/library';
+import {
+  convertEditToPatch,
+  createMemberActionContext,
+  createTitleActionContext,
+  isTitleRecordWithinLimits,
+  patchSchema,
+  type ActionTime,
+} from '@tracker/core/sync';
+import { noop } from 'es-toolkit';
+import type { LocalLibrary } from './local-library.ts';
+
+export type UndoEdit = () => void;
+
+/** Each edit is shown and saved at once, and sent when there is a connection. */
+export interface LibraryEditor {
+  editTitle: (title: TitleSummary | TrackedTitle, action: TitleAction) => UndoEdit;
+  editMember: (action: MemberAction) => UndoEdit;
+}
+
+interface EditorOptions {
+  getToday: () => LocalDate;
+  onEdit: () => void;
+  onRefusal: () => void;
+}
+
+export function createEditor(library: LocalLibrary, options: EditorOptions): LibraryEditor {
+  const { store, replica, clock } = library;
+
+  function getActionTime(): ActionTime {
+    return { now: clock.getNow(), today: options.getToday() };
+  }
+
+  /** An action sees the schedule that its screen shows, or else the one on the device. */
+  function resolveTitle(title: TitleSummary | TrackedTitle): TrackedTitle {
+    const schedule =
+      'schedule' in title && title.schedule.length > 0
+        ? title.schedule
+        : (replica.getTitle(title.id)?.schedule ?? []);
+    // Parsing drops the extra fields of title details, such as the synopsis.
+    return { ...titleSummarySchema.parse(title), schedule };
+  }
+
+  /** Returns whether `edit` changed anything. */
+  function queueEdit(edit: Edit, stamp: number, title?: TrackedTitle): boolean {
+    if (!edit.titlePatch && !edit.memberPatch) return false;
+    const patch = patchSchema.safeParse(convertEditToPatch(edit)).data;
+    // Checked here as well as on the server, so that no stored patch is unreadable or unsendable.
+    if (!patch || (patch.title && !isTitleRecordWithinLimits(patch.title))) {
+      options.onRefusal();
+      return false;
+    }
+    library.queuePatch(patch, stamp, title);
+    options.onEdit();
+    return true;
+  }
+
+  function editTitle(title: TitleSummary | TrackedTitle, action: TitleAction): UndoEdit {
+    const context = createTitleActionContext(
+      store.getState(),
+      resolveTitle(title),
+      getActionTime(),
+    );
+    const edit = action(context);
+    if (!queueEdit(edit, context.stamp, context.title)) return noop;
+    return () => {
+      editTitle(title, ({ stamp }) => createUndoEdit(context, edit, stamp));
+    };
+  }
+
+  function editMember(action: MemberAction): UndoEdit {
+    const context = createMemberActionContext(store.getState(), getActionTime());
+    const edit = action(context);
+    if (!queueEdit(edit, context.stamp)) return noop;
+    return () => {
+      editMember(({ stamp }) => createUndoEdit(context, edit, stamp));
+    };
+  }
+
+  return { editTitle, editMember };
+}

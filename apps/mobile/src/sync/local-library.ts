@@ -1,0 +1,138 @@
+import type { TitleKey, TrackedTitle } from '@tracker/core/catalogue';
+import type { LocalDate } from '@tracker/core/common';
+import {
+  createStamp,
+  isTitleTracked,
+  restampPatch,
+  type Patch,
+  type SyncReply,
+} from '@tracker/core/sync';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { Clock } from './clock.ts';
+import { createEditKey, Outbox, type QueuedEdit } from './outbox.ts';
+import { Replica } from './replica.ts';
+import { addPatchToView, createInitialState, rebuildView, type SyncState } from './state.ts';
+import type { MemberStorage } from './storage.ts';
+
+function listTitleKeys(edits: QueuedEdit[]): TitleKey[] {
+  return edits.flatMap(({ patch }) => patch.title?.title_key ?? []);
+}
+
+/** One member's library on this device. It keeps the store and the storage up to date. */
+export class LocalLibrary {
+  readonly store: StoreApi<SyncState>;
+  readonly clock: Clock;
+  readonly replica: Replica;
+  private readonly outbox: Outbox;
+
+  constructor(storage: MemberStorage, getDeviceTime: () => number, today: LocalDate) {
+    this.store = createStore(() => createInitialState(today));
+    this.clock = new Clock(storage, getDeviceTime);
+    this.replica = new Replica(storage);
+    this.outbox = new Outbox(storage);
+  }
+
+  async load(): Promise<void> {
+    await Promise.all([this.clock.load(), this.replica.load()]);
+    this.publishTitles(this.replica.listRecords().map((record) => record.title_key));
+    await this.loadStoredEdits();
+  }
+
+  loadStoredEdits(): Promise<void> {
+    return this.reportStorageFailure(async () => {
+      const edits = await this.outbox.loadEdits();
+      for (const { title } of edits) if (title) this.replica.offerTitle(title);
+      if (edits.length > 0) this.publishTitles(listTitleKeys(edits));
+    });
+  }
+
+  /** Shows the patch at once, and starts saving it. */
+  queuePatch(patch: Patch, stamp: number, title?: TrackedTitle): void {
+    const { store, replica, outbox } = this;
+    const edit: QueuedEdit = { key: createEditKey(), stamp, patch };
+    if (title) {
+      const isTitleNew = replica.offerTitle(title);
+      const wasTracked = isTitleTracked(store.getState().records.get(title.id));
+      if (isTitleNew || !wasTracked) edit.title = replica.getTitle(title.id);
+    }
+    outbox.setEdit(edit);
+    void this.saveEdits();
+    store.setState((state) => ({
+      ...addPatchToView(state, replica, patch),
+      unsentEditCount: outbox.size,
+    }));
+  }
+
+  listSendableEdits(): QueuedEdit[] {
+    return this.outbox.listEdits().filter(({ stamp }) => !this.clock.isAhead(stamp));
+  }
+
+  /** `reply.refusals` holds indexes into `sentEdits`. */
+  applyReply(sentEdits: QueuedEdit[], reply: SyncReply): void {
+    const refusedIndexes = new Set(reply.refusals.map(({ index }) => index));
+    for (const [index, { key, patch }] of sentEdits.entries()) {
+      if (!refusedIndexes.has(index)) this.replica.mergeAcceptedPatch(patch);
+      this.outbox.settleEdit(key);
+    }
+    this.replica.applyPage(reply);
+    const pulledKeys = reply.records.map((record) => record.title_key);
+    this.publishTitles([...listTitleKeys(sentEdits), ...pulledKeys]);
+    this.store.setState({ inboxVersion: reply.inbox_version });
+  }
+
+  /**
+   * Call it after a reply. An edit that is ahead of that reply's time was ahead of every earlier
+   * one too, so it has never been sent, and its stamp may still change.
+   */
+  async restampEditsAhead(): Promise<void> {
+    const { clock, replica, outbox } = this;
+    const editsAhead = outbox.listEdits().filter(({ stamp }) => clock.isAhead(stamp));
+    if (editsAhead.length === 0) return;
+    await this.reportStorageFailure(() => outbox.forgetSupersededEdits(editsAhead));
+
+    let previousStamp = 0;
+    for (const edit of outbox.listEdits()) {
+      let { stamp } = edit;
+      if (clock.isAhead(stamp)) {
+        stamp = createStamp(Math.max(clock.getNow(), previousStamp + 1), {
+          title: edit.patch.title && replica.getRecord(edit.patch.title.title_key),
+          member: replica.memberRecord,
+        });
+        outbox.setEdit({ ...edit, stamp, patch: restampPatch(edit.patch, stamp) });
+      }
+      previousStamp = stamp;
+    }
+    this.publishTitles(listTitleKeys([...editsAhead, ...outbox.listEdits()]));
+  }
+
+  saveEdits(): Promise<void> {
+    return this.reportStorageFailure(() => this.outbox.saveEdits());
+  }
+
+  /** An answered edit leaves storage only after the replica that holds it is saved. */
+  saveAll(): Promise<void> {
+    return this.reportStorageFailure(async () => {
+      await Promise.all([this.outbox.saveEdits(), this.clock.save(), this.replica.save()]);
+      await this.outbox.deleteSettledEdits();
+      this.store.setState({ hasStorageFailed: false });
+    });
+  }
+
+  private publishTitles(titleKeys: TitleKey[]): void {
+    const unsentPatches = this.outbox.listEdits().map(({ patch }) => patch);
+    this.store.setState((state) => ({
+      ...rebuildView(state, this.replica, unsentPatches, titleKeys),
+      unsentEditCount: unsentPatches.length,
+      isFirstSyncComplete: this.replica.isComplete,
+    }));
+  }
+
+  /** Never rejects: with failing storage, sending edits from memory is the way to keep them. */
+  private async reportStorageFailure(accessStorage: () => Promise<void>): Promise<void> {
+    try {
+      await accessStorage();
+    } catch {
+      this.store.setState({ hasStorageFailed: true });
+    }
+  }
+}

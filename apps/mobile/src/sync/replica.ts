@@ -1,0 +1,148 @@
+import type { TitleKey, TrackedTitle } from '@tracker/core/catalogue';
+import {
+  memberRecordSchema,
+  mergeMemberRecords,
+  mergeTitleRecords,
+  type MemberRecord,
+  type TitleRecord,
+} from '@tracker/core/library';
+import {
+  createStartCursor,
+  cursorSchema,
+  type Cursor,
+  type Patch,
+  type SyncReply,
+} from '@tracker/core/sync';
+import { isEqual } from 'es-toolkit';
+import { v4 as createUuid } from 'uuid';
+import { z } from 'zod';
+import { getShardKey, packShard, unpackShard, type StoredShard } from './shard.ts';
+import type { MemberStorage } from './storage.ts';
+
+const MANIFEST_KEY = 'manifest';
+
+const manifestSchema = z.object({
+  cursor: cursorSchema.nullable(),
+  is_complete: z.boolean(),
+  member_record: memberRecordSchema,
+  shard_revisions: z.record(z.string(), z.string()),
+});
+type Manifest = z.infer<typeof manifestSchema>;
+
+/** The device's copy of what the server has confirmed. All of it can be pulled again. */
+export class Replica {
+  cursor: Cursor | null = null;
+  /** Whether a pull has reached its last page. */
+  isComplete = false;
+  memberRecord: MemberRecord = {};
+
+  private readonly recordsByShard = new Map<string, Map<TitleKey, TitleRecord>>();
+  private readonly titles = new Map<TitleKey, TrackedTitle>();
+  private readonly unsavedShardKeys = new Set<string>();
+  private savedManifest: Manifest | undefined;
+
+  constructor(private readonly storage: MemberStorage) {}
+
+  getRecord(titleKey: TitleKey): TitleRecord {
+    return this.recordsByShard.get(getShardKey(titleKey))?.get(titleKey) ?? { title_key: titleKey };
+  }
+
+  listRecords(): TitleRecord[] {
+    return [...this.recordsByShard.values()].flatMap((records) => [...records.values()]);
+  }
+
+  getTitle(titleKey: TitleKey): TrackedTitle | undefined {
+    return this.titles.get(titleKey);
+  }
+
+  /**
+   * Keeps a title that came from a screen only if it fills a gap, since it may be older than the
+   * pulled one. Returns whether it was kept.
+   */
+  offerTitle(title: TrackedTitle): boolean {
+    const knownTitle = this.titles.get(title.id);
+    const fillsGap = !knownTitle || (knownTitle.schedule.length === 0 && title.schedule.length > 0);
+    if (fillsGap) this.titles.set(title.id, title);
+    return fillsGap;
+  }
+
+  mergeAcceptedPatch({ title, member }: Patch): void {
+    if (title) this.setRecord(mergeTitleRecords(this.getRecord(title.title_key), title));
+    if (member) this.memberRecord = mergeMemberRecords(this.memberRecord, member);
+  }
+
+  /** Pulled records replace their copies, because undoing an import deletes cells. */
+  applyPage(page: SyncReply): void {
+    for (const record of page.records) this.setRecord(record);
+    for (const title of page.titles) {
+      const scheduleSource =
+        title.schedule.length > 0 ? title : (this.titles.get(title.id) ?? title);
+      this.titles.set(title.id, { ...title, schedule: scheduleSource.schedule });
+    }
+    this.memberRecord = page.member_record ?? this.memberRecord;
+    this.cursor = page.cursor;
+    this.isComplete ||= !page.has_more;
+  }
+
+  /** Never rejects: it keeps whatever is readable, and rewinds the cursor to pull the rest. */
+  async load(): Promise<void> {
+    const storedManifest = await this.storage.readValue(MANIFEST_KEY).catch(() => undefined);
+    const manifest = manifestSchema.safeParse(storedManifest).data;
+    if (!manifest?.cursor) return;
+
+    await Promise.all(
+      Object.entries(manifest.shard_revisions).map(async ([shardKey, expectedRevision]) => {
+        // Another revision comes from a crash between two writes, or from a second tab.
+        const revision = await this.loadShard(shardKey).catch(() => undefined);
+        if (revision !== expectedRevision) this.unsavedShardKeys.add(shardKey);
+      }),
+    );
+    const isIntact = this.unsavedShardKeys.size === 0;
+    this.savedManifest = manifest;
+    this.memberRecord = manifest.member_record;
+    this.cursor = isIntact ? manifest.cursor : createStartCursor(manifest.cursor.checkpoint);
+    this.isComplete = isIntact && manifest.is_complete;
+  }
+
+  /** Writes the changed shards, then the cursor. Records must not change until it has settled. */
+  async save(): Promise<void> {
+    const revision = createUuid();
+    const manifest: Manifest = {
+      cursor: this.cursor,
+      is_complete: this.isComplete,
+      member_record: this.memberRecord,
+      shard_revisions: { ...this.savedManifest?.shard_revisions },
+    };
+    const shardPairs: [string, StoredShard][] = [];
+    for (const shardKey of this.unsavedShardKeys) {
+      const records = [...(this.recordsByShard.get(shardKey)?.values() ?? [])];
+      const items = records.map((record) => ({ record, title: this.titles.get(record.title_key) }));
+      shardPairs.push([shardKey, packShard(items, revision)]);
+      manifest.shard_revisions[shardKey] = revision;
+    }
+    if (isEqual(manifest, this.savedManifest)) return;
+
+    await this.storage.writeValues([...shardPairs, [MANIFEST_KEY, manifest]]);
+    this.savedManifest = manifest;
+    this.unsavedShardKeys.clear();
+  }
+
+  /** Resolves to the shard's revision. Rejects when the shard is missing or unreadable. */
+  private async loadShard(shardKey: string): Promise<string> {
+    const shard = (await this.storage.readValue(shardKey)) as StoredShard;
+    const records = new Map<TitleKey, TitleRecord>();
+    for (const { record, title } of unpackShard(shard)) {
+      records.set(record.title_key, record);
+      if (title) this.titles.set(title.id, title);
+    }
+    this.recordsByShard.set(shardKey, records);
+    return shard.revision;
+  }
+
+  private setRecord(record: TitleRecord): void {
+    const shardKey = getShardKey(record.title_key);
+    const records = this.recordsByShard.get(shardKey) ?? new Map<TitleKey, TitleRecord>();
+    this.recordsByShard.set(shardKey, records.set(record.title_key, record));
+    this.unsavedShardKeys.add(shardKey);
+  }
+}

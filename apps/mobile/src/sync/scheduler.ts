@@ -1,0 +1,67 @@
+import { ApiError, HTTP_STATUS_BY_ERROR_CODE } from '@tracker/core/common';
+import { noop } from 'es-toolkit';
+
+export const POLL_INTERVAL_MS = 15_000;
+const FIRST_RETRY_DELAY_MS = 1_000;
+const MAX_RETRY_DELAY_MS = 30_000;
+
+/** Exponential, with jitter so that devices do not return together. `random` is in [0, 1). */
+export function getRetryDelay(failureCount: number, random: number): number {
+  const maxDelayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);
+  return (maxDelayMs * (1 + random)) / 2;
+}
+
+export interface Scheduler {
+  /** Syncs at once, and rejects if that fails. */
+  syncNow: () => Promise<void>;
+  /** Syncs at once, and leaves a failure to the retries. */
+  requestSync: () => void;
+  /** Polls and retries run only while this is true. */
+  setIsPolling: (isPolling: boolean) => void;
+}
+
+export function createScheduler(syncLibrary: () => Promise<void>): Scheduler {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let latestRun: Promise<void> | undefined;
+  let failureCount = 0;
+  let isPolling = false;
+  let isSignedOut = false;
+
+  function scheduleSync(delayMs: number): void {
+    clearTimeout(timer);
+    if (isPolling) timer = setTimeout(requestSync, delayMs);
+  }
+
+  function handleSuccess(): void {
+    failureCount = 0;
+    scheduleSync(POLL_INTERVAL_MS);
+  }
+
+  function handleFailure(error: unknown): void {
+    isSignedOut = error instanceof ApiError && HTTP_STATUS_BY_ERROR_CODE[error.code] === 401;
+    failureCount += 1;
+    scheduleSync(getRetryDelay(failureCount, Math.random()));
+  }
+
+  function syncNow(): Promise<void> {
+    clearTimeout(timer);
+    const run = syncLibrary();
+    // Calls that share a run count as one attempt.
+    if (run !== latestRun) run.then(handleSuccess, handleFailure);
+    latestRun = run;
+    return run;
+  }
+
+  function requestSync(): void {
+    if (!isSignedOut) syncNow().catch(noop);
+  }
+
+  function setIsPolling(shouldPoll: boolean): void {
+    if (shouldPoll === isPolling) return;
+    isPolling = shouldPoll;
+    if (isPolling) requestSync();
+    else clearTimeout(timer);
+  }
+
+  return { syncNow, requestSync, setIsPolling };
+}

@@ -1,0 +1,95 @@
+import type { Patch, SyncReply, SyncRequest } from '@tracker/core/sync';
+import { noop } from 'es-toolkit';
+import { takeBatch } from './batch.ts';
+import type { LocalLibrary } from './local-library.ts';
+
+export interface SynchronizerOptions {
+  /** Calls POST /sync once. */
+  sendRequest: (request: SyncRequest) => Promise<SyncReply>;
+  /** Called when a patch is dropped because it is not allowed. */
+  onRefusal: () => void;
+}
+
+/** Exchanges edits and records with the server, one request at a time. */
+export class Synchronizer {
+  private latestRun: Promise<void> = Promise.resolve();
+  private isRunQueued = false;
+  private isStopped = false;
+
+  constructor(
+    private readonly library: LocalLibrary,
+    private readonly options: SynchronizerOptions,
+  ) {}
+
+  /** Settles with a run that starts after this call. A failed run drops nothing. */
+  syncLibrary(): Promise<void> {
+    if (!this.isRunQueued) {
+      this.isRunQueued = true;
+      this.latestRun = this.latestRun.catch(noop).then(() => this.runSync());
+    }
+    return this.latestRun;
+  }
+
+  /** No reply is applied or saved afterwards, so the member's storage can be deleted. */
+  stop(): void {
+    this.isStopped = true;
+  }
+
+  private async runSync(): Promise<void> {
+    const { library } = this;
+    this.isRunQueued = false;
+    try {
+      await library.loadStoredEdits();
+      let reply: SyncReply;
+      do {
+        reply = await this.exchangeBatch();
+      } while (reply.has_more || library.listSendableEdits().length > 0);
+      library.store.setState({ hasSyncFailed: false });
+    } catch (error) {
+      library.store.setState({ hasSyncFailed: true });
+      throw error;
+    }
+  }
+
+  private async exchangeBatch(): Promise<SyncReply> {
+    const { library } = this;
+    const edits = library.listSendableEdits();
+    const patches = takeBatch(edits.map(({ patch }) => patch));
+    this.throwIfStopped();
+    await library.saveEdits();
+
+    let reply = await this.sendPatches(patches);
+    if (reply.is_restored) reply = { ...(await this.offerReplica()), refusals: reply.refusals };
+    library.applyReply(edits.slice(0, patches.length), reply);
+    await library.restampEditsAhead();
+    this.throwIfStopped();
+    await library.saveAll();
+    return reply;
+  }
+
+  /**
+   * Sends every confirmed record to a server that has lost writes. The old cursor stays until the
+   * last batch is answered, so an interrupted offer starts again.
+   */
+  private async offerReplica(): Promise<SyncReply> {
+    const { replica } = this.library;
+    const patches: Patch[] = replica.listRecords().map((record) => ({ title: record }));
+    while (patches.length > 0) {
+      await this.sendPatches(patches.splice(0, takeBatch(patches).length));
+    }
+    return this.sendPatches([{ member: replica.memberRecord }]);
+  }
+
+  private async sendPatches(patches: Patch[]): Promise<SyncReply> {
+    const { replica, clock } = this.library;
+    const reply = await this.options.sendRequest({ cursor: replica.cursor, patches });
+    this.throwIfStopped();
+    clock.setServerTime(reply.server_time);
+    if (reply.refusals.length > 0) this.options.onRefusal();
+    return reply;
+  }
+
+  private throwIfStopped(): void {
+    if (this.isStopped) throw new Error('The synchronizer has stopped');
+  }
+}
