@@ -1,7 +1,7 @@
 import { expect, onTestFinished, test } from 'vitest';
+import { startLocalServer } from '../../../dev/local-server.ts';
 import { assertPortIsFree, getDevAddresses } from '../../../dev/network.ts';
 import { devSettingsSchema } from '../../../dev/settings.ts';
-import { startLocalServer } from '../../support/local-server.ts';
 
 const settings = devSettingsSchema.parse({ LAN_ADDRESS: '192.168.1.20' });
 
