@@ -47,3 +47,15 @@ export function getCurrentSeason(
   const { nextEpisode } = getSeriesProgress(record, schedule, today);
   return (nextEpisode ?? findUpcomingEpisode(schedule, today) ?? schedule.at(-1))?.season;
 }
+
+/** Counts aired episodes only. */
+export function countSeasonEpisodes(episodes: SeasonEpisode[]): {
+  airedCount: number;
+  markedCount: number;
+} {
+  const airedEpisodes = episodes.filter(({ isAired }) => isAired);
+  return {
+    airedCount: airedEpisodes.length,
+    markedCount: airedEpisodes.filter(({ isMarked }) => isMarked).length,
+  };
+}

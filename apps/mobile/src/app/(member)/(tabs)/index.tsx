@@ -1,0 +1,14 @@
+import type { ReactElement } from 'react';
+import { ContinueWatching, HomePrompt } from '../../../features/library/index.ts';
+import { useSyncNow } from '../../../features/sync/index.ts';
+import { Screen } from '../../../ui/index.ts';
+
+export default function HomeRoute(): ReactElement {
+  const syncNow = useSyncNow();
+  return (
+    <Screen variant="tab" title="Home" onRefresh={syncNow}>
+      <HomePrompt />
+      <ContinueWatching />
+    </Screen>
+  );
+}

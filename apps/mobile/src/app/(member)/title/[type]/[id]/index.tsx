@@ -1,0 +1,20 @@
+import { createTitleKey, type TitleType } from '@tracker/core/catalogue';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { WhereToWatch } from '../../../../../features/catalogue/index.ts';
+import { CommentSection, TitleDetailScreen } from '../../../../../features/library/index.ts';
+
+export default function TitleRoute(): ReactElement {
+  const { type, id } = useLocalSearchParams<{ type: TitleType; id: string }>();
+  return (
+    <TitleDetailScreen
+      titleKey={createTitleKey(type, id)}
+      renderSections={(title) => (
+        <>
+          <WhereToWatch titleKey={title.id} />
+          <CommentSection title={title} />
+        </>
+      )}
+    />
+  );
+}

@@ -1,0 +1,91 @@
+import { queryLibrary } from '@tracker/core/library';
+import { useDeferredValue, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  Column,
+  EmptyState,
+  IconButton,
+  PosterGrid,
+  Screen,
+  SearchField,
+  spacing,
+} from '../../../ui/index.ts';
+import { useLibraryEntries, useSyncNow } from '../../sync/index.ts';
+import { TitleCard } from '../cards/TitleCard.tsx';
+import { EmptyLibrary } from '../EmptyLibrary.tsx';
+import { updateLibraryView, useLibraryViewStore } from './library-view-store.ts';
+import { LibraryFilters } from './LibraryFilters.tsx';
+import { LibraryList } from './LibraryList.tsx';
+
+/** `links` lead to the library's other views, and sit above the search field. */
+export function LibraryScreen({ links }: { links?: ReactNode }): ReactElement {
+  // This tab stays mounted, so an edit on another screen must not wait for it to sort again.
+  const entries = useDeferredValue(useLibraryEntries());
+  const syncNow = useSyncNow();
+  const { type, status, sort, layout } = useLibraryViewStore();
+  const [text, setText] = useState('');
+  const matchingEntries = useMemo(
+    () => queryLibrary(entries, { type, status, sort, text }),
+    [entries, type, status, sort, text],
+  );
+
+  function clearFilters(): void {
+    setText('');
+    updateLibraryView({ type: null, status: null });
+  }
+
+  if (entries.length === 0) {
+    return (
+      <Screen variant="tab" title="Library" onRefresh={syncNow}>
+        {links}
+        <EmptyLibrary
+          icon="library-big"
+          title="Nothing here yet"
+          message="The films, series and books that you add line up here."
+        />
+      </Screen>
+    );
+  }
+
+  const isGrid = layout === 'grid';
+  const header = (
+    <Column gap="sm" style={{ paddingBottom: spacing.sm }}>
+      {links}
+      <SearchField label="Search your library" value={text} onChangeText={setText} />
+      <LibraryFilters matchCount={matchingEntries.length} />
+      {matchingEntries.length === 0 && (
+        <EmptyState
+          icon="search"
+          title="No titles match"
+          action={{ label: 'Clear filters', onPress: clearFilters }}
+        />
+      )}
+    </Column>
+  );
+  const layoutButton = (
+    <IconButton
+      label={isGrid ? 'Show as list' : 'Show as grid'}
+      icon={isGrid ? 'list' : 'layout-grid'}
+      onPress={() => updateLibraryView({ layout: isGrid ? 'list' : 'grid' })}
+    />
+  );
+  return (
+    <Screen
+      variant="tab"
+      title="Library"
+      isScrollable={false}
+      onRefresh={syncNow}
+      actions={layoutButton}
+    >
+      {isGrid ? (
+        <PosterGrid
+          items={matchingEntries}
+          header={header}
+          getKey={({ title }) => title.id}
+          renderItem={({ title }, posterWidth) => <TitleCard title={title} width={posterWidth} />}
+        />
+      ) : (
+        <LibraryList entries={matchingEntries} header={header} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,71 @@
+import type { TitleSummary } from '@tracker/core/catalogue';
+import type { LibraryEntry } from '@tracker/core/library';
+import { router } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Badge, Column, Poster, sizes, spacing, Text, Touchable } from '../../../ui/index.ts';
+import { useLibraryEntry } from '../../sync/index.ts';
+import { STATUS_DISPLAY } from '../status-display.ts';
+import { getTitleHref } from '../title-href.ts';
+import { getTitleLabel } from './title-label.ts';
+
+interface TitleCardProps {
+  title: TitleSummary;
+  width?: number;
+  caption?: string;
+  /** Sits below the pressable area, so it may hold a button. */
+  action?: ReactNode;
+}
+
+function EntryStickers({ entry: { status, rating } }: { entry: LibraryEntry }): ReactElement {
+  const isStatusImplied = status === 'done' && rating !== null;
+  return (
+    <View style={styles.stickers}>
+      {!isStatusImplied && <Badge {...STATUS_DISPLAY[status]} isSticker />}
+      {rating !== null && <Badge icon="star" label={String(rating)} isSticker />}
+    </View>
+  );
+}
+
+/** A poster with the member's own status and rating. Opens Title Detail. */
+export function TitleCard({
+  title,
+  width = sizes.posterCard,
+  caption,
+  action,
+}: TitleCardProps): ReactElement {
+  const entry = useLibraryEntry(title.id);
+  return (
+    <Column gap="xs" justify="space-between" style={{ width }}>
+      <Touchable
+        role="link"
+        aria-label={getTitleLabel(title, entry, caption)}
+        onPress={() => router.push(getTitleHref(title.id))}
+      >
+        <Poster title={title} width={width}>
+          {entry && <EntryStickers entry={entry} />}
+        </Poster>
+        <Text variant="label" numberOfLines={2} style={styles.name}>
+          {title.title}
+        </Text>
+        {caption ? (
+          <Text variant="caption" color="textMuted" numberOfLines={3}>
+            {caption}
+          </Text>
+        ) : null}
+      </Touchable>
+      {action}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  stickers: {
+    position: 'absolute',
+    top: 6,
+    right: -spacing.xs,
+    alignItems: 'flex-end',
+    gap: spacing.xs,
+  },
+  name: { marginTop: spacing.sm },
+});

@@ -1,0 +1,108 @@
+import type { TrackedTitle } from '@tracker/core/catalogue';
+import { getStatusLabel, type Status } from '@tracker/core/library';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import {
+  Column,
+  createStylesHook,
+  Icon,
+  IconButton,
+  Notice,
+  radii,
+  Row,
+  spacing,
+  Text,
+  Touchable,
+} from '../../../ui/index.ts';
+import { useChooseStatus } from '../editing/edit-hooks.ts';
+import { EntryMenu } from '../editing/EntryMenu.tsx';
+import { RemovalDialog, useEntryRemoval } from '../editing/RemovalDialog.tsx';
+import { STATUS_DISPLAY } from '../status-display.ts';
+import { useTitleEntry } from '../title-entry.ts';
+
+const BUTTON_STATUSES: Status[] = ['watchlist', 'in_progress', 'done'];
+const MENU_STATUSES: Status[] = ['paused', 'dropped'];
+
+export function StatusControl({ title }: { title: TrackedTitle }): ReactElement {
+  const styles = useStyles();
+  const entry = useTitleEntry(title);
+  const chooseStatus = useChooseStatus();
+  const { requestRemoval, dialogProps } = useEntryRemoval();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+
+  function renderStatusButton(status: Status): ReactElement {
+    const isSelected = status === entry?.status;
+    const ink = isSelected ? 'onAccent' : 'text';
+    const label = getStatusLabel(status, title.type);
+    return (
+      <Touchable
+        key={status}
+        role="radio"
+        aria-label={label}
+        aria-checked={isSelected}
+        onPress={() => chooseStatus(title, entry, status)}
+        style={[styles.button, isSelected && styles.selectedButton]}
+      >
+        <Icon name={STATUS_DISPLAY[status].icon} color={ink} />
+        <Text variant="label" color={ink}>
+          {label}
+        </Text>
+      </Touchable>
+    );
+  }
+
+  return (
+    <View>
+      <Column gap="sm">
+        <Row gap="sm">
+          <View role="radiogroup" aria-label="Status" style={styles.group}>
+            {BUTTON_STATUSES.map(renderStatusButton)}
+          </View>
+          <IconButton
+            label="More options"
+            icon="ellipsis"
+            variant="secondary"
+            onPress={() => setIsMenuOpen(true)}
+          />
+        </Row>
+        {entry && MENU_STATUSES.includes(entry.status) && (
+          <Notice
+            icon={STATUS_DISPLAY[entry.status].icon}
+            message={`${getStatusLabel(entry.status)}. Choose a status to pick it up again.`}
+          />
+        )}
+      </Column>
+      <EntryMenu
+        title={title}
+        statuses={MENU_STATUSES}
+        isOpen={isMenuOpen}
+        onClose={() => setIsMenuOpen(false)}
+        onRemove={requestRemoval}
+      />
+      <RemovalDialog {...dialogProps} />
+    </View>
+  );
+}
+
+const BUTTON_HEIGHT = 60;
+
+const useStyles = createStylesHook(({ colors }) => ({
+  group: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: radii.lg,
+    backgroundColor: colors.surfaceRaised,
+  },
+  button: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    minWidth: 64,
+    minHeight: BUTTON_HEIGHT,
+    padding: spacing.xs,
+    borderRadius: radii.lg,
+  },
+  selectedButton: { backgroundColor: colors.accent },
+}));

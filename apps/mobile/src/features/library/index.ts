@@ -1,0 +1,12 @@
+export { LibraryScreen } from './browse/LibraryScreen.tsx';
+export { TitleCard } from './cards/TitleCard.tsx';
+export { TitleFacts } from './cards/TitleFacts.tsx';
+export { TitleRow } from './cards/TitleRow.tsx';
+export { CommentSection } from './detail/CommentSection.tsx';
+export { TitleActionButton } from './detail/TitleActions.tsx';
+export { TitleDetailScreen } from './detail/TitleDetailScreen.tsx';
+export { useAddToWatchlist, useUndoableEdit } from './editing/edit-hooks.ts';
+export { EpisodesScreen } from './episodes/EpisodesScreen.tsx';
+export { ContinueWatching } from './home/ContinueWatching.tsx';
+export { HomePrompt } from './home/HomePrompt.tsx';
+export { getEpisodesHref, getTitleHref } from './title-href.ts';
