@@ -12,6 +12,11 @@ export function createTextSchema(maxLength: number): z.ZodString {
     .refine((text) => !UNSTORABLE_CHARACTER.test(text), 'Contains a character that is not text');
 }
 
+/** Pasted text can hold a NUL, and a length limit can cut an emoji in half. */
+export function removeUnstorableCharacters(text: string): string {
+  return text.split(UNSTORABLE_CHARACTER).join('');
+}
+
 const APOSTROPHES = /['’‘`´]/g;
 // Whitespace and the ASCII, Latin-1, general and CJK punctuation ranges.
 const SEPARATORS = /[\s!-/:-@[-`{-~\u00a1-\u00bf\u2000-\u206f\u3001-\u3003\u3008-\u3011\u30fb]+/g;

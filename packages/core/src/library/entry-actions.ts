@@ -1,3 +1,4 @@
+import { removeUnstorableCharacters } from '../common/index.ts';
 import { createEntryEdit, createTitleEdit, type Edit, type TitleActionContext } from './action.ts';
 import { markAllAiredEpisodes } from './episode-actions.ts';
 import { getStatusChoice } from './status.ts';
@@ -66,7 +67,7 @@ export function clearRating(context: TitleActionContext): Edit {
 /** Blank text clears the comment. */
 export function setComment(context: TitleActionContext, comment: EntryComment): Edit {
   const { stamp } = context;
-  const text = comment.text.trim();
+  const text = removeUnstorableCharacters(comment.text).trim();
   return text === ''
     ? createTitleEdit(context, { comment: { value: null, stamp } })
     : createEntryEdit(context, { comment: { value: { ...comment, text }, stamp } });

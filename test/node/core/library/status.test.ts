@@ -55,6 +55,12 @@ describe('any title', () => {
     expect(library.getRecord(film).comment?.value).toEqual({ text: 'Vast', is_spoiler: true });
   });
 
+  test('a comment loses only the characters that cannot be stored', () => {
+    const library = createTestLibrary();
+    library.runAction(film, setComment, { text: 'Va\0st 🎬\ud83c', is_spoiler: false });
+    expect(library.getRecord(film).comment?.value?.text).toBe('Vast 🎬');
+  });
+
   test('a blank comment clears the stored one', () => {
     const library = createTestLibrary();
     library.runAction(film, setComment, { text: 'Vast', is_spoiler: false });

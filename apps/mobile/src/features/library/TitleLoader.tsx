@@ -6,7 +6,7 @@ import {
 } from '@tracker/core/catalogue';
 import { ApiError } from '@tracker/core/common';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { EmptyState, ErrorState, Screen } from '../../ui/index.ts';
 import { useTitleDetails } from '../catalogue/index.ts';
 import { useTrackedTitle } from '../sync/index.ts';
@@ -19,6 +19,12 @@ interface TitleLoaderProps {
   titleKey: TitleKey;
   skeleton: ReactElement;
   children: (title: LoadedTitle) => ReactElement;
+}
+
+/** Sync keeps a tracked schedule current, whereas `details` may be an old copy from the device. */
+function combineTitles(details?: TitleDetails, tracked?: TrackedTitle): LoadedTitle | undefined {
+  if (!details) return tracked;
+  return tracked?.schedule.length ? { ...details, schedule: tracked.schedule } : details;
 }
 
 function TitleNotFoundScreen(): ReactElement {
@@ -37,7 +43,7 @@ function TitleNotFoundScreen(): ReactElement {
 function ValidTitleLoader({ titleKey, skeleton, children }: TitleLoaderProps): ReactElement {
   const { data: details, error, refetch } = useTitleDetails(titleKey);
   const trackedTitle = useTrackedTitle(titleKey);
-  const title = details ?? trackedTitle;
+  const title = useMemo(() => combineTitles(details, trackedTitle), [details, trackedTitle]);
   if (title) return children(title);
   if (error instanceof ApiError && error.code === 'not_found') return <TitleNotFoundScreen />;
   return (

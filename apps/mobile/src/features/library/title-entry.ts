@@ -3,7 +3,7 @@ import { createLibraryEntry, type LibraryEntry } from '@tracker/core/library';
 import { useMemo } from 'react';
 import { useLibraryEntry, useToday } from '../sync/index.ts';
 
-/** The member's entry, derived from `title`, whose schedule can be newer than the stored one. */
+/** The member's entry, derived from `title`, whose schedule may not have been synced yet. */
 export function useTitleEntry(title: TrackedTitle): LibraryEntry | undefined {
   const record = useLibraryEntry(title.id)?.record;
   const today = useToday();

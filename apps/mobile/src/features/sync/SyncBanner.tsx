@@ -41,5 +41,5 @@ export function SyncBanner(): ReactElement | null {
 }
 
 const useStyles = createStylesHook(() => ({
-  banner: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  banner: { gap: spacing.sm, paddingBottom: spacing.sm },
 }));

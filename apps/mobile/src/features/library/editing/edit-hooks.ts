@@ -16,7 +16,7 @@ import { getEpisodesHref } from '../title-href.ts';
 
 /** Returns a function that runs `action` and confirms it with a haptic, `message` and Undo. */
 export function useUndoableEdit(): (
-  title: TrackedTitle,
+  title: TitleSummary | TrackedTitle,
   action: TitleAction,
   message: string,
 ) => void {
@@ -34,12 +34,7 @@ export function useUndoableEdit(): (
 /** The tap does not wait for the catalogue: a series' schedule arrives with a later sync. */
 export function useAddToWatchlist(): (title: TitleSummary) => void {
   const editWithUndo = useUndoableEdit();
-  return (title) =>
-    editWithUndo(
-      { schedule: [], ...title },
-      addToLibrary,
-      `${title.title} added to your watchlist`,
-    );
+  return (title) => editWithUndo(title, addToLibrary, `${title.title} added to your watchlist`);
 }
 
 /** The returned function takes the title's `entry`, or undefined when it is not in the library. */
