@@ -1,9 +1,10 @@
 import type { ServerKind } from '@tracker/core/media-servers';
+import { noop } from 'es-toolkit';
 import { createJellyfinClient } from './jellyfin-client.ts';
 import { endJellyfinSession, fetchJellyfinServerId } from './jellyfin-session.ts';
 import { createPlexClient, fetchPlexServerId } from './plex-client.ts';
 import type { ServerClient, ServerConnection, WatchedStateClient } from './server-client.ts';
-import { MediaServerError } from './server-error.ts';
+import { hasErrorReason, MediaServerError } from './server-error.ts';
 import { createXtreamClient } from './xtream-client.ts';
 
 /** Sends no credential. Resolves to null for Xtream, which has no server id. */
@@ -42,10 +43,29 @@ export async function openServerClient(
   }
 }
 
-/** Ends a Jellyfin session that the app started. A token that the member entered stays valid. */
+/** True when the linked server itself answers, whether or not it accepts the credential. */
+export async function isServerInReach(
+  connection: ServerConnection,
+  signal?: AbortSignal,
+): Promise<boolean> {
+  const client = await openServerClient(connection, signal).catch(() => null);
+  if (!client) return false;
+  try {
+    await client.checkCredential();
+    return true;
+  } catch (error) {
+    return hasErrorReason(error, 'unauthorized', 'forbidden', 'account_inactive');
+  }
+}
+
+/**
+ * Ends a Jellyfin session that the app started. A token that the member entered stays valid.
+ * Never rejects: a server that is out of reach keeps the session in its device list.
+ */
 export async function endServerSession(connection: ServerConnection): Promise<void> {
   const { base_url: baseUrl, credential } = connection;
   if (credential.kind !== 'jellyfin' || !credential.is_own_session) return;
-  await verifyServerId(connection);
-  await endJellyfinSession(baseUrl, credential);
+  await verifyServerId(connection)
+    .then(() => endJellyfinSession(baseUrl, credential))
+    .catch(noop);
 }

@@ -13,6 +13,7 @@ export type ServerErrorReason =
   | 'account_inactive'
   | 'verification_code_required'
   | 'server_not_in_account'
+  | 'credential_missing'
   | 'user_required';
 
 /** Carries only a reason, because a request's URL and a reply's body can hold a credential. */

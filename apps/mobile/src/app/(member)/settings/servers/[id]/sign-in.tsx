@@ -1,0 +1,8 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { LinkedServerFormScreen } from '../../../../../features/media-servers/index.ts';
+
+export default function ServerSignInRoute(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <LinkedServerFormScreen mode="sign-in" linkId={id} />;
+}
