@@ -1,4 +1,3 @@
-import { uniqBy } from 'es-toolkit';
 import type { LocalRequest } from '../local-server.ts';
 import {
   createListCache,
