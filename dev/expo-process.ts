@@ -18,6 +18,7 @@ const OFFLINE_ENVIRONMENT = {
 interface ExpoOptions {
   port: number;
   apiUrl: string;
+  plexTvUrl: string;
   isLan: boolean;
 }
 
@@ -27,7 +28,7 @@ export interface ExpoProcess {
   stop(): Promise<void>;
 }
 
-export function startExpo({ port, apiUrl, isLan }: ExpoOptions): ExpoProcess {
+export function startExpo({ port, apiUrl, plexTvUrl, isLan }: ExpoOptions): ExpoProcess {
   const cliPath = createRequire(APP_DIRECTORY).resolve('expo/bin/cli');
   const cliArguments = ['start', '--port', String(port), isLan ? '--lan' : '--localhost'];
   const child = spawn(process.execPath, [cliPath, ...cliArguments], {
@@ -36,6 +37,7 @@ export function startExpo({ port, apiUrl, isLan }: ExpoOptions): ExpoProcess {
       ...OFFLINE_ENVIRONMENT,
       ...process.env,
       EXPO_PUBLIC_API_URL: apiUrl,
+      EXPO_PUBLIC_PLEX_TV_URL: plexTvUrl,
       REACT_NATIVE_PACKAGER_HOSTNAME: new URL(apiUrl).hostname,
     },
     stdio: ['ignore', 'inherit', 'inherit'],

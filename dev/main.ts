@@ -3,6 +3,7 @@ import { parseArgs } from 'node:util';
 import { parseSettings } from '../apps/server/src/platform/settings.ts';
 import { DEMO_EMAIL } from './demo/demo-email.ts';
 import { buildWebBundle, startExpo } from './expo-process.ts';
+import { startSampleMediaServers } from './media-servers/sample-servers.ts';
 import { assertPortIsFree, getDevAddresses, type DevAddresses } from './network.ts';
 import { createDatabaseIfMissing } from './postgres.ts';
 import { startDevServer } from './server.ts';
@@ -12,6 +13,7 @@ function formatReadyMessage(
   settings: DevSettings,
   { appUrl, apiUrl }: DevAddresses,
   isLan: boolean,
+  mediaServersDescription: string,
 ): string {
   const catalogueName = settings.TMDB_TOKEN
     ? 'TMDB and Open Library'
@@ -27,6 +29,8 @@ Movie Book Tracker is ready at ${appUrl}
   Catalogue  ${catalogueName}
   API        ${apiUrl}/openapi.json
   Database   ${getDevDatabaseName(settings)}
+
+${mediaServersDescription}
 
 Press Ctrl-C to stop.
 `;
@@ -45,7 +49,13 @@ async function runDevelopment(stopSignal: AbortSignal): Promise<void> {
 
   const databaseUrl = await createDatabaseIfMissing(getDevDatabaseName(settings));
   const server = await startDevServer(settings, addresses, databaseUrl);
-  const expo = startExpo({ port: settings.APP_PORT, apiUrl: addresses.apiUrl, isLan });
+  const mediaServers = await startSampleMediaServers(addresses);
+  const expo = startExpo({
+    port: settings.APP_PORT,
+    apiUrl: addresses.apiUrl,
+    plexTvUrl: mediaServers.plexTvUrl,
+    isLan,
+  });
 
   async function prepareApp(): Promise<void> {
     console.log('Building the app. The first build takes a minute or two.');
@@ -56,7 +66,8 @@ async function runDevelopment(stopSignal: AbortSignal): Promise<void> {
         console.warn(`The demo account is incomplete until the next start: ${error.message}`);
       }),
     ]);
-    if (isBuilt) console.log(formatReadyMessage(settings, addresses, isLan));
+    if (isBuilt)
+      console.log(formatReadyMessage(settings, addresses, isLan, mediaServers.description));
     else console.error(`The app did not build. Fix the error, then open ${addresses.appUrl}`);
   }
 
@@ -64,7 +75,7 @@ async function runDevelopment(stopSignal: AbortSignal): Promise<void> {
     await Promise.race([prepareApp().then(() => stopRequest), stopRequest, expo.exit]);
     if (!stopSignal.aborted) throw new Error('The Expo CLI exited: see its output above.');
   } finally {
-    await Promise.all([expo.stop(), server.stop()]);
+    await Promise.all([expo.stop(), server.stop(), mediaServers.stop()]);
   }
 }
 

@@ -2,6 +2,15 @@ import type { ExpoConfig } from 'expo/config';
 
 const ICON_BACKGROUND = '#15110d';
 
+// Home media servers often have no TLS. NSAllowsLocalNetworking leaves out these local addresses.
+const ALLOW_HTTP = { NSExceptionAllowsInsecureHTTPLoads: true };
+const LOCAL_HTTP_EXCEPTIONS = {
+  lan: { ...ALLOW_HTTP, NSIncludesSubdomains: true },
+  'home.arpa': { ...ALLOW_HTTP, NSIncludesSubdomains: true },
+  '100.64.0.0/10': ALLOW_HTTP,
+  'fc00::/7': ALLOW_HTTP,
+};
+
 const appId = process.env.APP_ID ?? 'org.example.moviebooktracker';
 const easProjectId = process.env.EAS_PROJECT_ID;
 
@@ -12,7 +21,19 @@ const config: ExpoConfig = {
   version: '1.0.0',
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: appId, supportsTablet: true },
+  ios: {
+    bundleIdentifier: appId,
+    supportsTablet: true,
+    infoPlist: {
+      NSLocalNetworkUsageDescription:
+        'The app connects to your Plex, Jellyfin or Xtream server to see which titles it holds.',
+      NSAppTransportSecurity: {
+        NSAllowsArbitraryLoads: false,
+        NSAllowsLocalNetworking: true,
+        NSExceptionDomains: LOCAL_HTTP_EXCEPTIONS,
+      },
+    },
+  },
   android: {
     package: appId,
     adaptiveIcon: {
@@ -23,6 +44,8 @@ const config: ExpoConfig = {
   web: { output: 'single' },
   plugins: [
     'expo-router',
+    // Android cannot allow http by address range, so parseServerAddress limits it to local hosts.
+    ['expo-build-properties', { android: { usesCleartextTraffic: true } }],
     [
       'expo-splash-screen',
       { image: './assets/icon-foreground.png', imageWidth: 240, backgroundColor: ICON_BACKGROUND },

@@ -11,6 +11,9 @@ function getApiUrl(): string {
   return apiUrl.replace(/\/+$/, '');
 }
 
-const services = createProductionServices(getApiUrl());
+const services = createProductionServices(getApiUrl(), {
+  accountUrl: 'https://plex.tv',
+  clientsUrl: 'https://clients.plex.tv',
+});
 
 registerRootComponent(() => <Root services={services} />);

@@ -5,9 +5,17 @@ import { registerRootComponent } from 'expo';
 import { createLocalAuthProvider } from '../mobile-stand-ins/local-auth-provider.ts';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
-if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL is unset: start this app with `npm run dev`');
+const plexTvUrl = process.env.EXPO_PUBLIC_PLEX_TV_URL;
+if (!apiUrl || !plexTvUrl) {
+  throw new Error(
+    'EXPO_PUBLIC_API_URL or EXPO_PUBLIC_PLEX_TV_URL is unset: start this app with `npm run dev`',
+  );
+}
 
-const productionServices = createProductionServices(apiUrl);
+const productionServices = createProductionServices(apiUrl, {
+  accountUrl: plexTvUrl,
+  clientsUrl: plexTvUrl,
+});
 const services = {
   ...productionServices,
   authProvider: createLocalAuthProvider(productionServices),

@@ -2,13 +2,15 @@ import { Platform } from 'react-native';
 import { createBackendAuthProvider, EmailSignInSheet } from './features/account/index.ts';
 import { createBrowserKeychain, createDeviceKeychain } from './platform/keychain.ts';
 import { createPhotoPicker } from './platform/photo-picker.ts';
+import type { PlexTvUrls } from './platform/plex-tv-urls.ts';
 import type { Services } from './platform/services.ts';
 
-export function createProductionServices(apiUrl: string): Services {
+export function createProductionServices(apiUrl: string, plexTvUrls: PlexTvUrls): Services {
   const isBrowser = Platform.OS === 'web';
   const sessionKeychain = isBrowser ? createBrowserKeychain(localStorage) : createDeviceKeychain();
   return {
     apiUrl,
+    plexTvUrls,
     authProvider: createBackendAuthProvider({
       apiUrl,
       keychain: sessionKeychain,

@@ -1,12 +1,14 @@
 import type { AuthProvider } from './auth-provider.ts';
 import type { Keychain } from './keychain.ts';
 import type { PhotoPicker } from './photo-picker.ts';
+import type { PlexTvUrls } from './plex-tv-urls.ts';
 import { createRequiredContext } from './required-context.ts';
 
 /** What an entry point hands to the app: everything that differs by platform, or in development. */
 export interface Services {
   /** The backend's origin, without a trailing slash. */
   apiUrl: string;
+  plexTvUrls: PlexTvUrls;
   authProvider: AuthProvider;
   photoPicker: PhotoPicker;
   sessionKeychain: Keychain;

@@ -1,7 +1,13 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { MemberGuard, useProfile } from '../../features/account/index.ts';
+import {
+  deleteSavedHeldTitles,
+  deleteServerCredentials,
+  MediaServersProvider,
+} from '../../features/media-servers/index.ts';
 import { deleteLibraryStorage, SyncProvider } from '../../features/sync/index.ts';
+import { useServices } from '../../platform/services.ts';
 
 // A deep link opens above the tabs, so Back has a destination.
 export const unstable_settings = { anchor: '(tabs)' };
@@ -10,16 +16,24 @@ function MemberStack(): ReactElement {
   const profile = useProfile();
   return (
     <SyncProvider userId={profile.id} timeZone={profile.time_zone}>
-      <Stack screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="(tabs)" />
-      </Stack>
+      <MediaServersProvider userId={profile.id}>
+        <Stack screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="(tabs)" />
+        </Stack>
+      </MediaServersProvider>
     </SyncProvider>
   );
 }
 
 export default function MemberLayout(): ReactElement {
+  const { credentialKeychain } = useServices();
+  const localDataDeleters = [
+    deleteLibraryStorage,
+    deleteSavedHeldTitles,
+    (userId: string) => deleteServerCredentials(credentialKeychain, userId),
+  ];
   return (
-    <MemberGuard localDataDeleters={[deleteLibraryStorage]}>
+    <MemberGuard localDataDeleters={localDataDeleters}>
       <MemberStack />
     </MemberGuard>
   );

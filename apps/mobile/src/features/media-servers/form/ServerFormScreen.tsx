@@ -130,7 +130,6 @@ export function ServerFormScreen(target: ServerFormTarget): ReactElement {
           icon="lock"
           message="Credentials stay on this device. Only the address and the list of titles are saved to your account."
         />
-        <DiscardChangesGuard hasChanges={form.formState.isDirty && !isSaved} />
       </Screen>
     </FormProvider>
   );

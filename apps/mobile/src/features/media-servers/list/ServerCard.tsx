@@ -76,10 +76,10 @@ export function ServerCard({ link, onRemove }: ServerCardProps): ReactElement {
             {link.name}
           </Text>
           <Text variant="caption" color="textMuted" numberOfLines={2}>
-            {joinDetails(
+            {joinDetails([
               link.name === kindLabel ? null : kindLabel,
               link.base_url.replace(/^https?:\/\//, ''),
-            )}
+            ])}
           </Text>
         </Column>
       </Row>
