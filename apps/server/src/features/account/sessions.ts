@@ -1,12 +1,29 @@
 import { randomBytes } from 'node:crypto';
 import { ApiError, DAY_MS } from '@tracker/core/common';
 import type { Database } from '../../platform/database/connection.ts';
+import { executePrepared } from '../../platform/database/prepared.ts';
 import { computeSha256 } from '../../platform/hash.ts';
 import type { Session } from '../../platform/http/router.ts';
 import type { Platform } from '../../platform/platform.ts';
 
 const SESSION_LIFETIME_MS = 180 * DAY_MS;
 const RENEWAL_INTERVAL_MS = DAY_MS;
+
+const FIND_SESSION_SQL = `
+  select user_id, expires_at, suspended_at, region, time_zone
+  from sessions
+  join accounts on accounts.id = sessions.user_id
+  left join profiles on profiles.id = sessions.user_id
+  where token_hash = $1
+`;
+
+interface SessionRow {
+  user_id: string;
+  expires_at: Date;
+  suspended_at: Date | null;
+  region: string | null;
+  time_zone: string | null;
+}
 
 /** Returns the Bearer token. Only its hash is stored. */
 export async function createSession({ db, getNow }: Platform, userId: string): Promise<string> {
@@ -38,13 +55,10 @@ async function createInvalidTokenError(db: Database, tokenHash: Buffer): Promise
 export async function authenticateToken({ db, getNow }: Platform, token: string): Promise<Session> {
   const now = getNow();
   const tokenHash = computeSha256(token);
-  const row = await db
-    .selectFrom('sessions')
-    .innerJoin('accounts', 'accounts.id', 'sessions.user_id')
-    .leftJoin('profiles', 'profiles.id', 'sessions.user_id')
-    .select(['user_id', 'expires_at', 'suspended_at', 'region', 'time_zone'])
-    .where('token_hash', '=', tokenHash)
-    .executeTakeFirst();
+  const [row] = await executePrepared<SessionRow>(db, {
+    sql: FIND_SESSION_SQL,
+    parameters: [tokenHash],
+  });
   if (!row || row.expires_at.getTime() <= now) throw await createInvalidTokenError(db, tokenHash);
   if (row.suspended_at) throw new ApiError('account_suspended', 'This account is suspended');
 
