@@ -44,6 +44,14 @@ const config: ExpoConfig = {
   web: { output: 'single' },
   plugins: [
     'expo-router',
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'The photo that you choose becomes your avatar.',
+        cameraPermission: false,
+        microphonePermission: false,
+      },
+    ],
     // Android cannot allow http by address range, so parseServerAddress limits it to local hosts.
     ['expo-build-properties', { android: { usesCleartextTraffic: true } }],
     [

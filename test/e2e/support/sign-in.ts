@@ -49,3 +49,9 @@ export async function openAppAs(page: Page, member: TestMember, path = '/') {
   );
   await page.goto(path);
 }
+
+export async function completeSetup(page: Page, handle: string) {
+  await page.getByRole('textbox', { name: 'Handle' }).fill(handle);
+  await page.getByRole('textbox', { name: 'Display name' }).fill('Mila');
+  await page.getByRole('button', { name: 'Save profile' }).click();
+}

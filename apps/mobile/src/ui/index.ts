@@ -8,6 +8,7 @@ export { getCoverGradient } from './cover.ts';
 export { CoverImage } from './CoverImage.tsx';
 export { CrashScreen } from './CrashScreen.tsx';
 export { Dialog } from './Dialog.tsx';
+export { DiscardChangesGuard } from './DiscardChangesGuard.tsx';
 export { Column, Row } from './Flex.tsx';
 export * from './format.ts';
 export { getGridLayout } from './grid-layout.ts';

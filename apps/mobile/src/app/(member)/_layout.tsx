@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { MemberGuard, useProfile } from '../../features/account/index.ts';
+import { deleteCatalogueCache } from '../../features/catalogue/index.ts';
 import {
   deleteSavedHeldTitles,
   deleteServerCredentials,
@@ -29,6 +30,7 @@ export default function MemberLayout(): ReactElement {
   const { credentialKeychain } = useServices();
   const localDataDeleters = [
     deleteLibraryStorage,
+    deleteCatalogueCache,
     deleteSavedHeldTitles,
     (userId: string) => deleteServerCredentials(credentialKeychain, userId),
   ];

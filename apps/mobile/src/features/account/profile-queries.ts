@@ -5,17 +5,22 @@ import {
   type UseMutationResult,
 } from '@tanstack/react-query';
 import {
+  deleteAvatarRoute,
   getAccountRoute,
   updateProfileRoute,
+  uploadAvatarRoute,
   type Profile,
   type ProfileFields,
 } from '@tracker/core/account';
+import { MINUTE_MS } from '@tracker/core/common';
 import type { ApiClient } from '../../platform/api-client.ts';
 import { useApi } from '../../platform/api-context.ts';
+import type { Photo } from '../../platform/photo-picker.ts';
 import { getDeviceTimeZone } from './device-locale.ts';
 import { setProfile } from './session/session-store.ts';
 
 const PROFILE_QUERY_KEY = ['account', 'profile'];
+const UPLOAD_TIMEOUT_MS = MINUTE_MS;
 
 async function refreshProfile(api: ApiClient, signal: AbortSignal): Promise<Profile | null> {
   const { profile } = await api.callRoute(getAccountRoute, {}, { signal });
@@ -57,4 +62,11 @@ export function useProfileMutation<Input>(
 /** Sends only the given fields, so edits that other devices made to the rest survive. */
 export function useUpdateProfile(): UseMutationResult<Profile, Error, Partial<ProfileFields>> {
   return useProfileMutation((api, body) => api.callRoute(updateProfileRoute, { body }));
+}
+
+/** A null `photo` removes the avatar. */
+export function saveAvatar(api: ApiClient, photo: Photo | null): Promise<Profile> {
+  if (!photo) return api.callRoute(deleteAvatarRoute, {});
+  const body = { image_base64: photo.base64 };
+  return api.callRoute(uploadAvatarRoute, { body }, { timeoutMs: UPLOAD_TIMEOUT_MS });
 }

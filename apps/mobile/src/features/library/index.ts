@@ -7,6 +7,7 @@ export { TitleActionButton } from './detail/TitleActions.tsx';
 export { TitleDetailScreen } from './detail/TitleDetailScreen.tsx';
 export { useAddToWatchlist, useUndoableEdit } from './editing/edit-hooks.ts';
 export { EpisodesScreen } from './episodes/EpisodesScreen.tsx';
+export { FirstSyncGate } from './FirstSyncGate.tsx';
 export { ContinueWatching } from './home/ContinueWatching.tsx';
 export { HomePrompt } from './home/HomePrompt.tsx';
 export { getEpisodesHref, getTitleHref } from './title-href.ts';

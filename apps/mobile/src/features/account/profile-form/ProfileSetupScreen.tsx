@@ -1,11 +1,11 @@
-import { saveProfileRoute, uploadAvatarRoute } from '@tracker/core/account';
+import { saveProfileRoute } from '@tracker/core/account';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { getErrorMessage } from '../../../platform/error-message.ts';
 import type { Photo } from '../../../platform/photo-picker.ts';
 import { Button, Card, Column, Screen, showErrorToast, spacing, Text } from '../../../ui/index.ts';
 import { getDeviceRegion, getDeviceTimeZone } from '../device-locale.ts';
-import { useProfileMutation } from '../profile-queries.ts';
+import { saveAvatar, useProfileMutation } from '../profile-queries.ts';
 import { RegionRow } from '../RegionRow.tsx';
 import { useSession } from '../session/session-context.ts';
 import { AvatarField } from './AvatarField.tsx';
@@ -24,7 +24,7 @@ export function ProfileSetupScreen(): ReactElement {
     const profile = await api.callRoute(saveProfileRoute, { body });
     if (!photo) return profile;
     try {
-      return await api.callRoute(uploadAvatarRoute, { body: { image_base64: photo.base64 } });
+      return await saveAvatar(api, photo);
     } catch (error) {
       showErrorToast(`Profile saved without the photo. ${getErrorMessage(error)}`);
       return profile;

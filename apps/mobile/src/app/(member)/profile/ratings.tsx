@@ -1,0 +1,1 @@
+export { MyRatingsScreen as default } from '../../../features/profile/index.ts';

@@ -1,0 +1,1 @@
+export { TopTenEditorScreen as default } from '../../../features/profile/index.ts';

@@ -1,0 +1,8 @@
+import type { ReactElement } from 'react';
+import { SettingsScreen } from '../../../features/account/index.ts';
+import { useUnsentEditCount } from '../../../features/sync/index.ts';
+
+export default function SettingsRoute(): ReactElement {
+  const unsentEditCount = useUnsentEditCount();
+  return <SettingsScreen unsentEditCount={unsentEditCount} />;
+}

@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { ErrorState, ListSkeleton, showErrorToast } from '../../ui/index.ts';
+import {
+  useHasSyncFailed,
+  useIsFirstSyncComplete,
+  useLibraryEntries,
+  useSyncNow,
+} from '../sync/index.ts';
+
+/** Renders `children` once the library is known, so that one that has not synced never looks empty. */
+export function FirstSyncGate({ children }: { children: ReactNode }): ReactNode {
+  const hasEntries = useLibraryEntries().length > 0;
+  const isFirstSyncComplete = useIsFirstSyncComplete();
+  const hasSyncFailed = useHasSyncFailed();
+  const syncNow = useSyncNow();
+  if (hasEntries || isFirstSyncComplete) return children;
+  if (!hasSyncFailed) return <ListSkeleton rowCount={3} />;
+  return (
+    <ErrorState
+      error="Your library could not be loaded from the server"
+      onRetry={() => void syncNow().catch(showErrorToast)}
+    />
+  );
+}

@@ -1,0 +1,75 @@
+import type { TitleSummary } from '@tracker/core/catalogue';
+import type { ReactElement } from 'react';
+import Sortable from 'react-native-sortables';
+import {
+  Column,
+  createStylesHook,
+  Icon,
+  IconButton,
+  Poster,
+  radii,
+  Row,
+  sizes,
+  spacing,
+  Text,
+  useScreenLayout,
+} from '../../ui/index.ts';
+
+interface TopTenEditorRowProps {
+  title: TitleSummary;
+  index: number;
+  isLast: boolean;
+  onMove: (targetIndex: number) => void;
+  onRemove: () => void;
+}
+
+const POSTER_WIDTH = 32;
+const MIN_WIDTH_FOR_POSTER = 340;
+
+export function TopTenEditorRow({
+  title,
+  index,
+  isLast,
+  onMove,
+  onRemove,
+}: TopTenEditorRowProps): ReactElement {
+  const styles = useStyles();
+  const { contentWidth } = useScreenLayout();
+  return (
+    <Row role="group" aria-label={`${index + 1}. ${title.title}`} style={styles.row}>
+      <Sortable.Handle>
+        <Row testID="drag-handle" gap="xs" justify="center" style={styles.handle}>
+          <Icon name="grip-vertical" color="textMuted" />
+          {contentWidth >= MIN_WIDTH_FOR_POSTER && <Poster title={title} width={POSTER_WIDTH} />}
+        </Row>
+      </Sortable.Handle>
+      <Column isFlexible style={styles.text}>
+        <Text variant="label" color="accentText">
+          #{index + 1}
+        </Text>
+        <Text variant="label" numberOfLines={2}>
+          {title.title}
+        </Text>
+      </Column>
+      <IconButton
+        label={`Move ${title.title} up`}
+        icon="arrow-up"
+        isDisabled={index === 0}
+        onPress={() => onMove(index - 1)}
+      />
+      <IconButton
+        label={`Move ${title.title} down`}
+        icon="arrow-down"
+        isDisabled={isLast}
+        onPress={() => onMove(index + 1)}
+      />
+      <IconButton label={`Remove ${title.title} from Top 10`} icon="x" onPress={onRemove} />
+    </Row>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  row: { borderRadius: radii.lg, backgroundColor: colors.surface },
+  handle: { minWidth: sizes.touchTarget, minHeight: 64, paddingHorizontal: spacing.sm },
+  text: { paddingVertical: spacing.xs },
+}));

@@ -1,0 +1,36 @@
+import type { TitleSummary } from '@tracker/core/catalogue';
+import { clamp } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { Notice, Section, useScreenLayout, type LabelledAction } from '../../ui/index.ts';
+import { TopTenCarousel } from './TopTenCarousel.tsx';
+
+interface TopTenSectionProps {
+  /** In position order. */
+  titles: readonly TitleSummary[];
+  emptyMessage: string;
+  action?: LabelledAction;
+}
+
+const MIN_COLUMN_WIDTH = 89;
+const MAX_TITLES_PER_PAGE = 5;
+
+export function TopTenSection({ titles, emptyMessage, action }: TopTenSectionProps): ReactElement {
+  const { contentWidth } = useScreenLayout();
+  const titlesPerPage = clamp(Math.floor(contentWidth / MIN_COLUMN_WIDTH), 1, MAX_TITLES_PER_PAGE);
+  const pageCount = Math.ceil(titles.length / titlesPerPage);
+  return (
+    <Section title="Top 10" action={action}>
+      {titles.length === 0 ? (
+        <Notice icon="trophy" message={emptyMessage} />
+      ) : (
+        // The key returns the carousel to its first page when the current one may no longer exist.
+        <TopTenCarousel
+          key={pageCount}
+          titles={titles}
+          width={contentWidth}
+          titlesPerPage={titlesPerPage}
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,10 @@
+export { ActivityRow } from './ActivityRow.tsx';
+export { FinishedCounts } from './FinishedCounts.tsx';
+export { MyProfileScreen } from './MyProfileScreen.tsx';
+export { MyRatingsScreen } from './MyRatingsScreen.tsx';
+export { ProfileButton } from './ProfileButton.tsx';
+export { ProfileHeader } from './ProfileHeader.tsx';
+export { RatingsRow } from './RatingsRow.tsx';
+export { TopTenAction } from './TopTenAction.tsx';
+export { TopTenEditorScreen } from './TopTenEditorScreen.tsx';
+export { TopTenSection } from './TopTenSection.tsx';
