@@ -1,3 +1,4 @@
+import { getRegionName } from '@tracker/core/account';
 import { getTitleType, groupOffers, type TitleKey } from '@tracker/core/catalogue';
 import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
@@ -65,9 +66,10 @@ function Offers({ titleKey }: { titleKey: TitleKey }): ReactElement {
 
 /** The platforms that carry a film or series in the profile's region. Renders nothing for a book. */
 export function WhereToWatch({ titleKey }: { titleKey: TitleKey }): ReactElement | null {
+  const { region } = useProfile();
   if (getTitleType(titleKey) === 'book') return null;
   return (
-    <Section title="Where to watch">
+    <Section title="Where to watch" subtitle={getRegionName(region)}>
       <Offers titleKey={titleKey} />
     </Section>
   );

@@ -30,15 +30,6 @@ import { getCatalogueCache } from './device-cache.ts';
 
 const STALE_TIME_MS = 5 * MINUTE_MS;
 
-const QUERY_DEFAULTS = {
-  // The server has already retried the catalogue.
-  retry: false,
-  // Offline, a query has to reach the device cache or fail, instead of pausing.
-  networkMode: 'always',
-  refetchOnReconnect: true,
-  staleTime: STALE_TIME_MS,
-} as const;
-
 /** A query that shows the device's copy while it fetches, and falls back on that copy. */
 function createPersistedQuery<Value>(
   userId: string,
@@ -48,8 +39,8 @@ function createPersistedQuery<Value>(
   const cache = getCatalogueCache(userId);
   const cacheKey = keyParts.join('/');
   return {
-    ...QUERY_DEFAULTS,
     queryKey: ['catalogue', ...keyParts],
+    staleTime: STALE_TIME_MS,
     async queryFn({ client, queryKey }) {
       const savedValue = await cache.readValue<Value>(cacheKey);
       if (client.getQueryData(queryKey) === undefined) client.setQueryData(queryKey, savedValue);
@@ -132,7 +123,6 @@ function getResultsStaleTime(results: SearchResults | undefined): number {
 export function useTitleSearch(query: string, type: SearchType): UseQueryResult<SearchResults> {
   const api = useApi();
   return useQuery({
-    ...QUERY_DEFAULTS,
     queryKey: ['catalogue', 'search', type, query],
     queryFn: ({ signal }) =>
       api.callRoute(searchTitlesRoute, { query: { query, type } }, { signal }),
@@ -143,7 +133,6 @@ export function useTitleSearch(query: string, type: SearchType): UseQueryResult<
 export function usePopularTitles(type: SearchType): UseQueryResult<SearchResults> {
   const api = useApi();
   return useQuery({
-    ...QUERY_DEFAULTS,
     queryKey: ['catalogue', 'popular', type],
     queryFn: () => api.callRoute(listCataloguePopularRoute, { query: { type } }),
     staleTime: ({ state }) => getResultsStaleTime(state.data),

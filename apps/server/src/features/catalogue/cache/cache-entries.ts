@@ -1,4 +1,5 @@
 import type { TitleDetails, TitleKey } from '@tracker/core/catalogue';
+import { uniqBy } from 'es-toolkit';
 import type { Platform } from '../../../platform/platform.ts';
 import type { CatalogueProvider, ListedTitle, TitleSearch } from '../provider.ts';
 import { readTitleSummaries } from '../title-queries.ts';
@@ -35,7 +36,7 @@ export function createListEntry(
   fetchTitles: () => Promise<ListedTitle[]>,
 ): CacheEntry<ListedTitle[]> {
   return createReplyEntry(platform, replyKey, async () => {
-    const titles = await fetchTitles();
+    const titles = uniqBy(await fetchTitles(), (title) => title.id);
     await storeListedTitles(platform, titles);
     return titles;
   });

@@ -5,7 +5,7 @@ import {
   type TitleKey,
 } from '@tracker/core/catalogue';
 import { DAY_MS, HOUR_MS, normalizeText } from '@tracker/core/common';
-import { difference, isEqual, mapValues, sortBy, uniq, uniqBy } from 'es-toolkit';
+import { difference, isEqual, mapValues, sortBy, uniq } from 'es-toolkit';
 import { sql, type Insertable, type RawBuilder } from 'kysely';
 import type { Tables } from '../../../platform/database/tables/index.ts';
 import { enqueueJob } from '../../../platform/jobs.ts';
@@ -104,14 +104,13 @@ function referenceExcludedColumns(row: TitleRow): Record<string, RawBuilder<unkn
   return mapValues(row, (_value, column) => sql.ref(`excluded.${column}`));
 }
 
-/** Leaves a title that already has details unchanged, since a list row holds less. */
+/** `titles` have distinct keys. One that already has details stays unchanged: a list row holds less. */
 export async function storeListedTitles(
   { db, getNow }: Platform,
   titles: ListedTitle[],
 ): Promise<void> {
   // Concurrent statements that lock rows in the same order cannot deadlock.
-  const distinctTitles = uniqBy(titles, (title) => title.id);
-  const rows = sortBy(distinctTitles, ['id']).map((title) => createListedRow(title, getNow()));
+  const rows = sortBy(titles, ['id']).map((title) => createListedRow(title, getNow()));
   const [firstRow] = rows;
   if (!firstRow) return;
   await db
