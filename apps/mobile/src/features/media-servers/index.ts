@@ -4,10 +4,7 @@ export { ServerFormScreen } from './form/ServerFormScreen.tsx';
 export { ServersScreen } from './list/ServersScreen.tsx';
 export { ServersSettingsRow } from './list/ServersSettingsRow.tsx';
 export { MediaServersProvider } from './MediaServersProvider.tsx';
-export {
-  useHeldTitleKeys,
-  useIsTitleHeld,
-  useRefreshHeldTitles,
-} from './titles/held-title-hooks.ts';
+export { useHeldTitleKeys, useIsTitleHeld } from './titles/held-title-hooks.ts';
 export { deleteSavedHeldTitles } from './titles/held-title-store.ts';
 export { OnMyServers } from './titles/OnMyServers.tsx';
+export { OnMyServersChip } from './titles/OnMyServersChip.tsx';

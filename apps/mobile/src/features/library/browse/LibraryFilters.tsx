@@ -14,6 +14,7 @@ import {
   type IconName,
   type Option,
 } from '../../../ui/index.ts';
+import { OnMyServersChip } from '../../media-servers/index.ts';
 import { updateLibraryView, useLibraryViewStore } from './library-view-store.ts';
 
 const TYPE_OPTIONS: Option<TitleType | null>[] = [
@@ -84,6 +85,10 @@ export function LibraryFilters({ matchCount }: { matchCount: number }): ReactEle
             options={SORT_OPTIONS}
             value={view.sort}
             onChange={(sort) => updateLibraryView({ sort })}
+          />
+          <OnMyServersChip
+            isSelected={view.isOnMyServersOnly}
+            onChange={(isOnMyServersOnly) => updateLibraryView({ isOnMyServersOnly })}
           />
         </Row>
         <Text aria-live="polite" variant="caption" color="textMuted">

@@ -9,6 +9,7 @@ import {
   SearchField,
   spacing,
 } from '../../../ui/index.ts';
+import { useHeldTitleKeys } from '../../media-servers/index.ts';
 import { useLibraryEntries, useSyncNow } from '../../sync/index.ts';
 import { TitleCard } from '../cards/TitleCard.tsx';
 import { EmptyLibrary } from '../EmptyLibrary.tsx';
@@ -21,16 +22,24 @@ export function LibraryScreen({ links }: { links?: ReactNode }): ReactElement {
   // This tab stays mounted, so an edit on another screen must not wait for it to sort again.
   const entries = useDeferredValue(useLibraryEntries());
   const syncNow = useSyncNow();
-  const { type, status, sort, layout } = useLibraryViewStore();
+  const { type, status, sort, layout, isOnMyServersOnly } = useLibraryViewStore();
+  const heldTitleKeys = useHeldTitleKeys();
   const [text, setText] = useState('');
-  const matchingEntries = useMemo(
+  const queriedEntries = useMemo(
     () => queryLibrary(entries, { type, status, sort, text }),
     [entries, type, status, sort, text],
+  );
+  const matchingEntries = useMemo(
+    () =>
+      isOnMyServersOnly
+        ? queriedEntries.filter(({ title }) => heldTitleKeys.has(title.id))
+        : queriedEntries,
+    [queriedEntries, isOnMyServersOnly, heldTitleKeys],
   );
 
   function clearFilters(): void {
     setText('');
-    updateLibraryView({ type: null, status: null });
+    updateLibraryView({ type: null, status: null, isOnMyServersOnly: false });
   }
 
   if (entries.length === 0) {

@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge, Column, Poster, sizes, spacing, Text, Touchable } from '../../../ui/index.ts';
+import { useIsTitleHeld } from '../../media-servers/index.ts';
 import { useLibraryEntry } from '../../sync/index.ts';
 import { STATUS_DISPLAY } from '../status-display.ts';
 import { getTitleHref } from '../title-href.ts';
@@ -35,15 +36,21 @@ export function TitleCard({
   action,
 }: TitleCardProps): ReactElement {
   const entry = useLibraryEntry(title.id);
+  const isHeld = useIsTitleHeld(title.id);
   return (
     <Column gap="xs" justify="space-between" style={{ width }}>
       <Touchable
         role="link"
-        aria-label={getTitleLabel(title, entry, caption)}
+        aria-label={getTitleLabel(title, entry, isHeld, caption)}
         onPress={() => router.push(getTitleHref(title.id))}
       >
         <Poster title={title} width={width}>
           {entry && <EntryStickers entry={entry} />}
+          {isHeld && (
+            <View style={styles.heldSticker}>
+              <Badge icon="server" tone="muted" isSticker />
+            </View>
+          )}
         </Poster>
         <Text variant="label" numberOfLines={2} style={styles.name}>
           {title.title}
@@ -67,5 +74,6 @@ const styles = StyleSheet.create({
     alignItems: 'flex-end',
     gap: spacing.xs,
   },
+  heldSticker: { position: 'absolute', right: -spacing.xs, bottom: -spacing.xs },
   name: { marginTop: spacing.sm },
 });

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Badge, Column, Poster, Row, sizes, spacing, Text, Touchable } from '../../../ui/index.ts';
+import { useIsTitleHeld } from '../../media-servers/index.ts';
 import { useLibraryEntry } from '../../sync/index.ts';
 import { getTitleHref } from '../title-href.ts';
 import { AddToWatchlistButton } from './AddToWatchlistButton.tsx';
@@ -20,11 +21,12 @@ interface TitleRowProps {
 /** A list row with the member's own status and rating. Opens Title Detail. */
 export function TitleRow({ title, caption, trailing }: TitleRowProps): ReactElement {
   const entry = useLibraryEntry(title.id);
+  const isHeld = useIsTitleHeld(title.id);
   return (
     <Row gap="sm">
       <Touchable
         role="link"
-        aria-label={getTitleLabel(title, entry, caption)}
+        aria-label={getTitleLabel(title, entry, isHeld, caption)}
         onPress={() => router.push(getTitleHref(title.id))}
         style={styles.link}
       >
@@ -37,6 +39,7 @@ export function TitleRow({ title, caption, trailing }: TitleRowProps): ReactElem
           <Row gap="xs" isWrapping>
             {entry && <StatusBadge entry={entry} />}
             {entry?.rating ? <Badge icon="star" label={String(entry.rating)} /> : null}
+            {isHeld && <Badge icon="server" tone="muted" label="On my servers" />}
             {caption ? (
               <Text variant="caption" color="textMuted">
                 {caption}

@@ -6,6 +6,7 @@ import { TITLE_TYPE_DISPLAY } from '../../../ui/index.ts';
 export function getTitleLabel(
   title: TitleSummary,
   entry: LibraryEntry | undefined,
+  isHeld: boolean,
   caption?: string,
 ): string {
   return [
@@ -15,6 +16,7 @@ export function getTitleLabel(
     title.authors[0],
     entry && getStatusLabel(entry.status, title.type),
     entry?.rating && `rated ${entry.rating}`,
+    isHeld && 'on my servers',
     caption,
   ]
     .filter(Boolean)

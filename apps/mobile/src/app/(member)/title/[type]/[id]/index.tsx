@@ -3,6 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { WhereToWatch } from '../../../../../features/catalogue/index.ts';
 import { CommentSection, TitleDetailScreen } from '../../../../../features/library/index.ts';
+import { OnMyServers } from '../../../../../features/media-servers/index.ts';
 import { TopTenAction } from '../../../../../features/profile/index.ts';
 
 export default function TitleRoute(): ReactElement {
@@ -14,6 +15,7 @@ export default function TitleRoute(): ReactElement {
       renderSections={(title) => (
         <>
           <WhereToWatch titleKey={title.id} />
+          <OnMyServers titleKey={title.id} />
           <CommentSection title={title} />
         </>
       )}
