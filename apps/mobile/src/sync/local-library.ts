@@ -14,6 +14,8 @@ import { Replica } from './replica.ts';
 import { addPatchToView, createInitialState, rebuildView, type SyncState } from './state.ts';
 import type { MemberStorage } from './storage.ts';
 
+type StorageOperation = 'readEdits' | 'saveEdits' | 'saveClock' | 'saveReplica';
+
 function listTitleKeys(edits: QueuedEdit[]): TitleKey[] {
   return edits.flatMap(({ patch }) => patch.title?.title_key ?? []);
 }
@@ -24,6 +26,7 @@ export class LocalLibrary {
   readonly clock: Clock;
   readonly replica: Replica;
   private readonly outbox: Outbox;
+  private readonly failedOperations = new Set<StorageOperation>();
 
   constructor(storage: MemberStorage, getDeviceTime: () => number, today: LocalDate) {
     this.store = createStore(() => createInitialState(today));
@@ -39,7 +42,7 @@ export class LocalLibrary {
   }
 
   loadStoredEdits(): Promise<void> {
-    return this.reportStorageFailure(async () => {
+    return this.runStorageOperation('readEdits', async () => {
       const edits = await this.outbox.loadEdits();
       for (const { title } of edits) if (title) this.replica.offerTitle(title);
       if (edits.length > 0) this.publishTitles(listTitleKeys(edits));
@@ -88,7 +91,7 @@ export class LocalLibrary {
     const { clock, replica, outbox } = this;
     const editsAhead = outbox.listEdits().filter(({ stamp }) => clock.isAhead(stamp));
     if (editsAhead.length === 0) return;
-    await this.reportStorageFailure(() => outbox.forgetSupersededEdits(editsAhead));
+    await this.runStorageOperation('readEdits', () => outbox.forgetSupersededEdits(editsAhead));
 
     let previousStamp = 0;
     for (const edit of outbox.listEdits()) {
@@ -106,15 +109,18 @@ export class LocalLibrary {
   }
 
   saveEdits(): Promise<void> {
-    return this.reportStorageFailure(() => this.outbox.saveEdits());
+    return this.runStorageOperation('saveEdits', () => this.outbox.saveEdits());
+  }
+
+  saveClock(): Promise<void> {
+    return this.runStorageOperation('saveClock', () => this.clock.save());
   }
 
   /** An answered edit leaves storage only after the replica that holds it is saved. */
-  saveAll(): Promise<void> {
-    return this.reportStorageFailure(async () => {
-      await Promise.all([this.outbox.saveEdits(), this.clock.save(), this.replica.save()]);
+  saveReplica(): Promise<void> {
+    return this.runStorageOperation('saveReplica', async () => {
+      await this.replica.save();
       await this.outbox.deleteSettledEdits();
-      this.store.setState({ hasStorageFailed: false });
     });
   }
 
@@ -128,11 +134,16 @@ export class LocalLibrary {
   }
 
   /** Never rejects: with failing storage, sending edits from memory is the way to keep them. */
-  private async reportStorageFailure(accessStorage: () => Promise<void>): Promise<void> {
+  private async runStorageOperation(
+    operation: StorageOperation,
+    accessStorage: () => Promise<void>,
+  ): Promise<void> {
     try {
       await accessStorage();
+      this.failedOperations.delete(operation);
     } catch {
-      this.store.setState({ hasStorageFailed: true });
+      this.failedOperations.add(operation);
     }
+    this.store.setState({ hasStorageFailed: this.failedOperations.size > 0 });
   }
 }

@@ -63,7 +63,7 @@ export class Synchronizer {
     library.applyReply(edits.slice(0, patches.length), reply);
     await library.restampEditsAhead();
     this.throwIfStopped();
-    await library.saveAll();
+    await Promise.all([library.saveEdits(), library.saveClock(), library.saveReplica()]);
     return reply;
   }
 

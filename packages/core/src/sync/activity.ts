@@ -1,6 +1,6 @@
 import { maxBy } from 'es-toolkit';
 import { getTitleType } from '../catalogue/index.ts';
-import { getLocalDate, HOUR_MS, type LocalDate } from '../common/index.ts';
+import { getLocalDate, HOUR_MS, MINUTE_MS, type LocalDate } from '../common/index.ts';
 import {
   combineTitleCells,
   compareEpisodes,
@@ -75,10 +75,17 @@ function isSetByMember<Value>(cell?: Cell<Value>): cell is Cell<Value> & { value
   );
 }
 
+/** Undoing a removal stamps old cells anew. Unlike adding again, it keeps the old `added_at`. */
+function isUndoOfRemoval({ removed_at, added_at }: TitleRecord, stamp: number): boolean {
+  if (!removed_at || stamp > removed_at + MINUTE_MS) return false;
+  return (added_at?.value ?? 0) < removed_at - MINUTE_MS;
+}
+
 function listEvents(record: TitleRecord, timeZone: string): ActivityEvent[] {
   const events: ActivityEvent[] = [];
   const addEvent = (kind: ActivityKind | undefined, { stamp }: Cell<unknown>): void => {
-    if (kind) events.push({ kind, stamp, date: getLocalDate(stamp, timeZone) });
+    if (!kind || isUndoOfRemoval(record, stamp)) return;
+    events.push({ kind, stamp, date: getLocalDate(stamp, timeZone) });
   };
   const { added_at: addedAt, status, rating, comment, reading_progress: progress } = record;
 
