@@ -1,15 +1,18 @@
 import type { TitleKey, TitleType, TrackedTitle } from '@tracker/core/catalogue';
 import { DAY_MS, getLocalDate } from '@tracker/core/common';
 import {
-  getTopTen,
-  isInLibrary,
   mergeMemberRecords,
   mergeTitleRecords,
   type MemberRecord,
   type TitleAction,
   type TitleRecord,
 } from '@tracker/core/library';
-import { convertEditToPatch, createStamp, type Patch } from '@tracker/core/sync';
+import {
+  convertEditToPatch,
+  createTitleActionContext,
+  type ActionTime,
+  type Patch,
+} from '@tracker/core/sync';
 import { applyPatches, readLibrary } from '../../apps/server/src/features/library/index.ts';
 import type { DemoContext, DemoMember } from './context.ts';
 
@@ -31,20 +34,12 @@ function applyAction(
   library: Library,
   title: TrackedTitle,
   action: TitleAction,
-  { now, timeZone }: { now: number; timeZone: string },
+  time: ActionTime,
 ): Patch {
   const { records, memberRecord } = library;
-  const record = records.get(title.id) ?? { title_key: title.id };
-  const edit = action({
-    title,
-    record,
-    memberRecord,
-    topTen: getTopTen(memberRecord, (titleKey) => isInLibrary(records.get(titleKey))),
-    now,
-    today: getLocalDate(now, timeZone),
-    stamp: createStamp(now, { title: record, member: memberRecord }),
-  });
-  if (edit.titlePatch) records.set(title.id, mergeTitleRecords(record, edit.titlePatch));
+  const context = createTitleActionContext(library, title, time);
+  const edit = action(context);
+  if (edit.titlePatch) records.set(title.id, mergeTitleRecords(context.record, edit.titlePatch));
   if (edit.memberPatch) library.memberRecord = mergeMemberRecords(memberRecord, edit.memberPatch);
   return convertEditToPatch(edit);
 }
@@ -67,7 +62,8 @@ export async function replayHistory(
     const title = await context.findTitle(event.type, event.name);
     if (!title) continue;
     const now = platform.getNow() - event.daysAgo * DAY_MS;
-    patches.push(applyAction(library, title, event.action, { now, timeZone: member.timeZone }));
+    const today = getLocalDate(now, member.timeZone);
+    patches.push(applyAction(library, title, event.action, { now, today }));
   }
 
   const refusals = await applyPatches(platform, member.id, patches);
