@@ -60,12 +60,13 @@ async function runDevelopment(stopSignal: AbortSignal): Promise<void> {
   async function prepareApp(): Promise<void> {
     console.log('Building the app. The first build takes a minute or two.');
     const [isBuilt] = await Promise.all([
-      buildWebBundle(settings.APP_PORT, stopSignal),
+      buildWebBundle(settings.APP_PORT, stopSignal).catch(() => false),
       server.seedDemo().catch((error: Error) => {
         if (stopSignal.aborted) return;
         console.warn(`The demo account is incomplete until the next start: ${error.message}`);
       }),
     ]);
+    if (stopSignal.aborted) return;
     if (isBuilt)
       console.log(formatReadyMessage(settings, addresses, isLan, mediaServers.description));
     else console.error(`The app did not build. Fix the error, then open ${addresses.appUrl}`);
