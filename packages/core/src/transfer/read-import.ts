@@ -1,8 +1,9 @@
 import { compact, uniq } from 'es-toolkit';
 import { yieldToEventLoop } from './files/event-loop.ts';
-import { ImportError } from './files/import-error.ts';
+import { createLimitError, ImportError } from './files/import-error.ts';
 import { unpackPickedFiles, type PickedFile } from './files/picked-files.ts';
 import { FILE_SOURCE_LABELS, type FileSource } from './import-item.ts';
+import { IMPORT_LIMITS } from './limits.ts';
 import { ItemCollector, type CollectedRows } from './sources/collector.ts';
 import { readOwnExport } from './sources/own-export.ts';
 import {
@@ -15,6 +16,20 @@ import { readTraktFiles } from './sources/trakt.ts';
 
 export interface ImportContent extends CollectedRows {
   source: FileSource;
+}
+
+async function recognizeFiles(unpackedFiles: PickedFile[]): Promise<RecognizedFile[]> {
+  const files: RecognizedFile[] = [];
+  let rowCount = 0;
+  for (const unpackedFile of unpackedFiles) {
+    const file = await recognizeFile(unpackedFile);
+    if (file.kind === 'table') rowCount += file.table.rows.length;
+    if (file.kind === 'trakt') rowCount += file.elements.length;
+    if (rowCount > IMPORT_LIMITS.rowCount) throw createLimitError('rowCount');
+    files.push(file);
+    await yieldToEventLoop();
+  }
+  return files;
 }
 
 function getSingleSource(files: RecognizedFile[]): FileSource {
@@ -76,12 +91,9 @@ export async function readImportFiles(
   timeZone: string,
 ): Promise<ImportContent> {
   const collector = new ItemCollector();
-  const files: RecognizedFile[] = [];
-  for (const unpackedFile of await unpackPickedFiles(pickedFiles, selectNeededPaths)) {
-    const file = await recognizeFile(unpackedFile);
+  const files = await recognizeFiles(await unpackPickedFiles(pickedFiles, selectNeededPaths));
+  for (const file of files) {
     if (file.kind === 'unknown') collector.addWarning(`Not imported: ${file.message}`);
-    files.push(file);
-    await yieldToEventLoop();
   }
   const source = getSingleSource(files);
   await readSource(source, files, collector, timeZone);

@@ -85,7 +85,7 @@ export class TableRow implements CsvRow {
   getDecimal(column: string): number | null {
     const text = this.getText(column);
     if (MISSING_VALUE.test(text)) return null;
-    if (!/^[+-]?(?:\d+(?:[.,]\d+)?|[.,]\d+)$/.test(text))
+    if (!/^[+-]?(?:\d+(?:[.,]\d+)?|[.,]\d+)(?:e[+-]?\d+)?$/i.test(text))
       throw this.createValueError(column, 'a number');
     return Number(text.replace(',', '.'));
   }

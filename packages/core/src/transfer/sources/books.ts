@@ -4,7 +4,11 @@ import type { Status } from '../../library/index.ts';
 
 /** Null for anything but a whole ISBN with the right check digit. Lost zeros are not restored. */
 export function parseIsbn(text: string): string | null {
-  const isbn = text.replace(/[\s'-]/g, '').toUpperCase();
+  // A spreadsheet may have formatted it as a number: 9,780,441,013,593.00.
+  const isbn = text
+    .replace(/[.,]00?$/, '')
+    .replace(/[\s',.-]/g, '')
+    .toUpperCase();
   if (!/^(?:\d{9}[\dX]|97[89]\d{10})$/.test(isbn)) return null;
   const digits = [...isbn].map((digit) => (digit === 'X' ? 10 : Number(digit)));
   if (digits.length === 10) {

@@ -8,6 +8,7 @@ import {
   createReview,
   ensureViewing,
   lowerAddedDate,
+  padViewings,
   raiseStatus,
   readRating,
   readTitle,
@@ -54,6 +55,7 @@ class LetterboxdReader {
   private readonly collector: ItemCollector;
   private readonly hasRatingsTable: boolean;
   private readonly filmsByNameAndYear = new Map<string, ImportItem>();
+  private readonly rewatchDatesByFilm = new Map<ImportItem, Set<string>>();
   private readonly ratingDatesByFilm = new Map<ImportItem, string>();
 
   constructor(collector: ItemCollector, hasRatingsTable: boolean) {
@@ -79,6 +81,11 @@ class LetterboxdReader {
       case 'orphaned':
         return this.collector.skipTable(table, 'Letterboxd no longer lists this film');
     }
+  }
+
+  /** A film whose every diary row is a rewatch was first seen on an unknown date. */
+  completeItems(): void {
+    for (const [film, dates] of this.rewatchDatesByFilm) padViewings(film, dates.size + 1);
   }
 
   /** Two films can share name and year, so `filmUri` decides wherever it is known. */
@@ -121,6 +128,10 @@ class LetterboxdReader {
     if (watchedOn) {
       const viewing = ensureViewing(film, watchedOn);
       viewing.rating = rating ?? viewing.rating;
+      if (row.getBoolean('Rewatch')) {
+        const rewatchDates = this.rewatchDatesByFilm.get(film) ?? new Set();
+        this.rewatchDatesByFilm.set(film, rewatchDates.add(watchedOn));
+      }
     }
     raiseStatus(film, 'done');
     lowerAddedDate(film, loggedOn);
@@ -182,5 +193,6 @@ export const letterboxdSource: TableSource = {
         await reader.readTable(table, kind);
       }
     }
+    reader.completeItems();
   },
 };

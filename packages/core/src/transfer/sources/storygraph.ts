@@ -1,5 +1,6 @@
 import { compact } from 'es-toolkit';
 import type { LocalDate } from '../../common/index.ts';
+import { SkipRowError } from '../files/import-error.ts';
 import type { TableRow } from '../files/table.ts';
 import type { ImportItem } from '../import-item.ts';
 import { splitCommaList } from '../text.ts';
@@ -31,6 +32,11 @@ function readFinishDates(row: TableRow): LocalDate[] {
 function readBookRow(row: TableRow, rowIndex: number, collector: ItemCollector): ImportItem {
   const title = readTitle(row, 'Title');
   const authors = splitCommaList(row.getText('Authors'));
+  const isbn = parseIsbn(row.getText('ISBN/UID'));
+  // Title is the first column, where a spreadsheet's "Total" row has its label.
+  if (authors.length === 0 && !isbn && row.getText('Read Status') === '') {
+    throw new SkipRowError('The row has no author, ISBN or read status');
+  }
   const rating = readRating(row, 'Star Rating', 5);
   const addedOn = row.getDate('Date Added');
   const lastReadOn = row.getDate('Last Date Read');
@@ -42,7 +48,7 @@ function readBookRow(row: TableRow, rowIndex: number, collector: ItemCollector):
     type: 'book',
     title,
     authors,
-    ids: { isbns: compact([parseIsbn(row.getText('ISBN/UID'))]) },
+    ids: { isbns: compact([isbn]) },
   });
   raiseStatus(book, status);
   lowerAddedDate(book, addedOn);

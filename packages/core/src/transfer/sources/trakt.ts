@@ -156,9 +156,9 @@ class TraktReader {
   }
 
   private readRating(row: TraktRow): ImportItem {
-    if (row.episode || row.season) throw new SkipRowError(EPISODE_RATING_REASON);
     const item = this.ensureSeenItem(row, row.rated_at);
-    item.rating = row.rating ?? null;
+    if (row.episode || row.season) this.collector.addWarning(`${EPISODE_RATING_REASON}.`);
+    else item.rating = row.rating ?? null;
     return item;
   }
 

@@ -37,7 +37,7 @@ const RATINGS_BY_VOTE_CODE = new Map([
   ['29', 8],
   ['3', 10],
 ]);
-const TOTALS_REASON = "The row holds TV Time's own totals, not a viewing";
+const OTHER_ROW_REASON = 'The row holds totals or other data, not a viewing or a followed title';
 
 class TvTimeReader {
   private readonly collector: ItemCollector;
@@ -54,7 +54,7 @@ class TvTimeReader {
   readSeriesRecord(row: TableRow): ImportItem {
     const key = row.getText('key').toLowerCase();
     if (/^(?:re)?watch-episode/.test(key)) return this.readEpisode(row, 's_id');
-    if (!key.startsWith('user-series')) throw new SkipRowError(TOTALS_REASON);
+    if (!key.startsWith('user-series')) throw new SkipRowError(OTHER_ROW_REASON);
     const series = this.ensureSeries(row, 's_id', 'series_name');
     const isUnfollowed = row.getText('is_followed') !== '' && !row.getBoolean('is_followed');
     const isForLater = row.getBoolean('is_for_later');
@@ -71,7 +71,7 @@ class TvTimeReader {
     const isViewing = type === 'watch' || type === 'rewatch';
     if (entityType === 'movie') return this.readFilm(row, isViewing ? 'done' : 'watchlist');
     if (entityType === 'episode' && isViewing) return this.readEpisode(row, 'series_id');
-    throw new SkipRowError(TOTALS_REASON);
+    throw new SkipRowError(OTHER_ROW_REASON);
   }
 
   readSeriesRating(row: TableRow): ImportItem {
@@ -89,7 +89,11 @@ class TvTimeReader {
     const rating = RATINGS_BY_VOTE_CODE.get(code);
     if (!rating) throw new SkipRowError(`The rating code ${quoteValue(code)} is unknown`);
     const film = this.ensureFilm(row);
-    film.rating = rating;
+    // Votes have no time, so the archive does not show which of several is the current one.
+    if (film.rating !== null && film.rating !== rating) {
+      this.collector.addWarning('Some films have several ratings. The highest is kept.');
+    }
+    film.rating = Math.max(film.rating ?? 0, rating);
     raiseStatus(film, 'done');
     return film;
   }
