@@ -7,6 +7,7 @@ import {
 import { DAY_MS, HOUR_MS, normalizeText } from '@tracker/core/common';
 import { difference, isEqual, mapValues, sortBy, uniq } from 'es-toolkit';
 import { sql, type Insertable, type RawBuilder } from 'kysely';
+import { executePrepared } from '../../../platform/database/prepared.ts';
 import type { Tables } from '../../../platform/database/tables/index.ts';
 import { enqueueJob } from '../../../platform/jobs.ts';
 import type { Platform } from '../../../platform/platform.ts';
@@ -39,12 +40,12 @@ export async function readTitleDetails(
   { db, getNow }: Platform,
   titleKey: TitleKey,
 ): Promise<CachedValue<TitleDetails> | undefined> {
-  const row = await db
+  const query = db
     .selectFrom('titles')
     .select([...DETAILS_COLUMNS, 'fetched_at'])
     .where('key', '=', titleKey)
-    .where('has_details', '=', true)
-    .executeTakeFirst();
+    .where('has_details', '=', true);
+  const [row] = await executePrepared(db, query.compile());
   if (!row) return undefined;
   const { fetched_at, ...details } = row;
   const fetchedAt = fetched_at.getTime();
