@@ -10,6 +10,7 @@ const LOGO_SVG =
 // Other tests share this backend, and a reply that they cached would hide an outage.
 test.beforeEach(async ({ backend }) => {
   await backend.db.deleteFrom('catalogue_replies').execute();
+  backend.tmdb.reset();
 });
 
 test.afterEach(({ backend }) => {
@@ -113,7 +114,6 @@ test('a search without matches says so', async ({ page, backend }) => {
 test('a failed search is retried once in all, then offers Retry', async ({ page, backend }) => {
   const restoreTmdb = backend.tmdb.failRequests(503, { match: /search/ });
   await openAppAs(page, await backend.createMember(), '/search?mode=film');
-  backend.tmdb.requests.length = 0;
   await getSearchField(page).fill('Dune');
   await expect(page.getByText('Catalogue unavailable, try again')).toBeVisible();
   expect(backend.tmdb.requests.filter(({ path }) => path === '/3/search/movie')).toHaveLength(2);

@@ -176,7 +176,7 @@ function getEpisodeRuntime(series: SeriesReply, regularSeasons: Season[]): numbe
   return runtimes.length === 0 ? null : Math.round(median(runtimes));
 }
 
-/** Episodes are counted from `seasons`, since the reply's own counts include unannounced ones. */
+/** Episodes are counted from `seasons`, since `episode_count` gives neither numbers nor air dates. */
 export function convertSeriesDetails(series: SeriesReply, seasons: Season[]): TitleDetails {
   const filledSeasons = sortBy(seasons, ['season']).filter(({ episodes }) => episodes.length > 0);
   const regularSeasons = filledSeasons.filter(({ season }) => season !== SPECIALS_SEASON);
