@@ -8,6 +8,7 @@ import { v4 as createUuid } from 'uuid';
 import {
   Button,
   Column,
+  DiscardChangesGuard,
   goBack,
   Notice,
   Row,
@@ -130,6 +131,7 @@ export function ServerFormScreen(target: ServerFormTarget): ReactElement {
           icon="lock"
           message="Credentials stay on this device. Only the address and the list of titles are saved to your account."
         />
+        <DiscardChangesGuard hasChanges={form.formState.isDirty && !isSaved} />
       </Screen>
     </FormProvider>
   );
