@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withGradleProperties } from 'expo/config-plugins';
 
 const ICON_BACKGROUND = '#15110d';
 
@@ -62,4 +63,13 @@ const config: ExpoConfig = {
   extra: easProjectId ? { eas: { projectId: easProjectId } } : {},
 };
 
-export default config;
+/** Android's AsyncStorage holds 6 MB by default, which a large library outgrows. */
+function withLargerStorage(baseConfig: ExpoConfig): ExpoConfig {
+  const key = 'AsyncStorage_db_size_in_MB';
+  return withGradleProperties(baseConfig, (gradle) => {
+    const otherItems = gradle.modResults.filter((item) => !('key' in item && item.key === key));
+    return { ...gradle, modResults: [...otherItems, { type: 'property', key, value: '100' }] };
+  });
+}
+
+export default withLargerStorage(config);
