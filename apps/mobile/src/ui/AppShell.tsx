@@ -6,19 +6,21 @@ import { DarkTheme, DefaultTheme, ThemeProvider, type Theme as NavigationTheme }
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { useTheme, type Theme } from './theme.ts';
+import { ThemeContext, useDeviceTheme, type Theme } from './theme.ts';
 import { ToastHost } from './ToastHost.tsx';
-import { fonts } from './tokens.ts';
+import { FONT_NAMES } from './typography.ts';
 
-const FONT_TIMEOUT_MS = 800;
+// A browser swaps a late font in. A phone does not, but reads the fonts from its own bundle.
+const FONT_TIMEOUT_MS = Platform.OS === 'web' ? 500 : 3_000;
 
 /** True once the fonts have loaded, failed, or taken longer than `FONT_TIMEOUT_MS`. */
 function useAreFontsSettled(): boolean {
   const [areLoaded, error] = useFonts({
-    [fonts.regular]: Rubik_400Regular,
-    [fonts.medium]: Rubik_500Medium,
-    [fonts.heavy]: Rubik_800ExtraBold,
+    [FONT_NAMES.regular]: Rubik_400Regular,
+    [FONT_NAMES.medium]: Rubik_500Medium,
+    [FONT_NAMES.heavy]: Rubik_800ExtraBold,
   });
   const [hasTimedOut, setHasTimedOut] = useState(false);
   useEffect(() => {
@@ -45,7 +47,7 @@ function createNavigationTheme({ scheme, colors }: Theme): NavigationTheme {
 
 /** What every screen needs above it: gestures, fonts, system colours and the toast host. */
 export function AppShell({ children }: { children: ReactNode }): ReactElement {
-  const theme = useTheme();
+  const theme = useDeviceTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   const areFontsSettled = useAreFontsSettled();
   const backgroundColor = theme.colors.background;
@@ -53,10 +55,12 @@ export function AppShell({ children }: { children: ReactNode }): ReactElement {
     void setBackgroundColorAsync(backgroundColor);
   }, [backgroundColor]);
   return (
-    <GestureHandlerRootView style={{ flex: 1, overflow: 'hidden', backgroundColor }}>
-      <StatusBar style={theme.scheme === 'dark' ? 'light' : 'dark'} />
-      <ThemeProvider value={navigationTheme}>{areFontsSettled && children}</ThemeProvider>
-      <ToastHost position="bottom" />
-    </GestureHandlerRootView>
+    <ThemeContext value={theme}>
+      <GestureHandlerRootView style={{ flex: 1, overflow: 'hidden', backgroundColor }}>
+        <StatusBar style={theme.scheme === 'dark' ? 'light' : 'dark'} />
+        <ThemeProvider value={navigationTheme}>{areFontsSettled && children}</ThemeProvider>
+        <ToastHost position="bottom" />
+      </GestureHandlerRootView>
+    </ThemeContext>
   );
 }

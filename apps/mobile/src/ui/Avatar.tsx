@@ -3,7 +3,8 @@ import { StyleSheet, Text, View } from 'react-native';
 import { getCoverGradient } from './cover.ts';
 import { CoverImage } from './CoverImage.tsx';
 import { getInitials } from './format.ts';
-import { COVER_INK, fonts, radii, sizes } from './tokens.ts';
+import { COVER_INK, radii, sizes } from './tokens.ts';
+import { fonts } from './typography.ts';
 
 interface AvatarProps {
   /** A display name or a handle, which gives the initials and the colour. */

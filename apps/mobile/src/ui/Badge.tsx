@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ICONS, type IconName } from './icon-set.ts';
 import { Text } from './Text.tsx';
-import { fonts, radii, spacing, stickerColors } from './tokens.ts';
+import { radii, spacing, stickerColors } from './tokens.ts';
+import { fonts } from './typography.ts';
 
 export type BadgeTone = keyof typeof stickerColors;
 

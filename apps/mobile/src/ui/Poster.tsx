@@ -2,12 +2,13 @@ import type { TitleSummary } from '@tracker/core/catalogue';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { getCoverFontSize, getCoverGradient } from './cover.ts';
+import { getCoverFontSize, getCoverGradient, getCoverMotifStyle } from './cover.ts';
 import { CoverImage } from './CoverImage.tsx';
 import { getInitials } from './format.ts';
 import { ICONS } from './icon-set.ts';
 import { TITLE_TYPE_DISPLAY } from './title-types.ts';
-import { COVER_INK, fonts, radii, sizes } from './tokens.ts';
+import { COVER_INK, radii, sizes } from './tokens.ts';
+import { fonts } from './typography.ts';
 
 interface PosterProps {
   title: Pick<TitleSummary, 'id' | 'type' | 'title' | 'poster_url'>;
@@ -25,13 +26,6 @@ export function Poster({ title, width = sizes.posterCard, children }: PosterProp
   const isThumbnail = width < MIN_WIDTH_FOR_NAME;
   const padding = Math.round(width / 10);
   const fontSize = isThumbnail ? width / 3 : getCoverFontSize(title.title, width - 2 * padding);
-  const ringLayout = {
-    width,
-    height: width,
-    top: -width / 4,
-    right: -width / 3,
-    borderWidth: width / 5,
-  };
   return (
     <View style={{ width, height: width * POSTER_HEIGHT_RATIO }}>
       <View
@@ -39,7 +33,7 @@ export function Poster({ title, width = sizes.posterCard, children }: PosterProp
         style={[styles.artwork, { borderRadius: isThumbnail ? radii.sm : radii.md }]}
       >
         <LinearGradient colors={getCoverGradient(title.id)} style={[styles.cover, { padding }]}>
-          <View style={[styles.ring, ringLayout]} />
+          <View style={[styles.motif, getCoverMotifStyle(title.id, width)]} />
           <TypeGlyph size={Math.max(12, width / 7)} color={COVER_INK} />
           <Text
             allowFontScaling={false}
@@ -59,6 +53,6 @@ export function Poster({ title, width = sizes.posterCard, children }: PosterProp
 const styles = StyleSheet.create({
   artwork: { flex: 1, overflow: 'hidden' },
   cover: { flex: 1, justifyContent: 'space-between' },
-  ring: { position: 'absolute', borderRadius: radii.pill, borderColor: COVER_INK, opacity: 0.09 },
+  motif: { position: 'absolute', borderRadius: radii.pill, borderColor: COVER_INK, opacity: 0.09 },
   name: { fontFamily: fonts.heavy, color: COVER_INK },
 });

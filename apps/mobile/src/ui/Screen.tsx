@@ -1,4 +1,5 @@
-import type { Href } from 'expo-router';
+import { useIsFocused, type Href } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
 import { use, useState, type ReactElement, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
@@ -37,6 +38,11 @@ interface ScreenProps {
   /** Pinned below the content, and above the keyboard. */
   footer?: ReactNode;
   children?: ReactNode;
+}
+
+/** A backdrop is dark at its top edge in both themes. */
+function BackdropStatusBar(): ReactElement | null {
+  return useIsFocused() ? <StatusBar style="light" /> : null;
 }
 
 export function Screen({
@@ -127,6 +133,7 @@ export function Screen({
           />
         )}
         {banner}
+        {isOverBackdrop && <BackdropStatusBar />}
       </View>
       <ScreenLayoutContext value={{ contentWidth, contentPadding, refreshControl }}>
         {isScrollable ? (

@@ -1,4 +1,4 @@
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { playHaptic } from './haptics.ts';
@@ -6,6 +6,7 @@ import { Icon } from './Icon.tsx';
 import { Text } from './Text.tsx';
 import { createStylesHook } from './theme.ts';
 import { radii, spacing } from './tokens.ts';
+import { IsDraggingContext } from './Touchable.tsx';
 
 interface SwipeRowProps {
   actionLabel: string;
@@ -19,17 +20,37 @@ const ACTION_WIDTH = 112;
 export function SwipeRow({ actionLabel, onAction, children }: SwipeRowProps): ReactElement {
   const styles = useStyles();
   const swipeableRef = useRef<SwipeableMethods>(null);
-  function runAction(): void {
+  const isDraggingRef = useRef(false);
+  // Swipeable rebuilds its gestures when a callback changes, which would slow a recycled list.
+  const onActionRef = useRef(onAction);
+  useEffect(() => {
+    onActionRef.current = onAction;
+  });
+  const startDrag = useCallback(() => {
+    isDraggingRef.current = true;
+  }, []);
+  const endDrag = useCallback(() => {
+    // The press that follows the release is dispatched before this timer.
+    setTimeout(() => {
+      isDraggingRef.current = false;
+    });
+  }, []);
+  // Runs on release, not after the animation, by when the row could hold another item.
+  const runAction = useCallback(() => {
+    endDrag();
     swipeableRef.current?.reset();
     playHaptic();
-    onAction();
-  }
+    onActionRef.current();
+  }, [endDrag]);
+
   return (
     <Swipeable
       ref={swipeableRef}
       rightThreshold={ACTION_WIDTH * 0.75}
       overshootRight={false}
-      onSwipeableOpen={runAction}
+      onSwipeableOpenStartDrag={startDrag}
+      onSwipeableWillOpen={runAction}
+      onSwipeableWillClose={endDrag}
       childrenContainerStyle={styles.content}
       renderRightActions={() => (
         <View aria-hidden style={styles.action}>
@@ -40,7 +61,7 @@ export function SwipeRow({ actionLabel, onAction, children }: SwipeRowProps): Re
         </View>
       )}
     >
-      {children}
+      <IsDraggingContext value={isDraggingRef}>{children}</IsDraggingContext>
     </Swipeable>
   );
 }

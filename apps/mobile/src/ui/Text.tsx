@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { useTheme } from './theme.ts';
-import { textStyles, type ColorName, type TextVariant } from './tokens.ts';
+import type { ColorName } from './tokens.ts';
+import { textStyles, type TextVariant } from './typography.ts';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;

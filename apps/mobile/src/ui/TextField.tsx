@@ -6,7 +6,8 @@ import { formatNumber } from './format.ts';
 import { Icon } from './Icon.tsx';
 import { Text } from './Text.tsx';
 import { createStylesHook, useTheme } from './theme.ts';
-import { radii, sizes, spacing, textStyles } from './tokens.ts';
+import { radii, sizes, spacing } from './tokens.ts';
+import { textStyles } from './typography.ts';
 
 interface InputProps extends TextInputProps {
   label: string;

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { createContext, use, type ReactElement } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -18,15 +18,21 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'
 // Pressable activates only buttons on Space, but keyboard users expect it of these roles too.
 const TOGGLE_ROLES: Role[] = ['checkbox', 'radio', 'switch', 'tab'];
 
+/** Presses are ignored while `current` is true, since releasing a mouse drag also fires a press. */
+export const IsDraggingContext = createContext({ current: false });
+
 /** The base of every control: a Pressable that shows its pressed and disabled states. */
 export function Touchable({ style, onPress, ...pressableProps }: TouchableProps): ReactElement {
   const { role, disabled } = pressableProps;
+  const isDraggingRef = use(IsDraggingContext);
   const isToggle = TOGGLE_ROLES.includes(role) && !disabled;
   return (
     <Pressable
       {...pressableProps}
       {...(isToggle && createKeyHandlerProps({ ' ': onPress }))}
-      onPress={() => onPress()}
+      onPress={() => {
+        if (!isDraggingRef.current) onPress();
+      }}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
     />
   );

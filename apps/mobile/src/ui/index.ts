@@ -39,5 +39,6 @@ export { createStylesHook, useTheme } from './theme.ts';
 export { TITLE_TYPE_DISPLAY } from './title-types.ts';
 export { showErrorToast, showToast, showUndoToast } from './toast.ts';
 export { Checkbox, CheckIndicator, SwitchRow } from './Toggles.tsx';
-export { fonts, radii, sizes, spacing, type ColorName } from './tokens.ts';
+export { radii, sizes, spacing, STATUS_BAR_SHADE, type ColorName } from './tokens.ts';
+export { fonts } from './typography.ts';
 export { Touchable } from './Touchable.tsx';

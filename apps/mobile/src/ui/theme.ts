@@ -1,3 +1,4 @@
+import { createContext, use } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { palettes, type Colors } from './tokens.ts';
 
@@ -9,8 +10,15 @@ export interface Theme {
 const darkTheme: Theme = { scheme: 'dark', colors: palettes.dark };
 const lightTheme: Theme = { scheme: 'light', colors: palettes.light };
 
-export function useTheme(): Theme {
+export const ThemeContext = createContext(darkTheme);
+
+/** For the providers of ThemeContext only, so that the app holds one subscription to the device. */
+export function useDeviceTheme(): Theme {
   return useColorScheme() === 'light' ? lightTheme : darkTheme;
+}
+
+export function useTheme(): Theme {
+  return use(ThemeContext);
 }
 
 /** Returns a hook that gives the current theme's styles. Each theme's are built once. */

@@ -59,6 +59,9 @@ export const stickerColors = {
   muted: { fill: '#4A4035', ink: '#F8F1E6' },
 };
 
+/** Keeps the status bar legible over a bright backdrop. */
+export const STATUS_BAR_SHADE = ['#00000059', '#00000000'] as const;
+
 export const COVER_INK = '#FFF8EC';
 
 export const COVER_GRADIENTS = [
@@ -70,6 +73,9 @@ export const COVER_GRADIENTS = [
   ['#A8305F', '#3B0F2A'],
   ['#566B1E', '#1B260D'],
   ['#44586E', '#151C27'],
+  ['#B04A12', '#451338'],
+  ['#0F6F8A', '#211A4D'],
+  ['#A3232F', '#2A0D14'],
 ] as const;
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, xxxl: 48 };
@@ -90,19 +96,3 @@ export const sizes = {
   posterThumbnail: 56,
   posterCard: 112,
 };
-
-export const fonts = {
-  regular: 'Rubik_400Regular',
-  medium: 'Rubik_500Medium',
-  heavy: 'Rubik_800ExtraBold',
-};
-
-export const textStyles = {
-  display: { fontFamily: fonts.heavy, fontSize: 30, lineHeight: 35, letterSpacing: -0.6 },
-  title: { fontFamily: fonts.heavy, fontSize: 20, lineHeight: 25, letterSpacing: -0.2 },
-  strong: { fontFamily: fonts.medium, fontSize: 16, lineHeight: 22 },
-  body: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 23 },
-  label: { fontFamily: fonts.medium, fontSize: 14, lineHeight: 18 },
-  caption: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
-};
-export type TextVariant = keyof typeof textStyles;

@@ -21,12 +21,6 @@ interface TitleLoaderProps {
   children: (title: LoadedTitle) => ReactElement;
 }
 
-/** Sync keeps a tracked schedule current, whereas `details` may be an old copy from the device. */
-function combineTitles(details?: TitleDetails, tracked?: TrackedTitle): LoadedTitle | undefined {
-  if (!details) return tracked;
-  return tracked?.schedule.length ? { ...details, schedule: tracked.schedule } : details;
-}
-
 function TitleNotFoundScreen(): ReactElement {
   return (
     <Screen>
@@ -43,7 +37,13 @@ function TitleNotFoundScreen(): ReactElement {
 function ValidTitleLoader({ titleKey, skeleton, children }: TitleLoaderProps): ReactElement {
   const { data: details, error, refetch } = useTitleDetails(titleKey);
   const trackedTitle = useTrackedTitle(titleKey);
-  const title = useMemo(() => combineTitles(details, trackedTitle), [details, trackedTitle]);
+  const syncedSchedule = trackedTitle?.schedule;
+  // Sync keeps its schedule current, whereas `details` may be an old copy from the device.
+  const currentDetails = useMemo(
+    () => (details && syncedSchedule?.length ? { ...details, schedule: syncedSchedule } : details),
+    [details, syncedSchedule],
+  );
+  const title = currentDetails ?? trackedTitle;
   if (title) return children(title);
   if (error instanceof ApiError && error.code === 'not_found') return <TitleNotFoundScreen />;
   return (

@@ -12,8 +12,8 @@ export function TitleFacts({
 }): ReactElement {
   const { icon, label } = TITLE_TYPE_DISPLAY[title.type];
   return (
-    <Row gap="xs">
-      <Icon name={icon} size={14} color={title.type} />
+    <Row gap="xs" align="flex-start">
+      <Icon name={icon} size={16} color={title.type} />
       <Column isFlexible>
         <Text variant="caption" color="textMuted">
           {joinDetails([label, title.year, detail])}

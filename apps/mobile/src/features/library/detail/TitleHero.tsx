@@ -18,6 +18,8 @@ import {
   sizes,
   Skeleton,
   SkeletonGroup,
+  spacing,
+  STATUS_BAR_SHADE,
   Text,
   useTheme,
 } from '../../../ui/index.ts';
@@ -25,7 +27,7 @@ import { useToday } from '../../sync/index.ts';
 import { TitleFacts } from '../cards/TitleFacts.tsx';
 import type { LoadedTitle } from '../TitleLoader.tsx';
 
-const BACKDROP_OVERLAP = 72;
+const BACKDROP_OVERLAP = 104;
 const MAX_DISPLAY_NAME_LENGTH = 24;
 const MAX_DISPLAY_WORD_LENGTH = 9;
 const MAX_AUTHOR_COUNT = 3;
@@ -73,8 +75,19 @@ export function TitleBackdrop({ title }: { title: LoadedTitle }): ReactElement {
         <CoverImage url={title.poster_url} blurRadius={24} />
       )}
       <LinearGradient
-        colors={[`${background}66`, `${background}00`, `${background}CC`, background]}
-        locations={[0, 0.25, 0.72, 0.98]}
+        colors={STATUS_BAR_SHADE}
+        locations={[0, 0.4]}
+        style={StyleSheet.absoluteFill}
+      />
+      <LinearGradient
+        colors={[
+          `${background}00`,
+          `${background}26`,
+          `${background}99`,
+          `${background}E6`,
+          background,
+        ]}
+        locations={[0.25, 0.42, 0.64, 0.82, 0.99]}
         style={StyleSheet.absoluteFill}
       />
     </View>
@@ -87,7 +100,7 @@ export function TitleHero({ title }: { title: LoadedTitle }): ReactElement {
   return (
     <Row gap="lg" align="flex-end" style={{ marginTop: topOffset }}>
       <Poster title={title} width={posterWidth} />
-      <Column isFlexible gap="sm">
+      <Column isFlexible gap="sm" style={{ paddingTop: spacing.xxxl }}>
         <Text role="heading" variant={isWide || isShortName(title.title) ? 'display' : 'title'}>
           {title.title}
         </Text>

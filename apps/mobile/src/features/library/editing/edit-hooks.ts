@@ -51,6 +51,9 @@ export function useChooseStatus(): (
     if (title.type === 'series' && status === 'done' && airedCount === 0) {
       showErrorToast('No aired episodes to mark yet');
     } else if (status === 'in_progress' && percent === 100) {
+      if (entry?.status !== 'done') {
+        editWithUndo(title, (context) => setStatus(context, status), 'All caught up');
+      }
       // Only unmarking an episode can put a fully watched series in progress.
       router.push(getEpisodesHref(title.id));
     } else if (status !== entry?.status) {

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import {
   Column,
   createStylesHook,
+  formatNumber,
   IconButton,
   Poster,
   ProgressBar,
@@ -14,7 +15,7 @@ import {
   Text,
   Touchable,
 } from '../../../ui/index.ts';
-import { formatNextEpisode, formatWatchedCount } from '../episodes/episode-text.ts';
+import { formatNextEpisode } from '../episodes/episode-text.ts';
 import { getTitleHref } from '../title-href.ts';
 
 interface ContinueWatchingCardProps {
@@ -32,12 +33,12 @@ export function ContinueWatchingCard({
 }: ContinueWatchingCardProps): ReactElement {
   const styles = useStyles();
   const nextEpisodeText = formatNextEpisode(progress.nextEpisode);
-  const watchedCountText = formatWatchedCount(progress);
+  const remainingText = `${formatNumber(progress.airedCount - progress.markedCount)} left`;
   return (
     <View style={{ width }}>
       <Touchable
         role="link"
-        aria-label={`${title.title}, ${nextEpisodeText}, ${watchedCountText}`}
+        aria-label={`${title.title}, ${nextEpisodeText}, ${remainingText}`}
         onPress={() => router.push(getTitleHref(title.id))}
         style={styles.card}
       >
@@ -53,7 +54,7 @@ export function ContinueWatchingCard({
           </Column>
           <Column gap="xs" justify="center" style={styles.progress}>
             <Text variant="caption" color="textMuted">
-              {watchedCountText}
+              {remainingText}
             </Text>
             <ProgressBar label="Progress" percent={progress.percent} />
           </Column>
