@@ -8,9 +8,13 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { enableScreens } from 'react-native-screens';
 import { ThemeContext, useDeviceTheme, type Theme } from './theme.ts';
 import { ToastHost } from './ToastHost.tsx';
 import { FONT_NAMES } from './typography.ts';
+
+// The default on phones. In a browser it takes inactive tabs out of the keyboard's focus order.
+enableScreens();
 
 // A browser swaps a late font in. A phone does not, but reads the fonts from its own bundle.
 const FONT_TIMEOUT_MS = Platform.OS === 'web' ? 500 : 3_000;

@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, Ref } from 'react';
-import { View } from 'react-native';
+import { useIsFocused } from 'expo-router';
+import { Activity, type ReactElement, type Ref } from 'react';
+import { Platform, View } from 'react-native';
 import { useScreenLayout } from './screen-context.ts';
 
 export type ScreenListProps<Item> = FlashListProps<Item> & {
@@ -16,18 +17,23 @@ export function ScreenList<Item>({
 }: ScreenListProps<Item>): ReactElement {
   const { contentPadding, refreshControl } = useScreenLayout();
   const { paddingHorizontal, paddingBottom } = contentPadding;
+  // A browser hides a covered screen with `display: none`. FlashList would then measure each row
+  // as zero high and mount all of them, so its effects are suspended until the screen returns.
+  const isHidden = !useIsFocused() && Platform.OS === 'web';
   return (
     <View style={{ flex: 1, marginHorizontal: -paddingHorizontal }}>
-      <FlashList
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        refreshControl={refreshControl}
-        contentContainerStyle={{
-          paddingHorizontal: paddingHorizontal - horizontalOutset,
-          paddingBottom,
-        }}
-        {...listProps}
-      />
+      <Activity mode={isHidden ? 'hidden' : 'visible'}>
+        <FlashList
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={{ disabled: true }}
+          refreshControl={refreshControl}
+          contentContainerStyle={{
+            paddingHorizontal: paddingHorizontal - horizontalOutset,
+            paddingBottom,
+          }}
+          {...listProps}
+        />
+      </Activity>
     </View>
   );
 }
