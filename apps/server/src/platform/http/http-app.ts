@@ -3,12 +3,9 @@ import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import { ApiError } from '@tracker/core/common';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
-import {
-  jsonSchemaTransform,
-  serializerCompiler,
-  validatorCompiler,
-} from 'fastify-type-provider-zod';
+import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 import { sendErrorReply } from './error-handler.ts';
+import { compileSerializer } from './serializer.ts';
 
 const DEFAULT_BODY_LIMIT_BYTES = 100_000;
 
@@ -25,7 +22,7 @@ export async function createHttpApp(
     frameworkErrors: sendErrorReply,
   });
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler(compileSerializer);
   app.setErrorHandler(sendErrorReply);
   app.setNotFoundHandler((request) => {
     throw new ApiError('not_found', `No route matches this ${request.method} request`);
