@@ -21,7 +21,7 @@ export const LOSING_REPLIES: Network = async (deliverRequest) => {
   throw new NetworkError('The reply was lost');
 };
 
-/** Writes key by key, as a browser does. `onWrite` can throw to fail a write. */
+/** Writes key by key, as a browser does. `onWrite` gets '' for a deletion, and can throw. */
 export function createStorage(
   values: StoredValues,
   onWrite: (value: string) => void,

@@ -1,9 +1,10 @@
-import { DEVICE_STAMP_TOLERANCE_MS } from '@tracker/core/sync';
+import { DEVICE_STAMP_TOLERANCE_MS, type SyncReply } from '@tracker/core/sync';
 import type { MemberStorage } from './storage.ts';
 
 const OFFSET_KEY = 'clock_offset';
 /** Smaller changes of the offset are network latency, and not worth a write. */
 const MIN_SAVED_CHANGE_MS = 2_000;
+const MAX_ROUND_TRIP_MS = 30_000;
 
 /** The device's estimate of the server's time. */
 export class Clock {
@@ -21,9 +22,15 @@ export class Clock {
     return Math.max(this.getDeviceTime() + this.offsetMs, this.lastServerTime);
   }
 
-  setServerTime(serverTime: number): void {
-    this.lastServerTime = serverTime;
-    this.offsetMs = serverTime - this.getDeviceTime();
+  /** Runs `sendRequest`, and learns the server's time from its reply. */
+  async observeRequest(sendRequest: () => Promise<SyncReply>): Promise<SyncReply> {
+    const sentAt = this.getDeviceTime();
+    const reply = await sendRequest();
+    const receivedAt = this.getDeviceTime();
+    this.lastServerTime = reply.server_time;
+    // A reply that waited while the app was suspended carries an old time.
+    if (receivedAt - sentAt <= MAX_ROUND_TRIP_MS) this.offsetMs = reply.server_time - receivedAt;
+    return reply;
   }
 
   /** Whether `stamp` may be in the server's future, in which case it must not be sent. */

@@ -109,19 +109,29 @@ export class LocalLibrary {
   }
 
   saveEdits(): Promise<void> {
-    return this.runStorageOperation('saveEdits', () => this.outbox.saveEdits());
+    return this.runStorageOperation('saveEdits', async () => {
+      try {
+        await this.outbox.saveEdits();
+      } catch {
+        // A shard can be pulled again, and an unsent edit cannot.
+        await this.replica.evictShard();
+        await this.outbox.saveEdits();
+      }
+    });
   }
 
   saveClock(): Promise<void> {
     return this.runStorageOperation('saveClock', () => this.clock.save());
   }
 
-  /** An answered edit leaves storage only after the replica that holds it is saved. */
+  /**
+   * Answered edits leave storage after the replica is written, so a crash in between loses nothing.
+   * They also leave if that write fails, or they would fill the space that unsent edits need.
+   */
   saveReplica(): Promise<void> {
-    return this.runStorageOperation('saveReplica', async () => {
-      await this.replica.save();
-      await this.outbox.deleteSettledEdits();
-    });
+    return this.runStorageOperation('saveReplica', () =>
+      this.replica.save().finally(() => this.outbox.deleteSettledEdits()),
+    );
   }
 
   private publishTitles(titleKeys: TitleKey[]): void {

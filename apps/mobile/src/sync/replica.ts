@@ -127,6 +127,14 @@ export class Replica {
     this.unsavedShardKeys.clear();
   }
 
+  /** Frees storage. It is always the same shard, so repeated calls cannot empty the cache. */
+  async evictShard(): Promise<void> {
+    const [shardKey] = Object.keys(this.savedManifest?.shard_revisions ?? {});
+    if (!shardKey) return;
+    await this.storage.deleteValues([shardKey]);
+    this.unsavedShardKeys.add(shardKey);
+  }
+
   /** Resolves to the shard's revision. Rejects when the shard is missing or unreadable. */
   private async loadShard(shardKey: string): Promise<string> {
     const shard = (await this.storage.readValue(shardKey)) as StoredShard;

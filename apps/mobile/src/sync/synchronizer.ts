@@ -82,9 +82,10 @@ export class Synchronizer {
 
   private async sendPatches(patches: Patch[]): Promise<SyncReply> {
     const { replica, clock } = this.library;
-    const reply = await this.options.sendRequest({ cursor: replica.cursor, patches });
+    const reply = await clock.observeRequest(() =>
+      this.options.sendRequest({ cursor: replica.cursor, patches }),
+    );
     this.throwIfStopped();
-    clock.setServerTime(reply.server_time);
     if (reply.refusals.length > 0) this.options.onRefusal();
     return reply;
   }

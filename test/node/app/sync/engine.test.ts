@@ -171,6 +171,19 @@ test('a retry from a device with a fast clock does not beat a later edit', async
   expect(await readServerRating()).toBe(9);
 });
 
+test('a reply that waited while the app was suspended does not set its clock back', async () => {
+  let suspendedMs = 0;
+  const device = await openDevice(member, {
+    getDeviceTime: () => Date.now() + suspendedMs,
+    network: (deliverRequest) => deliverRequest().finally(() => (suspendedMs = DAY_MS)),
+  });
+  await device.syncNow();
+  device.stop();
+  const resumedAt = Date.now() + suspendedMs;
+  device.editTitle(FILM, addToLibrary);
+  expect(device.getState().records.get(FILM.id)?.added_at?.stamp).toBeGreaterThanOrEqual(resumedAt);
+});
+
 test.each(['rate_limited', 'internal', 'unavailable'] as const)(
   'a reply of %s drops nothing',
   async (code) => {

@@ -109,6 +109,22 @@ test('an edit that could not be saved is saved once storage recovers, while stil
   expect((await openSameStorage()).getState().unsentEditCount).toBe(1);
 });
 
+test('full storage gives up cached records to save an edit', async () => {
+  device.editTitle(BOOK, addToLibrary);
+  await device.reconnect();
+  const maxValueCount = device.storedValues.size;
+  device.onWrite = (value) => {
+    if (value !== '' && device.storedValues.size >= maxValueCount) failWrite();
+  };
+  device.network = OFFLINE;
+  device.editTitle(FILM, addToLibrary);
+  await device.attemptSync();
+
+  const restartedDevice = await openSameStorage();
+  await restartedDevice.reconnect();
+  expect([...restartedDevice.getState().entries.keys()].sort()).toEqual([BOOK.id, FILM.id]);
+});
+
 test('a reply that arrives after the storage was deleted writes nothing', async () => {
   device.editTitle(FILM, addToLibrary);
   device.network = async (deliverRequest) => {

@@ -2,13 +2,12 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useIsOnline } from '../../platform/connectivity.ts';
 import { createStylesHook, formatCount, joinDetails, Notice, spacing } from '../../ui/index.ts';
-import { useSyncEngine, useSyncState } from './engine-context.ts';
+import { useSyncState } from './engine-context.ts';
 import { useHasSyncFailed, useUnsentEditCount } from './hooks.ts';
 
 /** Shows nothing while sync works, so that a tap does not move the screen. */
 export function SyncBanner(): ReactElement | null {
   const styles = useStyles();
-  const { requestSync } = useSyncEngine();
   const isOnline = useIsOnline();
   const hasSyncFailed = useHasSyncFailed();
   const hasStorageFailed = useSyncState((state) => state.hasStorageFailed);
@@ -22,13 +21,7 @@ export function SyncBanner(): ReactElement | null {
   ]);
   return (
     <View style={styles.banner}>
-      {isWaiting && (
-        <Notice
-          icon="cloud-off"
-          message={message}
-          action={{ label: 'Sync now', onPress: requestSync }}
-        />
-      )}
+      {isWaiting && <Notice icon="cloud-off" message={message} />}
       {hasStorageFailed && (
         <Notice
           tone="danger"

@@ -136,7 +136,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       source integer,
       primary key (user_id, title_key, list_id)
     );
-    create index on list_items (list_id, position) where position is not null;
+    create index on list_items (user_id, list_id, position) where position is not null;
 
     create table reading_goals (
       user_id uuid not null references profiles on delete cascade,
