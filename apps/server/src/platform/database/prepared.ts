@@ -25,7 +25,7 @@ export function createPreparingPool(pool: pg.Pool): PostgresPool {
  */
 export async function executePrepared<Row>(
   db: Kysely<Tables>,
-  { sql, parameters }: Pick<CompiledQuery<Row>, 'sql' | 'parameters'>,
+  { sql, parameters }: CompiledQuery<Row> | Pick<CompiledQuery, 'sql' | 'parameters'>,
 ): Promise<Row[]> {
   if (!statementNamesBySql.has(sql)) {
     statementNamesBySql.set(sql, `tracker_${statementNamesBySql.size}`);
