@@ -11,6 +11,7 @@ import { createLogger } from '../apps/server/src/platform/logger.ts';
 import { createDemoContext, seedDemo } from './demo/index.ts';
 import { createMailbox } from './mailbox.ts';
 import type { DevAddresses } from './network.ts';
+import { createLocalPushSender } from './push-sender.ts';
 import { loadSampleCatalogue } from './sample-catalogue/index.ts';
 import { registerLogoRoutes } from './sample-catalogue/logo-routes.ts';
 import { createSampleProvider } from './sample-catalogue/provider.ts';
@@ -45,6 +46,7 @@ export async function startDevServer(
     platform,
     mailer: mailbox.mailer,
     catalogueProvider,
+    pushSender: createLocalPushSender(),
     publicUrl: addresses.apiUrl,
     operatorEmail: OPERATOR_EMAIL,
   });

@@ -1,5 +1,6 @@
 import { getTitleType, type Schedule, type TitleDetails } from '@tracker/core/catalogue';
 import { addDays, type LocalDate } from '@tracker/core/common';
+import type { RegionalRelease } from '../../apps/server/src/features/catalogue/index.ts';
 
 /** TMDB's names for the ways to watch a title. */
 export const SOURCE_OFFER_KINDS = ['flatrate', 'free', 'ads', 'rent', 'buy'] as const;
@@ -23,6 +24,8 @@ export interface DataSetTitle extends TitleDetails {
   platform_ids: number[];
   isbns: string[];
   episode_ids: EpisodeExternalIds[];
+  /** A film's dates that differ from `release_date`. */
+  regional_releases: RegionalRelease[];
   adult: boolean;
 }
 
@@ -59,6 +62,7 @@ export function createDataSetTitle(fields: DataSetTitleFields): DataSetTitle {
     platform_ids: [],
     isbns: [],
     episode_ids: [],
+    regional_releases: [],
     adult: false,
     ...fields,
   };

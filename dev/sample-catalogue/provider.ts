@@ -80,6 +80,9 @@ export function createSampleProvider({ titles, platforms }: CatalogueDataSet): C
         );
       return { providers, link: null };
     },
+    async listRegionalReleases(filmKey) {
+      return index.getTitle(filmKey)?.regional_releases ?? [];
+    },
     async listUpcomingTitles({ genre, startDate, endDate }) {
       return [...index.listTitles('film'), ...index.listTitles('series')]
         .filter(({ release_date: date }) => date !== null && date >= startDate && date <= endDate)

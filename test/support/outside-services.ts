@@ -1,5 +1,6 @@
 import { loadSampleCatalogue } from '../../dev/sample-catalogue/index.ts';
 import { createTestDatabase } from './database.ts';
+import { startExpoPushServer } from './expo-push-server.ts';
 import { startOpenLibraryServer } from './open-library-server.ts';
 import { startSmtpServer } from './smtp-server.ts';
 import { startTmdbServer, TMDB_TOKEN } from './tmdb-server.ts';
@@ -10,12 +11,14 @@ export async function startOutsideServices(dataSet = loadSampleCatalogue()) {
   const smtp = await startSmtpServer();
   const tmdb = await startTmdbServer(dataSet);
   const openLibrary = await startOpenLibraryServer(dataSet);
+  const expoPush = await startExpoPushServer();
 
   return {
     database,
     smtp,
     tmdb,
     openLibrary,
+    expoPush,
     environment: {
       DATABASE_URL: database.url,
       PUBLIC_URL: 'https://tracker.example',
@@ -24,6 +27,7 @@ export async function startOutsideServices(dataSet = loadSampleCatalogue()) {
       TMDB_TOKEN,
       TMDB_URL: tmdb.url,
       OPEN_LIBRARY_URL: openLibrary.url,
+      EXPO_PUSH_URL: expoPush.url,
       TMDB_REQUESTS_PER_SECOND: '10000',
       OPEN_LIBRARY_REQUESTS_PER_SECOND: '10000',
     },
@@ -31,6 +35,7 @@ export async function startOutsideServices(dataSet = loadSampleCatalogue()) {
       await smtp.stop();
       await tmdb.stop();
       await openLibrary.stop();
+      await expoPush.stop();
       await database.drop();
     },
   };

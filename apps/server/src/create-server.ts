@@ -8,6 +8,7 @@ import {
 import { createFriendsFeature } from './features/friends/index.ts';
 import { createLibraryFeature, findTrackedTitleKeys } from './features/library/index.ts';
 import { createMediaServersFeature } from './features/media-servers/index.ts';
+import { createNotificationsFeature, type PushSender } from './features/notifications/index.ts';
 import {
   createRecommendationsFeature,
   findRecommendedTitleKeys,
@@ -26,6 +27,7 @@ export interface ServerParts {
   platform: Platform;
   mailer: Mailer;
   catalogueProvider: CatalogueProvider;
+  pushSender: PushSender;
   publicUrl: string;
   operatorEmail: string;
   trustProxy?: string;
@@ -47,6 +49,7 @@ export async function createServer(parts: ServerParts): Promise<Server> {
     createLibraryFeature(platform),
     createFriendsFeature(platform, parts),
     createRecommendationsFeature(platform, catalogue),
+    createNotificationsFeature(platform, catalogue, parts.pushSender),
     createMediaServersFeature(platform, catalogue),
   ];
 

@@ -169,9 +169,10 @@ export function formatOffers(title: DataSetTitle, platforms: DataSetPlatform[]) 
   );
 }
 
-export function formatReleaseDates({ release_date }: DataSetTitle) {
-  if (!release_date) return [];
-  return ['FR', 'GB', 'US'].map((region) => ({
+export function formatReleaseDates(title: DataSetTitle) {
+  if (!title.release_date) return [];
+  const firstRelease = { region: 'US', release_date: title.release_date };
+  return [firstRelease, ...title.regional_releases].map(({ region, release_date }) => ({
     iso_3166_1: region,
     release_dates: [{ type: CINEMA_RELEASE_TYPE, release_date: `${release_date}T00:00:00.000Z` }],
   }));

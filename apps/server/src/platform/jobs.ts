@@ -23,6 +23,8 @@ export interface EnqueueOptions {
   runAt?: Date;
   /** Replaces a pending job with the same key. */
   jobKey?: string;
+  /** Jobs with the same queue name run one at a time, across all servers. */
+  queueName?: string;
   /** Lower values run first. */
   priority?: number;
   maxAttempts?: number;
@@ -48,6 +50,7 @@ export async function enqueueJob<Payload>(
     select graphile_worker.add_job(
       ${job.name},
       ${JSON.stringify(payload)}::json,
+      queue_name => ${options.queueName ?? null},
       run_at => ${options.runAt ?? null},
       job_key => ${options.jobKey ?? null},
       priority => ${options.priority ?? null},

@@ -19,6 +19,7 @@ export const settingsSchema = z.object({
   OPEN_LIBRARY_URL: httpUrl.default('https://openlibrary.org'),
   OPEN_LIBRARY_REQUESTS_PER_SECOND: requestRate.default(3),
   EXPO_PUSH_URL: httpUrl.default('https://exp.host'),
+  EXPO_ACCESS_TOKEN: z.string().optional(),
   OPERATOR_EMAIL: z.email('must be an e-mail address').optional(),
   TRUST_PROXY: z.string().optional(),
 });

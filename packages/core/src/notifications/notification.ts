@@ -1,26 +1,59 @@
 import { z } from 'zod';
-import { titleKeySchema } from '../catalogue/index.ts';
+import { friendSchema, publicMemberSchema } from '../account/index.ts';
+import { titleSummarySchema, type TitleKey } from '../catalogue/index.ts';
+import { timestampSchema } from '../common/index.ts';
 
-const memberPayloadSchema = z.object({ member_id: z.uuid() });
+export const SOCIAL_KINDS = ['friend_request', 'friend_accept', 'recommendation'] as const;
+/** Created by a scheduled job, and not pushed during quiet hours. */
+export const SCHEDULED_KINDS = ['new_episode', 'release'] as const;
+export const NOTIFICATION_KINDS = [...SOCIAL_KINDS, ...SCHEDULED_KINDS] as const;
 
-/** Payloads hold ids only. Names are looked up when a notification is shown, under the access rules. */
-export const notificationContentSchema = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('friend_request'), payload: memberPayloadSchema }),
-  z.object({ kind: z.literal('friend_accept'), payload: memberPayloadSchema }),
-  z.object({
+export const notificationKindSchema = z.enum(NOTIFICATION_KINDS);
+export type NotificationKind = z.infer<typeof notificationKindSchema>;
+export type ScheduledKind = (typeof SCHEDULED_KINDS)[number];
+
+/** Whether each kind is turned on. */
+export const notificationSettingsSchema = z.record(notificationKindSchema, z.boolean());
+export type NotificationSettings = z.infer<typeof notificationSettingsSchema>;
+
+export type ScheduledContent =
+  | { kind: 'new_episode'; payload: { title_key: TitleKey; season: number; episodes: number[] } }
+  | { kind: 'release'; payload: { title_key: TitleKey } };
+
+/** What is stored: ids only. Names are looked up for each reading, under the access rules. */
+export type NotificationContent =
+  | { kind: 'friend_request' | 'friend_accept'; payload: { member_id: string } }
+  | {
+      kind: 'recommendation';
+      payload: { member_id: string; recommendation_id: string; title_key: TitleKey };
+    }
+  | ScheduledContent;
+
+const baseSchema = z.object({ id: z.uuid(), read: z.boolean(), created_at: timestampSchema });
+
+export const notificationSchema = z.discriminatedUnion('kind', [
+  baseSchema.extend({ kind: z.literal('friend_request'), member: publicMemberSchema }),
+  baseSchema.extend({ kind: z.literal('friend_accept'), member: friendSchema }),
+  baseSchema.extend({
     kind: z.literal('recommendation'),
-    payload: memberPayloadSchema.extend({ recommendation_id: z.uuid(), title_key: titleKeySchema }),
+    member: friendSchema,
+    title: titleSummarySchema,
+    note: z.string().nullable(),
   }),
-  z.object({
+  baseSchema.extend({
     kind: z.literal('new_episode'),
-    payload: z.object({
-      title_key: titleKeySchema,
-      season: z.int(),
-      /** Several when they were released at once. */
-      episodes: z.array(z.int()),
-    }),
+    title: titleSummarySchema,
+    season: z.int(),
+    /** Several when they were released on the same day. */
+    episodes: z.array(z.int()),
   }),
-  z.object({ kind: z.literal('release'), payload: z.object({ title_key: titleKeySchema }) }),
+  baseSchema.extend({ kind: z.literal('release'), title: titleSummarySchema }),
 ]);
-export type NotificationContent = z.infer<typeof notificationContentSchema>;
-export type NotificationKind = NotificationContent['kind'];
+export type Notification = z.infer<typeof notificationSchema>;
+export type ScheduledNotification = Extract<Notification, { kind: ScheduledKind }>;
+
+export function isScheduledNotification(
+  notification: Notification,
+): notification is ScheduledNotification {
+  return SCHEDULED_KINDS.some((kind) => kind === notification.kind);
+}

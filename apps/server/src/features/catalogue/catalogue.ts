@@ -84,6 +84,11 @@ export function createCatalogue(platform: Platform, provider: CatalogueProvider)
         provider.getOffers(titleKey, region, priority),
       ),
 
+    listRegionalReleases: (filmKey, priority) =>
+      getReply(['releases', filmKey], priority, () =>
+        provider.listRegionalReleases(filmKey, priority),
+      ),
+
     listSimilarTitles: (titleKey, priority) =>
       getList(['similar', titleKey], priority, () =>
         provider.listSimilarTitles(titleKey, priority),

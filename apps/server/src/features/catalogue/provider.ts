@@ -36,6 +36,11 @@ export interface UpcomingFilter {
   endDate: LocalDate;
 }
 
+export interface RegionalRelease {
+  region: string;
+  release_date: LocalDate;
+}
+
 export interface PopularFilter {
   type: TitleType;
   /** Null for any genre. */
@@ -77,6 +82,8 @@ export interface CatalogueProvider {
     priority: RequestPriority,
   ): Promise<EpisodeDetails[] | null>;
   getOffers(titleKey: TitleKey, region: string, priority: RequestPriority): Promise<TitleOffers>;
+  /** A film's release date in each region that has one. */
+  listRegionalReleases(filmKey: TitleKey, priority: RequestPriority): Promise<RegionalRelease[]>;
   /** Films and new series. A film's `release_date` is the one in `filter.region`. */
   listUpcomingTitles(filter: UpcomingFilter, priority: RequestPriority): Promise<ListedTitle[]>;
   listSimilarTitles(titleKey: TitleKey, priority: RequestPriority): Promise<ListedTitle[]>;

@@ -2,8 +2,9 @@ import { createPage, type FeedCard, type Page, type PageCursor } from '@tracker/
 import { sql, type Expression } from 'kysely';
 import { selectFriendActivities, type SharedActivity } from '../../platform/access.ts';
 import type { Database } from '../../platform/database/connection.ts';
+import { isBeforeCursor } from '../../platform/database/page-cursor.ts';
 import { convertToReview } from './friend-entries.ts';
-import { attachFriends, attachTitles, isBeforeCursor } from './list-queries.ts';
+import { attachFriends, attachTitles } from './list-queries.ts';
 
 const PAGE_SIZE = 20;
 

@@ -10,7 +10,8 @@ import {
 import { sql } from 'kysely';
 import { selectFriendEntries, type SharedEntry } from '../../platform/access.ts';
 import type { Database } from '../../platform/database/connection.ts';
-import { attachFriends, attachTitles, isBeforeCursor } from './list-queries.ts';
+import { isBeforeCursor } from '../../platform/database/page-cursor.ts';
+import { attachFriends, attachTitles } from './list-queries.ts';
 
 const RATINGS_PAGE_SIZE = 30;
 

@@ -1,23 +1,9 @@
 import type { Friend } from '@tracker/core/account';
 import type { TitleKey, TitleSummary } from '@tracker/core/catalogue';
-import type { PageCursor } from '@tracker/core/friends';
 import { uniq } from 'es-toolkit';
-import { sql, type Expression } from 'kysely';
 import { selectFriends } from '../../platform/access.ts';
 import type { Database } from '../../platform/database/connection.ts';
 import { readTitleSummaries } from '../catalogue/index.ts';
-
-/** The condition for rows after `cursor` in a list sorted by `sortKey`, descending. */
-export function isBeforeCursor(
-  sortKey: Record<keyof PageCursor, Expression<unknown>>,
-  cursor: PageCursor | undefined,
-): Expression<boolean> {
-  if (!cursor) return sql.lit(true);
-  const date = new Date(cursor.timestamp);
-  // The first comparison stands alone so that an index on the timestamp can serve it.
-  return sql`${sortKey.timestamp} <= ${date}
-    and (${sortKey.timestamp} < ${date} or (${sortKey.id}) collate "C" < ${cursor.id})`;
-}
 
 /** Leaves out a row whose title is not cached yet, which can happen during a catalogue outage. */
 export async function attachTitles<Row extends { title_key: TitleKey }>(

@@ -19,7 +19,10 @@ const PRIMARY_KEYS = {
 };
 
 type TableName = keyof typeof PRIMARY_KEYS;
-export type Row<Table extends TableName> = Omit<Selectable<LibraryTables[Table]>, 'user_id'>;
+export type Row<Table extends TableName> = Omit<
+  Selectable<LibraryTables[Table]>,
+  'user_id' | 'inserted_at'
+>;
 
 export interface RowChange {
   operation: 'upsert' | 'delete';
@@ -97,7 +100,10 @@ export async function writeChanges(
     );
   }
 
-  const query = CompiledQuery.raw(`with ${clauses.join()} select is_written from guard`, parameters);
+  const query = CompiledQuery.raw(
+    `with ${clauses.join()} select is_written from guard`,
+    parameters,
+  );
   const rows =
     groups.length <= MAX_PREPARED_GROUP_COUNT
       ? await executePrepared(db, query)

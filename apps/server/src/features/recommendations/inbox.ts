@@ -10,7 +10,8 @@ import {
   type VisibleRecommendation,
 } from '../../platform/access.ts';
 import type { Database } from '../../platform/database/connection.ts';
-import { attachFriends, attachTitles, isBeforeCursor } from '../friends/index.ts';
+import { isBeforeCursor } from '../../platform/database/page-cursor.ts';
+import { attachFriends, attachTitles } from '../friends/index.ts';
 import { raiseInboxVersion } from '../library/index.ts';
 
 const PAGE_SIZE = 30;

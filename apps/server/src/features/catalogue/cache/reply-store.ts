@@ -10,6 +10,7 @@ const REPLY_POLICIES = {
   season: { lifetimeMs: 6 * HOUR_MS, retentionMs: 150 * DAY_MS },
   offers: { lifetimeMs: DAY_MS, retentionMs: 60 * DAY_MS },
   upcoming: { lifetimeMs: 12 * HOUR_MS, retentionMs: 60 * DAY_MS },
+  releases: { lifetimeMs: 20 * HOUR_MS, retentionMs: 60 * DAY_MS },
   popular: { lifetimeMs: DAY_MS, retentionMs: 60 * DAY_MS },
   similar: { lifetimeMs: 14 * DAY_MS, retentionMs: 60 * DAY_MS },
   services: { lifetimeMs: 7 * DAY_MS, retentionMs: 150 * DAY_MS },

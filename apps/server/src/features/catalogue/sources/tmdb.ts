@@ -20,6 +20,7 @@ import {
   offersReplySchema,
   servicesReplySchema,
 } from './tmdb-offer-replies.ts';
+import { PUBLIC_RELEASE_TYPES, regionalReleasesReplySchema } from './tmdb-release-replies.ts';
 import { fetchSeason, fetchSeriesDetails } from './tmdb-series.ts';
 import { filmReplySchema, findReplySchema, LIST_REPLY_SCHEMAS } from './tmdb-title-replies.ts';
 
@@ -31,8 +32,8 @@ export interface TmdbOptions extends Pick<SourceOptions, 'baseUrl' | 'rateBudget
 const PATH_SEGMENTS = { film: 'movie', series: 'tv' } as const;
 // For a series, `year` would match the year of any episode.
 const YEAR_PARAMETERS = { film: 'primary_release_year', series: 'first_air_date_year' } as const;
-/** Cinema, limited cinema or digital. TMDB reports the date of the first type that matches. */
-const UPCOMING_RELEASE_TYPES = '3|2|4';
+/** TMDB reports the date of the first type that matches. */
+const UPCOMING_RELEASE_TYPES = PUBLIC_RELEASE_TYPES.join('|');
 
 function getCredentials(token: string): Pick<SourceOptions, 'headers' | 'query'> {
   const isApiKey = /^[0-9a-f]{32}$/i.test(token);
@@ -118,6 +119,15 @@ export function createTmdbProvider({ token, ...options }: TmdbOptions): Catalogu
       const path = `${getTitlePath(titleKey)}/watch/providers`;
       const reply = await client.findRecord({ path, replySchema: offersReplySchema, priority });
       return convertOffers(reply, region);
+    },
+
+    async listRegionalReleases(filmKey, priority) {
+      const releases = await client.findRecord({
+        path: `${getTitlePath(filmKey)}/release_dates`,
+        replySchema: regionalReleasesReplySchema,
+        priority,
+      });
+      return releases ?? [];
     },
 
     // /movie/upcoming spans three weeks only, and reports dates outside that span.

@@ -35,6 +35,8 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       version bigint not null,
       -- The version at which devices last needed the title's summary and schedule.
       title_version bigint not null,
+      -- When the server first stored the row, which added_at does not tell for an import.
+      inserted_at timestamptz not null default now(),
       updated_at timestamptz not null,
       removed_stamp bigint,
       -- The Unix epoch when the date is unknown.

@@ -21,6 +21,7 @@ type EntryCellColumns = Record<`${EntryCellName}_${keyof CellColumns}`, number |
 interface EntryRow extends TitleRow, EntryCellColumns {
   version: number;
   title_version: number;
+  inserted_at: Generated<Date>;
   updated_at: Date;
   removed_stamp: number | null;
   /** Null when the title is not in the library. */
