@@ -49,7 +49,7 @@ test('check 5: an eleventh title replaces the chosen position of the Top 10', as
   await expect.poll(() => pullTopTen(member)).toEqual(titleKeys.with(3, 'film:438631'));
 });
 
-test('the Top 10 is reordered by button and by drag', async ({ page, backend }) => {
+test('the Top 10 is reordered by button, by drag and by removal', async ({ page, backend }) => {
   const { member, titleKeys } = await createMemberWithTopTen(backend, 3);
   const [keyA, keyB, keyC] = titleKeys;
   await openAppAs(page, member, '/profile/top-ten');
@@ -61,13 +61,9 @@ test('the Top 10 is reordered by button and by drag', async ({ page, backend }) 
   await getHandle('3. Film B').hover();
   await getHandle('1. Film A').dragTo(getHandle('3. Film B'), { steps: 20 });
   await expect.poll(() => pullTopTen(member)).toEqual([keyC, keyB, keyA]);
-});
 
-test('removing a title from the Top 10 closes the gap', async ({ page, backend }) => {
-  const { member } = await createMemberWithTopTen(backend, 3);
-  await openAppAs(page, member, '/profile/top-ten');
   await page.getByRole('button', { name: 'Remove Film B from Top 10' }).click();
-  await expect(page.getByRole('group', { name: '2. Film C' })).toBeVisible();
+  await expect(page.getByRole('group', { name: '2. Film A' })).toBeVisible();
 });
 
 test('the profile shows counts, Top 10, activity and ratings while offline', async ({

@@ -1,6 +1,6 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
-import { MemberGuard, useProfile } from '../../features/account/index.ts';
+import { MemberGuard, PendingLinkOpener, useProfile } from '../../features/account/index.ts';
 import { deleteCatalogueCache } from '../../features/catalogue/index.ts';
 import {
   deleteSavedHeldTitles,
@@ -21,6 +21,7 @@ function MemberStack(): ReactElement {
         <Stack screenOptions={{ headerShown: false }}>
           <Stack.Screen name="(tabs)" />
         </Stack>
+        <PendingLinkOpener />
       </MediaServersProvider>
     </SyncProvider>
   );

@@ -2,6 +2,7 @@ export { EditProfileScreen } from './profile-form/EditProfileScreen.tsx';
 export { ProfileSetupScreen } from './profile-form/ProfileSetupScreen.tsx';
 export { useUpdateProfile } from './profile-queries.ts';
 export { MemberGuard } from './session/MemberGuard.tsx';
+export { PendingLinkOpener } from './session/PendingLinkOpener.tsx';
 export { useProfile } from './session/session-context.ts';
 export { SetupGuard } from './session/SetupGuard.tsx';
 export { SignedOutGuard } from './session/SignedOutGuard.tsx';

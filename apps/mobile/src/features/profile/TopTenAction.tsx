@@ -7,7 +7,16 @@ import {
 } from '@tracker/core/library';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { ListRow, playHaptic, Poster, Sheet, showUndoToast, Text } from '../../ui/index.ts';
+import {
+  joinDetails,
+  ListRow,
+  playHaptic,
+  Poster,
+  Sheet,
+  showUndoToast,
+  Text,
+  TITLE_TYPE_DISPLAY,
+} from '../../ui/index.ts';
 import { TitleActionButton } from '../library/index.ts';
 import { useLibraryEditor, useTopTen } from '../sync/index.ts';
 
@@ -61,6 +70,7 @@ export function TopTenAction({ title }: { title: TitleSummary | TrackedTitle }):
             <ListRow
               key={candidate.id}
               title={`${index + 1}. ${candidate.title}`}
+              subtitle={joinDetails([TITLE_TYPE_DISPLAY[candidate.type].label, candidate.year])}
               accessibilityLabel={`Replace ${index + 1}. ${candidate.title}`}
               leading={<Poster title={candidate} width={POSTER_WIDTH} />}
               onPress={() => replaceTitle(candidate)}

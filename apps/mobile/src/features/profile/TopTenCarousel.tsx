@@ -56,12 +56,18 @@ export function TopTenCarousel({
   const posterWidth = pageWidth / titlesPerPage - POSTER_GAP;
   const height = posterWidth * POSTER_HEIGHT_RATIO + spacing.sm + CAPTION_HEIGHT * fontScale;
 
+  /** Returns false, which leaves the touch to the poster under it. */
+  function handleTouchStart(): boolean {
+    isScrollingRef.current = false;
+    return false;
+  }
+
   function openTitle(title: TitleSummary): void {
     if (!isScrollingRef.current) router.push(getTitleHref(title.id));
   }
 
   return (
-    <View>
+    <View onStartShouldSetResponderCapture={handleTouchStart}>
       <Carousel
         ref={carouselRef}
         data={pages}

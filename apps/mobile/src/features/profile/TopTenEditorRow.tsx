@@ -12,6 +12,7 @@ import {
   sizes,
   spacing,
   Text,
+  TITLE_TYPE_DISPLAY,
   useScreenLayout,
 } from '../../ui/index.ts';
 
@@ -45,7 +46,10 @@ export function TopTenEditorRow({
       </Sortable.Handle>
       <Column isFlexible style={styles.text}>
         <Text variant="label" color="accentText">
-          #{index + 1}
+          #{index + 1}{' '}
+          <Text variant="caption" color="textMuted">
+            {TITLE_TYPE_DISPLAY[title.type].label}
+          </Text>
         </Text>
         <Text variant="label" numberOfLines={2}>
           {title.title}

@@ -23,9 +23,9 @@ export function TopTenSection({ titles, emptyMessage, action }: TopTenSectionPro
       {titles.length === 0 ? (
         <Notice icon="trophy" message={emptyMessage} />
       ) : (
-        // The key returns the carousel to its first page when the current one may no longer exist.
+        // The key returns the carousel to its first page when the pages change in number or size.
         <TopTenCarousel
-          key={pageCount}
+          key={`${pageCount}:${contentWidth}`}
           titles={titles}
           width={contentWidth}
           titlesPerPage={titlesPerPage}

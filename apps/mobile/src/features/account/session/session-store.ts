@@ -84,25 +84,24 @@ export async function endSession(
   reason: SessionEndReason,
 ): Promise<void> {
   const storedUser = await authProvider.currentUser();
-  // Another browser tab has signed in since. This tab continues with that session.
-  const isReplaced = storedUser !== null && storedUser.token !== user.token;
-  if (isReplaced && isCurrentUser(user)) await restoreSession(authProvider);
-
   // A late reply to an earlier session must not end the current one.
-  const isCurrent = isCurrentUser(user);
-  useSessionStore.setState(({ saved }) => ({
-    ...(isCurrent && { user: null, endReason: reason }),
-    saved: {
-      ...saved,
-      ...(isCurrent && { user_id: null, profile: null }),
-      ...(reason === 'deleted' && { deleted_user_ids: union(saved.deleted_user_ids, [user.id]) }),
-    },
-  }));
-  if (isCurrent) await authProvider.signOut();
-}
+  if (useSessionStore.getState().user?.token !== user.token) return;
 
-function isCurrentUser(user: AuthUser): boolean {
-  return useSessionStore.getState().user?.token === user.token;
+  // If another browser tab has signed in since, this tab continues with that session.
+  const isReplaced = storedUser !== null && storedUser.token !== user.token;
+  if (isReplaced) await restoreSession(authProvider);
+  if (reason === 'deleted') {
+    const { saved } = useSessionStore.getState();
+    updateSavedSession({ deleted_user_ids: union(saved.deleted_user_ids, [user.id]) });
+  }
+  if (isReplaced) return;
+
+  useSessionStore.setState(({ saved }) => ({
+    user: null,
+    endReason: reason,
+    saved: { ...saved, user_id: null, profile: null },
+  }));
+  await authProvider.signOut();
 }
 
 /** Ignores a late reply that belongs to an earlier account. */

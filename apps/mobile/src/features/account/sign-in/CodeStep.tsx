@@ -70,7 +70,7 @@ export function CodeStep({
       <TextField
         ref={field.ref}
         label="Code"
-        hint={`It works for ${SIGN_IN_CODE_LIFETIME_MINUTES} minutes. Not there? Look in spam.`}
+        hint={`Valid for ${SIGN_IN_CODE_LIFETIME_MINUTES} minutes. Check your spam too.`}
         value={field.value}
         error={fieldState.error?.message}
         onChangeText={changeCode}

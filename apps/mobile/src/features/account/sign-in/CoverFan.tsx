@@ -17,7 +17,7 @@ const COVERS: Cover[] = [
   { key: 'film:2', title: 'The Kid', offset: -2 },
   { key: 'book:3', title: 'Moby Dick', offset: 2 },
   {
-    key: 'series:1',
+    key: 'series:2',
     title: 'War and Peace',
     offset: -1,
     sticker: { label: 'S2E4', icon: 'play', tone: 'info' },
@@ -36,7 +36,7 @@ const MAX_COVER_WIDTH = 170;
 /** The illustration on Welcome: a film, a series and a book, as they look once tracked. */
 export function CoverFan(): ReactElement {
   const window = useWindowDimensions();
-  const coverWidth = Math.min(window.width / 2.9, window.height / 5.4, MAX_COVER_WIDTH);
+  const coverWidth = Math.min(window.width / 2.9, window.height / 5.9, MAX_COVER_WIDTH);
   const fanSize = { width: window.width, height: coverWidth * (POSTER_HEIGHT_RATIO + 0.45) };
 
   return (

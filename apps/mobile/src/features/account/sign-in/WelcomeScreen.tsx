@@ -64,7 +64,7 @@ export function WelcomeScreen(): ReactElement {
               Movie Book Tracker
             </Text>
             <Text role="heading" variant="display" align="center">
-              Your films, series and books, in one place
+              Track every film, series and book
             </Text>
           </Column>
           <Column gap="md" style={styles.benefits}>
