@@ -44,16 +44,10 @@ export async function readTrackedTitles(
   titleKeys: readonly TitleKey[],
 ): Promise<Map<TitleKey, TrackedTitle>> {
   if (titleKeys.length === 0) return new Map();
-  // A first sync reads thousands, and pg parses JSON much faster than array columns.
-  const rows = await db
-    .selectFrom(
-      db
-        .selectFrom('titles')
-        .select(TRACKED_TITLE_COLUMNS)
-        .where(matchTitleKeys(titleKeys))
-        .as('tracked'),
-    )
-    .select(sql<TrackedTitle>`row_to_json(tracked)`.as('title'))
+  const titles = await db
+    .selectFrom('titles')
+    .select(TRACKED_TITLE_COLUMNS)
+    .where(matchTitleKeys(titleKeys))
     .execute();
-  return new Map(rows.map(({ title }) => [title.id, title]));
+  return new Map(titles.map((title) => [title.id, title]));
 }
