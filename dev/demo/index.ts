@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import type { DemoContext, DemoProfile, DemoSeed } from './context.ts';
 import { DEMO_EMAIL } from './demo-email.ts';
 import { diarySeed } from './diary-seed.ts';
+import { friendsSeed } from './friends-seed.ts';
 import { librarySeed } from './library-seed.ts';
 import { listsSeed } from './lists-seed.ts';
 import { streamingSeed } from './streaming-seed.ts';
@@ -9,7 +10,7 @@ import { streamingSeed } from './streaming-seed.ts';
 export { createDemoContext } from './context.ts';
 
 /** Run in this order. A seed added here also reaches an existing demo account at the next start. */
-const SEEDS: DemoSeed[] = [librarySeed, diarySeed, listsSeed, streamingSeed];
+const SEEDS: DemoSeed[] = [librarySeed, diarySeed, listsSeed, friendsSeed, streamingSeed];
 
 const DEMO_PROFILE: DemoProfile = {
   handle: 'demo',

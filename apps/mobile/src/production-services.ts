@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 import { createBackendAuthProvider, EmailSignInSheet } from './features/account/index.ts';
 import { createBrowserKeychain, createDeviceKeychain } from './platform/keychain.ts';
+import { shareLinkInBrowser, shareLinkOnDevice } from './platform/link-sharing.ts';
 import { createPhotoPicker } from './platform/photo-picker.ts';
 import type { PlexTvUrls } from './platform/plex-tv-urls.ts';
 import type { Services } from './platform/services.ts';
@@ -17,6 +18,7 @@ export function createProductionServices(apiUrl: string, plexTvUrls: PlexTvUrls)
       SignInForm: EmailSignInSheet,
     }),
     photoPicker: createPhotoPicker(),
+    shareLink: isBrowser ? shareLinkInBrowser : shareLinkOnDevice,
     sessionKeychain,
     credentialKeychain: isBrowser ? createBrowserKeychain(sessionStorage) : createDeviceKeychain(),
   };

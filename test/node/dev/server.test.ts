@@ -1,5 +1,7 @@
 import { createSessionRoute, requestSignInCodeRoute } from '@tracker/core/account';
 import { getOffersRoute } from '@tracker/core/catalogue';
+import { listFeedRoute, listFriendsRoute } from '@tracker/core/friends';
+import { listReceivedRecommendationsRoute } from '@tracker/core/recommendations';
 import { syncRoute } from '@tracker/core/sync';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { createApiClient } from '../../../apps/mobile/src/platform/api-client.ts';
@@ -78,6 +80,14 @@ describe('with the sample catalogue', () => {
     const { member_record: memberRecord } = await server.pullLibrary();
     expect(memberRecord?.top_ten?.value).toHaveLength(10);
     expect(Object.keys(memberRecord?.lists ?? {})).toHaveLength(2);
+  });
+
+  test('the demo account has friends, a feed and an inbox', async () => {
+    const { api } = server;
+    expect((await api.callRoute(listFriendsRoute, {})).friends).toHaveLength(3);
+    expect((await api.callRoute(listFeedRoute, { query: {} })).items).toHaveLength(20);
+    const inbox = await api.callRoute(listReceivedRecommendationsRoute, { query: {} });
+    expect(inbox.items).toHaveLength(3);
   });
 
   test('seeding again leaves the library unchanged', async () => {

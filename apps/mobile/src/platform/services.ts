@@ -1,5 +1,6 @@
 import type { AuthProvider } from './auth-provider.ts';
 import type { Keychain } from './keychain.ts';
+import type { LinkSharer } from './link-sharing.ts';
 import type { PhotoPicker } from './photo-picker.ts';
 import type { PlexTvUrls } from './plex-tv-urls.ts';
 import { createRequiredContext } from './required-context.ts';
@@ -11,6 +12,7 @@ export interface Services {
   plexTvUrls: PlexTvUrls;
   authProvider: AuthProvider;
   photoPicker: PhotoPicker;
+  shareLink: LinkSharer;
   sessionKeychain: Keychain;
   /** Holds media-server credentials. In a browser they last as long as the tab. */
   credentialKeychain: Keychain;

@@ -19,7 +19,7 @@ import type { Tables } from './database/tables/index.ts';
 
 export type SharedEntry = Pick<
   Tables['entries'],
-  'user_id' | 'title_key' | 'rating' | 'comment' | 'is_spoiler' | 'finished_at'
+  'user_id' | 'title_key' | 'rating' | 'rating_stamp' | 'comment' | 'is_spoiler' | 'finished_at'
 > & { status: Status; added_at: Date };
 
 export type SharedActivity = Tables['activities'] & Pick<SharedEntry, 'comment' | 'is_spoiler'>;
@@ -38,6 +38,12 @@ export function createNotFoundError(): ApiError {
 
 function isNotSuspended(idColumn: string): Expression<boolean> {
   return sql`${sql.ref(idColumn)} not in (select id from accounts where suspended_at is not null)`;
+}
+
+/** The join condition between `entries` and another table of the same member and title. */
+function isEntryOf(table: string): Expression<boolean> {
+  return sql`entries.user_id = ${sql.id(table, 'user_id')}
+    and entries.title_key = ${sql.id(table, 'title_key')}`;
 }
 
 /** Everyone, the viewer included, except suspended members and blocks in either direction. */
@@ -122,7 +128,7 @@ function selectSharedEntries(db: Database): AliasableExpression<SharedEntry> {
   return db
     .selectFrom('entries')
     .select(['user_id', 'title_key', 'status', 'added_at', 'finished_at'])
-    .select(['rating', 'comment', 'is_spoiler'])
+    .select(['rating', 'rating_stamp', 'comment', 'is_spoiler'])
     .where('added_at', 'is not', null)
     .where('is_private', '=', false)
     .$narrowType<{ status: NotNull; added_at: NotNull }>();
@@ -151,9 +157,7 @@ export function selectFriendActivities(
     .crossJoinLateral(({ selectFrom }) =>
       selectFrom('activities')
         .innerJoin(selectSharedEntries(db).as('entries'), (join) =>
-          join
-            .onRef('entries.user_id', '=', 'activities.user_id')
-            .onRef('entries.title_key', '=', 'activities.title_key'),
+          join.on(isEntryOf('activities')),
         )
         .select(['activities.title_key', 'local_date', 'occurred_at', 'kind'])
         .select(['activities.rating', 'has_comment', 'comment', 'is_spoiler'])
@@ -170,6 +174,20 @@ export function selectFriendActivities(
     .selectAll('latest');
 }
 
+/** When friends finished titles. A series has no `finished_at`, since its status is derived. */
+export function selectFriendFinishEvents(
+  db: Database,
+  viewerId: string,
+): AliasableExpression<{ user_id: string; title_key: string; occurred_at: Date }> {
+  return db
+    .selectFrom('activities')
+    .innerJoin(selectFriendEntries(db, viewerId).as('entries'), (join) =>
+      join.on(isEntryOf('activities')),
+    )
+    .select(['activities.user_id', 'activities.title_key', 'occurred_at'])
+    .where('kind', '=', 'finished');
+}
+
 /** Never send `position` to a client: a gap in it would reveal a private entry. */
 export function selectFriendTopTenItems(
   db: Database,
@@ -178,9 +196,7 @@ export function selectFriendTopTenItems(
   return db
     .selectFrom('top_ten_items as items')
     .innerJoin(selectFriendEntries(db, viewerId).as('entries'), (join) =>
-      join
-        .onRef('entries.user_id', '=', 'items.user_id')
-        .onRef('entries.title_key', '=', 'items.title_key'),
+      join.on(isEntryOf('items')),
     )
     .select(['items.user_id', 'items.title_key', 'items.position']);
 }
@@ -209,11 +225,7 @@ export function selectFriendListItems(
     .innerJoin('list_items as items', (join) =>
       join.onRef('items.user_id', '=', 'lists.user_id').onRef('items.list_id', '=', 'lists.id'),
     )
-    .innerJoin('entries', (join) =>
-      join
-        .onRef('entries.user_id', '=', 'items.user_id')
-        .onRef('entries.title_key', '=', 'items.title_key'),
-    )
+    .innerJoin('entries', (join) => join.on(isEntryOf('items')))
     .select(['items.user_id', 'items.list_id', 'items.title_key', 'items.position'])
     .where('items.position', 'is not', null)
     .where('entries.is_private', '=', false)

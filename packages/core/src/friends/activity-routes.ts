@@ -38,7 +38,7 @@ export const listFriendActivityRoute = defineRoute({
 export const listFriendRatingsRoute = defineRoute({
   method: 'GET',
   path: '/members/:member_id/ratings',
-  summary: "List a friend's rated titles, most recently finished or added first",
+  summary: "List a friend's ratings, newest first",
   access: 'member',
   params: memberParamsSchema,
   query: pageQuerySchema,

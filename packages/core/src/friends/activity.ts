@@ -19,7 +19,12 @@ export const friendEntrySchema = sharedEntrySchema.extend({ friend: friendSchema
 export type FriendEntry = z.infer<typeof friendEntrySchema>;
 
 /** One rated title of a known friend. */
-export const friendRatingSchema = sharedEntrySchema.extend({ title: titleSummarySchema });
+export const friendRatingSchema = sharedEntrySchema.extend({
+  title: titleSummarySchema,
+  rating: z.number(),
+  /** Null for an imported rating whose entry has no date. */
+  rated_at: timestampSchema.nullable(),
+});
 export type FriendRating = z.infer<typeof friendRatingSchema>;
 
 /** What one friend did with one title on one day. */

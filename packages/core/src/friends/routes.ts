@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { friendSchema, handleSchema, publicMemberSchema } from '../account/index.ts';
+import { MAX_SEARCH_LENGTH, MIN_SEARCH_LENGTH } from '../catalogue/index.ts';
 import { createTextSchema, defineRoute, emptyReplySchema } from '../common/index.ts';
 import { friendshipSchema, memberIdSchema, personSchema } from './friendship.ts';
 import { reportSchema } from './report.ts';
@@ -12,10 +13,10 @@ export const searchPeopleRoute = defineRoute({
   summary: 'Search members by the start of their handle',
   access: 'member',
   query: z.object({
-    query: createTextSchema(200)
+    query: createTextSchema(MAX_SEARCH_LENGTH)
       .trim()
       .toLowerCase()
-      .min(2, 'Type at least 2 characters')
+      .min(MIN_SEARCH_LENGTH, `Enter at least ${MIN_SEARCH_LENGTH} characters`)
       .transform((text) => text.replace(/^@/, '')),
   }),
   reply: z.object({ people: z.array(personSchema) }),

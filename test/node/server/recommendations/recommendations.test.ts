@@ -1,4 +1,5 @@
 import { DAY_MS, MINUTE_MS } from '@tracker/core/common';
+import { setStatus } from '@tracker/core/library';
 import {
   countUnseenRecommendationsRoute,
   getTitleRecommendationsRoute,
@@ -11,6 +12,7 @@ import {
 import { afterAll, beforeEach, expect, test } from 'vitest';
 import { loadSampleCatalogue, SAMPLE_KEYS } from '../../../../dev/sample-catalogue/index.ts';
 import {
+  cacheTitles,
   createFriendship,
   createReviewActions,
   readInboxVersion,
@@ -158,6 +160,16 @@ test('the sent list shows when the recipient finished the title, and their ratin
       recipient: { id: recipient.id },
       recipient_entry: { status: 'done', rating: 9, finished_at: expect.any(Number) },
     },
+  ]);
+});
+
+test('the sent list dates a finished series', async () => {
+  const [series] = await cacheTitles(recipient, [SAMPLE_KEYS.twoSeasonSeries]);
+  await recommendTitle({ titleKey: series.id });
+  await editTitle(recipient, series, (context) => setStatus(context, 'done'));
+  const { items } = await sender.api.callRoute(listSentRecommendationsRoute, { query: {} });
+  expect(items).toMatchObject([
+    { recipient_entry: { status: 'done', finished_at: expect.any(Number) } },
   ]);
 });
 

@@ -7,6 +7,7 @@ import {
   deleteServerCredentials,
   MediaServersProvider,
 } from '../../features/media-servers/index.ts';
+import { FriendDataRefresher } from '../../features/friends/index.ts';
 import { deleteLibraryStorage, SyncProvider } from '../../features/sync/index.ts';
 import { useServices } from '../../platform/services.ts';
 
@@ -18,6 +19,7 @@ function MemberStack(): ReactElement {
   return (
     <SyncProvider userId={profile.id} timeZone={profile.time_zone}>
       <MediaServersProvider userId={profile.id}>
+        <FriendDataRefresher />
         <Stack screenOptions={{ headerShown: false }}>
           <Stack.Screen name="(tabs)" />
         </Stack>

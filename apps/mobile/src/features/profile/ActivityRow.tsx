@@ -20,7 +20,7 @@ interface ActivityRowProps {
   /** What was done, shown above the title. */
   caption: ReactNode;
   rating: number | null;
-  occurredAt: number;
+  occurredAt: number | null;
 }
 
 export function ActivityRow({
@@ -41,9 +41,11 @@ export function ActivityRow({
         </Text>
         <Row isWrapping style={styles.details}>
           {rating !== null && <StarRating rating={rating} size={14} />}
-          <Text variant="caption" color="textMuted">
-            {formatRelativeTime(occurredAt)}
-          </Text>
+          {occurredAt !== null && (
+            <Text variant="caption" color="textMuted">
+              {formatRelativeTime(occurredAt)}
+            </Text>
+          )}
         </Row>
       </Column>
     </Touchable>

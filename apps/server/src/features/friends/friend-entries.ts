@@ -7,13 +7,20 @@ import {
   type PageCursor,
   type Review,
 } from '@tracker/core/friends';
-import { sql } from 'kysely';
+import { MIN_MEMBER_STAMP } from '@tracker/core/library';
+import { sql, type NotNull } from 'kysely';
 import { selectFriendEntries, type SharedEntry } from '../../platform/access.ts';
 import type { Database } from '../../platform/database/connection.ts';
 import { isBeforeCursor } from '../../platform/database/page-cursor.ts';
 import { attachFriends, attachTitles } from './list-queries.ts';
 
 const RATINGS_PAGE_SIZE = 30;
+
+// An imported rating's stamp is not a time, so the entry's dates stand in for it.
+const RATED_AT = sql<Date>`case
+  when rating_stamp >= ${sql.lit(MIN_MEMBER_STAMP)} then to_timestamp(rating_stamp::float8 / 1000)
+  else coalesce(finished_at, added_at)
+end`;
 
 export function convertToReview({
   comment,
@@ -50,23 +57,25 @@ export async function listFriendRatings(
   friendId: string,
   cursor: PageCursor | undefined,
 ): Promise<Page<FriendRating>> {
-  const loggedAt = sql<Date>`coalesce(finished_at, added_at)`;
   const rows = await db
     .selectFrom(selectFriendEntries(db, viewerId).as('entries'))
-    .select(['title_key', 'status', 'rating', 'comment', 'is_spoiler', loggedAt.as('logged_at')])
+    .select(['title_key', 'status', 'rating', 'comment', 'is_spoiler', RATED_AT.as('rated_at')])
     .where('user_id', '=', friendId)
     .where('rating', 'is not', null)
-    .where(isBeforeCursor({ timestamp: loggedAt, id: sql`title_key` }, cursor))
-    .orderBy('logged_at', 'desc')
+    .where(isBeforeCursor({ timestamp: RATED_AT, id: sql`title_key` }, cursor))
+    .orderBy('rated_at', 'desc')
     .orderBy('title_key', 'desc')
     .limit(RATINGS_PAGE_SIZE + 1)
+    .$narrowType<{ rating: NotNull }>()
     .execute();
   const { items, next_cursor } = createPage(rows, RATINGS_PAGE_SIZE, (row) => ({
-    timestamp: row.logged_at.getTime(),
+    timestamp: row.rated_at.getTime(),
     id: row.title_key,
   }));
   const ratings = (await attachTitles(db, items)).map((row) => ({
     title: row.title,
+    // An unknown date is stored as the epoch.
+    rated_at: row.rated_at.getTime() || null,
     status: row.status,
     rating: row.rating,
     review: convertToReview(row),

@@ -6,6 +6,7 @@ import { sql } from 'kysely';
 import {
   createNotFoundError,
   selectFriendEntries,
+  selectFriendFinishEvents,
   selectRecommendations,
   type VisibleRecommendation,
 } from '../../platform/access.ts';
@@ -90,7 +91,17 @@ export async function listSent(
         .onRef('entries.title_key', '=', 'recommendations.title_key'),
     )
     .select(['recommendations.id', 'recommendations.title_key', 'friend_id', 'note', 'created_at'])
-    .select(['entries.status', 'entries.rating', 'entries.finished_at'])
+    .select(({ fn, selectFrom }) => {
+      const lastFinishEvent = selectFrom(selectFriendFinishEvents(db, viewerId).as('events'))
+        .select((events) => events.fn.max('occurred_at').as('occurred_at'))
+        .whereRef('events.user_id', '=', 'recommendations.friend_id')
+        .whereRef('events.title_key', '=', 'recommendations.title_key');
+      return [
+        'entries.status',
+        'entries.rating',
+        fn.coalesce('entries.finished_at', lastFinishEvent).as('finished_at'),
+      ];
+    })
     .where(isBeforeCursor(SORT_KEY, cursor))
     .orderBy('created_at', 'desc')
     .orderBy('recommendations.id', 'desc')

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { FriendFeed, useRefreshFriendData } from '../../../features/friends/index.ts';
 import { ContinueWatching, HomePrompt } from '../../../features/library/index.ts';
 import { ProfileButton } from '../../../features/profile/index.ts';
 import { useSyncNow } from '../../../features/sync/index.ts';
@@ -6,10 +7,13 @@ import { Screen } from '../../../ui/index.ts';
 
 export default function HomeRoute(): ReactElement {
   const syncNow = useSyncNow();
+  const refreshFriendData = useRefreshFriendData();
+  const refreshHome = (): Promise<unknown> => Promise.all([syncNow(), refreshFriendData()]);
   return (
-    <Screen variant="tab" title="Home" actions={<ProfileButton />} onRefresh={syncNow}>
+    <Screen variant="tab" title="Home" actions={<ProfileButton />} onRefresh={refreshHome}>
       <HomePrompt />
       <ContinueWatching />
+      <FriendFeed />
     </Screen>
   );
 }

@@ -2,20 +2,29 @@ import { createTitleKey, type TitleType } from '@tracker/core/catalogue';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { WhereToWatch } from '../../../../../features/catalogue/index.ts';
+import { FriendEntries } from '../../../../../features/friends/index.ts';
 import { CommentSection, TitleDetailScreen } from '../../../../../features/library/index.ts';
 import { OnMyServers } from '../../../../../features/media-servers/index.ts';
 import { TopTenAction } from '../../../../../features/profile/index.ts';
+import { RecommendAction, RecommendedBy } from '../../../../../features/recommendations/index.ts';
 
 export default function TitleRoute(): ReactElement {
   const { type, id } = useLocalSearchParams<{ type: TitleType; id: string }>();
   return (
     <TitleDetailScreen
       titleKey={createTitleKey(type, id)}
-      renderActions={(title) => <TopTenAction title={title} />}
+      renderActions={(title) => (
+        <>
+          <TopTenAction title={title} />
+          <RecommendAction title={title} />
+        </>
+      )}
       renderSections={(title) => (
         <>
+          <RecommendedBy titleKey={title.id} />
           <WhereToWatch titleKey={title.id} />
           <OnMyServers titleKey={title.id} />
+          <FriendEntries titleKey={title.id} />
           <CommentSection title={title} />
         </>
       )}

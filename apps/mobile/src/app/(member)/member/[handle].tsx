@@ -1,0 +1,8 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { MemberScreen } from '../../../features/friends/index.ts';
+
+export default function MemberRoute(): ReactElement {
+  const { handle } = useLocalSearchParams<{ handle: string }>();
+  return <MemberScreen handle={handle} />;
+}

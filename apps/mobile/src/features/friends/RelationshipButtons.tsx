@@ -1,0 +1,43 @@
+import type { Person, Relationship } from '@tracker/core/friends';
+import type { ReactElement } from 'react';
+import { useIsOnline } from '../../platform/connectivity.ts';
+import { Badge, Button, Row } from '../../ui/index.ts';
+import { useChangeRelationship, type RelationshipChange } from './mutations.ts';
+
+interface ButtonDefinition {
+  change: RelationshipChange;
+  label: string;
+  variant: 'primary' | 'secondary';
+}
+
+const BUTTONS_BY_KIND: Partial<Record<Relationship['kind'], ButtonDefinition[]>> = {
+  none: [{ change: 'request', label: 'Add friend', variant: 'primary' }],
+  request_sent: [{ change: 'cancel', label: 'Cancel request', variant: 'secondary' }],
+  request_received: [
+    { change: 'accept', label: 'Accept', variant: 'primary' },
+    { change: 'decline', label: 'Decline', variant: 'secondary' },
+  ],
+};
+
+export function RelationshipButtons({ person }: { person: Person }): ReactElement {
+  const isOnline = useIsOnline();
+  const { mutate, isPending, variables: pendingChange } = useChangeRelationship(person);
+  const { kind } = person.relationship;
+  return (
+    <Row gap="sm" isWrapping>
+      {kind === 'friend' && <Badge label="Friends" icon="user-check" tone="success" />}
+      {BUTTONS_BY_KIND[kind]?.map(({ change, label, variant }) => (
+        <Button
+          key={change}
+          label={label}
+          accessibilityLabel={`${label}, @${person.handle}`}
+          variant={variant}
+          size="small"
+          isBusy={isPending && pendingChange === change}
+          isDisabled={isPending || !isOnline}
+          onPress={() => mutate(change)}
+        />
+      ))}
+    </Row>
+  );
+}
