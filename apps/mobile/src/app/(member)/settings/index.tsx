@@ -1,9 +1,16 @@
 import type { ReactElement } from 'react';
 import { SettingsScreen } from '../../../features/account/index.ts';
+import { BlockedMembersRow } from '../../../features/friends/index.ts';
 import { ServersSettingsRow } from '../../../features/media-servers/index.ts';
 import { useUnsentEditCount } from '../../../features/sync/index.ts';
 
 export default function SettingsRoute(): ReactElement {
   const unsentEditCount = useUnsentEditCount();
-  return <SettingsScreen unsentEditCount={unsentEditCount} watchingRows={<ServersSettingsRow />} />;
+  return (
+    <SettingsScreen
+      unsentEditCount={unsentEditCount}
+      generalRows={<BlockedMembersRow />}
+      watchingRows={<ServersSettingsRow />}
+    />
+  );
 }
