@@ -43,6 +43,15 @@ export interface ServerTitle {
   alternativeName: ItemName | null;
 }
 
+export interface WatchedItem {
+  /** The film, or the series that the episode belongs to. */
+  title: ServerTitle;
+  /** Null for a film. */
+  episode: { season: number; episode: number } | null;
+  /** Milliseconds since the epoch, or null when the server recorded no date. */
+  watchedAt: number | null;
+}
+
 function parseInteger(value: unknown, schema: z.ZodType<number>): number | null {
   const number = typeof value === 'string' && /^\d+$/.test(value) ? Number(value) : value;
   if (typeof number !== 'number' || number === 0) return null;

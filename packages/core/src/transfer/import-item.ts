@@ -41,7 +41,7 @@ const numericIdSchema = z.int32().positive();
 export const importedImdbIdSchema = z.string().regex(/^tt\d{5,10}$/);
 
 /** An episode has numbers, an external id, or both. Only one with numbers can be marked. */
-const importEpisodeSchema = z.object({
+export const importEpisodeSchema = z.object({
   season: z.int().min(0).max(9_999).nullable(),
   episode: z.int().min(0).max(999_999).nullable(),
   tvdb_id: numericIdSchema.optional(),

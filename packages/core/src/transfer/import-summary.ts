@@ -18,6 +18,8 @@ export interface ImportSummary {
   episodes: number;
   reviews: number;
   lists: number;
+  /** When above zero, the preview asks whether these are shared with friends again. */
+  shared_lists: number;
   /** When above zero, the preview asks whether these were watched in full. */
   rated_series_without_episodes: number;
   status: Record<Status, number>;
@@ -55,6 +57,7 @@ export function summarizeImport({
     episodes: sumBy(items, countEpisodes),
     reviews: countItems((item) => item.review ?? item.exported_values?.comment),
     lists: Object.keys(member_values.lists).length,
+    shared_lists: Object.values(member_values.lists).filter((list) => list.is_shared).length,
     rated_series_without_episodes: countItems(isRatedSeriesWithoutEpisodes),
     status: Object.fromEntries(statusCounts) as Record<Status, number>,
   };

@@ -24,8 +24,14 @@ export {
   type ImportEpisode,
   type ImportItem,
 } from './import-item.ts';
+export * from './import-record.ts';
 export { summarizeImport, type ImportSummary } from './import-summary.ts';
 export { memberValuesSchema, type MemberValues } from './library-values.ts';
-export { IMPORT_LIMITS } from './limits.ts';
+export { IMPORT_LIMITS, MEGABYTE, UPLOAD_LIMITS } from './limits.ts';
+export { findBookMatch, getSurname, parseBookTitle } from './match/book-match.ts';
+export * from './match/screen-match.ts';
 export { readImportFiles, type ImportContent } from './read-import.ts';
+export * from './routes.ts';
 export type { ImportWarning, SkippedRow } from './sources/collector.ts';
+export { ENTRY_LIMIT_REASON, planUpload, type UploadPlan } from './upload-plan.ts';
+export { convertWatchedItems, getWatchedItemKey, mergeWatchedItems } from './watched-items.ts';

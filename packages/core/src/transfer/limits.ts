@@ -12,3 +12,15 @@ export const IMPORT_LIMITS = {
   episodesPerTitle: 20_000,
   viewingsPerTitle: 2_000,
 } as const;
+
+export const UPLOAD_LIMITS = {
+  itemsPerChunk: 500,
+  /** A chunk is larger only when it holds a single item. */
+  chunkBytes: MEGABYTE / 2,
+  itemBytes: 4 * MEGABYTE,
+  requestBytes: 5 * MEGABYTE,
+  /** The items of all of a member's imports, which are kept for Undo. */
+  storedBytes: 300 * MEGABYTE,
+  importsPerDay: 50,
+  skipGroupCount: 100,
+} as const;

@@ -163,6 +163,23 @@ describe('text', () => {
     });
   });
 
+  test('private notes about a day that the member has logged get an undated row, once', () => {
+    const loggedRecord = editRecord(FILM, (context) => setStatus(context, 'done'));
+    const item = { private_notes: 'Secret', viewings: [createViewing(CONTEXT.today)] };
+    const { record } = importInto(FILM, item, { record: loggedRecord });
+    expect(listViewings(record)).toContainEqual({ ...createViewing(null), note: 'Secret' });
+    expect(importInto(FILM, item, { record, source: 2 }).outcome).toBe('already_there');
+  });
+
+  test('an older review about a day that the member has logged gets an undated row', () => {
+    const record = editRecord(FILM, (context) => setStatus(context, 'done'));
+    const item = { viewings: [{ ...createViewing(CONTEXT.today), note: 'First review' }] };
+    expect(listViewings(importInto(FILM, item, { record }).record)).toContainEqual({
+      ...createViewing(null),
+      note: 'First review',
+    });
+  });
+
   test('private notes go only to the diary', () => {
     const { record } = importInto(FILM, { private_notes: 'Secret' });
     expect(listViewings(record)).toMatchObject([{ note: 'Secret' }]);
@@ -249,6 +266,16 @@ describe('series', () => {
 });
 
 describe('privacy', () => {
+  test.each([false, true])(
+    'a list that was shared is shared again: %s',
+    (isListSharingRestored) => {
+      const lists = { [LIST_ID]: { name: 'Best', is_shared: true } };
+      const values = { top_ten: [], reading_goals: {}, lists };
+      const patch = applyMemberValues(values, {}, { ...CONTEXT, isListSharingRestored });
+      expect(patch.lists?.[LIST_ID].value?.is_shared).toBe(isListSharingRestored);
+    },
+  );
+
   test('the option makes a new entry private', () => {
     expect(importInto(FILM, {}, { areNewEntriesPrivate: true }).record.is_private?.value).toBe(
       true,

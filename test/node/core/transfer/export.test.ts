@@ -242,7 +242,11 @@ test('export, then import into an empty library, gives the same library', async 
       const { name, bytes } = createExportArchive(createDocument(records, memberRecord));
       const { items, member_values } = await readFiles({ [name]: bytes });
 
-      const importedMemberRecord = applyMemberValues(member_values, {}, CONTEXT);
+      const importedMemberRecord = applyMemberValues(
+        member_values,
+        {},
+        { ...CONTEXT, isListSharingRestored: true },
+      );
       const importedRecords = items.flatMap((item) => {
         const titleKey = item.ids.title_key ?? '';
         const title = { type: getTitleType(titleKey), schedule: SERIES.schedule };

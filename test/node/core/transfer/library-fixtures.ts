@@ -20,6 +20,7 @@ export const CONTEXT: ImportContext = {
   timeZone: 'UTC',
   areRatedSeriesWatched: false,
   areNewEntriesPrivate: false,
+  isListSharingRestored: false,
 };
 
 export const FILM: TrackedTitle = {

@@ -4,7 +4,6 @@ import {
   UNKNOWN_DATE,
   type MemberRecord,
   type TitleRecord,
-  type Viewing,
 } from '../../library/index.ts';
 import type { ImportItem } from '../import-item.ts';
 import type { MemberValues, TitleValues } from '../library-values.ts';
@@ -12,7 +11,7 @@ import { isFurtherStatus } from '../precedence.ts';
 import { createImportedCell, fillCell, fillCellMap, type ValueCombiner } from './fill-cells.ts';
 import type { ImportContext, ImportTarget } from './import-context.ts';
 import { createItemValues, getMarkKey } from './item-values.ts';
-import { combineViewings, createViewingIdResolver } from './item-viewings.ts';
+import { fillViewingCells } from './viewing-cells.ts';
 
 export interface AppliedItem {
   outcome: 'imported' | 'already_there';
@@ -33,14 +32,12 @@ const combineStatuses: ValueCombiner<NonNullable<TitleValues['status']>> = (stor
 const combineMarks: ValueCombiner<string> = (stored, added) =>
   stored === UNKNOWN_DATE ? added : stored;
 
-function fillEntryCells(record: TitleRecord, values: TitleValues, source: number): TitleCells {
-  const resolveViewingId = createViewingIdResolver(record.viewings);
-  const viewings = Object.entries(values.viewings).map(
-    ([viewingId, viewing]): [string, Viewing] => [
-      resolveViewingId(viewingId, viewing.viewed_on),
-      viewing,
-    ],
-  );
+function fillEntryCells(
+  item: ImportItem,
+  record: TitleRecord,
+  values: TitleValues,
+  source: number,
+): TitleCells {
   const isNewEntry = values.is_in_library && !isInLibrary(record);
   return {
     added_at: isNewEntry ? createImportedCell(values.added_at, source) : undefined,
@@ -50,7 +47,10 @@ function fillEntryCells(record: TitleRecord, values: TitleValues, source: number
     reading_progress: fillCell(record.reading_progress, values.reading_progress, source),
     page_count: fillCell(record.page_count, values.page_count, source),
     marks: fillCellMap(record.marks, Object.entries(values.marks), source, combineMarks),
-    viewings: fillCellMap(record.viewings, viewings, source, combineViewings),
+    viewings: fillViewingCells(record.viewings ?? {}, values.viewings, {
+      source,
+      isOwnExport: item.exported_values !== undefined,
+    }),
   };
 }
 
@@ -65,7 +65,7 @@ export function applyImportItem(
   const values = item.exported_values ?? createItemValues(item, target, context);
 
   // A removal outranks every import stamp, so the merge would drop these cells.
-  const entryCells = record.removed_at ? {} : fillEntryCells(record, values, source);
+  const entryCells = record.removed_at ? {} : fillEntryCells(item, record, values, source);
   const isPrivate = areNewEntriesPrivate && entryCells.added_at ? true : values.is_private;
   const listPositions = Object.entries(values.list_positions).filter(
     ([listId]) => memberRecord.lists?.[listId]?.value !== null,
@@ -93,12 +93,11 @@ export function applyImportItem(
 export function applyMemberValues(
   values: MemberValues,
   memberRecord: MemberRecord,
-  { source, areNewEntriesPrivate }: ImportContext,
+  { source, isListSharingRestored }: ImportContext,
 ): MemberRecord {
-  // Only our own export has shared lists, which the member chose to share in this app.
   const lists = mapValues(values.lists, (list) => ({
     ...list,
-    is_shared: list.is_shared && !areNewEntriesPrivate,
+    is_shared: list.is_shared && isListSharingRestored,
   }));
   return omitBy(
     {

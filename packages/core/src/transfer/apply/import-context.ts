@@ -11,6 +11,8 @@ export interface ImportContext {
   /** The member's answer for rated series that come with no episodes. */
   areRatedSeriesWatched: boolean;
   areNewEntriesPrivate: boolean;
+  /** Whether the lists that were shared in our own export are shared again. */
+  isListSharingRestored: boolean;
 }
 
 /** The title that an item was matched to, and what the member has stored. */

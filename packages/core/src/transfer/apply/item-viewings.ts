@@ -1,14 +1,14 @@
-import { compact, partition } from 'es-toolkit';
+import { compact, omitBy, partition } from 'es-toolkit';
 import type { LocalDate } from '../../common/index.ts';
 import {
   MAX_COMMENT_LENGTH,
   MAX_VIEWING_NOTE_LENGTH,
+  type Cell,
   type CellMap,
   type Viewing,
 } from '../../library/index.ts';
 import { hashText } from '../hash-text.ts';
 import type { ImportItem } from '../import-item.ts';
-import { isMemberCell } from './fill-cells.ts';
 import type { ImportTarget } from './import-context.ts';
 
 export function getLatestViewingDate({ viewings }: ImportItem): LocalDate | null {
@@ -17,6 +17,11 @@ export function getLatestViewingDate({ viewings }: ImportItem): LocalDate | null
       .sort()
       .at(-1) ?? null
   );
+}
+
+/** A cleared cell by which an import records that it has stored a note. See `fillViewingCells`. */
+export function isNoteMarker({ value, source }: Cell<Viewing>): boolean {
+  return value === null && source !== undefined;
 }
 
 /** Leaves `note` unchanged when it has `text` already, or has no room for it. */
@@ -46,19 +51,12 @@ export function createViewingIdResolver(
 }
 
 /** Adds a long review and the private notes to the viewing that they are about. */
-function listViewingsWithNotes(item: ImportItem, { record }: ImportTarget): Viewing[] {
+function listViewingsWithNotes(item: ImportItem): Viewing[] {
   const viewings = item.viewings.map((viewing) => ({ ...viewing }));
   const longReview =
     item.review && item.review.text.length > MAX_COMMENT_LENGTH ? item.review : null;
   const date = longReview?.viewed_on ?? getLatestViewingDate(item);
-  const isMemberDay =
-    date !== null &&
-    isMemberCell(record.viewings?.[createViewingIdResolver(record.viewings)(date, date)]);
-  // The member may have deleted these notes from that day, unless the review is new to the record.
-  const isReviewNew = longReview !== null && !record.comment;
-  if (isMemberDay && !isReviewNew) return viewings;
-
-  let viewing = isMemberDay ? undefined : viewings.find(({ viewed_on }) => viewed_on === date);
+  let viewing = viewings.find(({ viewed_on }) => viewed_on === date);
   for (const text of compact([longReview?.text, item.private_notes])) {
     if (viewing) viewing.note = appendNote(viewing.note, text);
     if (!viewing?.note?.includes(text)) {
@@ -80,9 +78,7 @@ export function createItemViewings(
   const { title, record } = target;
   const [blankViewings, viewings] = partition(
     // The diary of a series consists of its marks.
-    listViewingsWithNotes(item, target).filter(
-      ({ note }) => title.type !== 'series' || note !== null,
-    ),
+    listViewingsWithNotes(item).filter(({ note }) => title.type !== 'series' || note !== null),
     ({ viewed_on, note }) => viewed_on === null && note === null,
   );
   const viewingsById: Record<string, Viewing> = {};
@@ -98,7 +94,8 @@ export function createItemViewings(
   // Blank viewings only make up a count, and a count of one says no more than the status Done.
   const totalCount = Object.keys(viewingsById).length + blankViewings.length;
   if (totalCount === 1 && item.status === 'done') return viewingsById;
-  const usedIds = new Set(Object.keys({ ...record.viewings, ...viewingsById }));
+  const storedViewings = omitBy(record.viewings ?? {}, isNoteMarker);
+  const usedIds = new Set(Object.keys({ ...storedViewings, ...viewingsById }));
   blankViewings.forEach((viewing, index) => {
     if (usedIds.size >= totalCount) return;
     const viewingId = `0-${index}`;

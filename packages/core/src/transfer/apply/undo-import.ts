@@ -13,6 +13,7 @@ import type { ImportItem } from '../import-item.ts';
 import type { MemberValues } from '../library-values.ts';
 import { applyImportItem, applyMemberValues } from './apply-import.ts';
 import type { ImportContext, ImportTarget } from './import-context.ts';
+import { isNoteMarker } from './item-viewings.ts';
 
 /** An item of an import that stays, with the context in which it was applied. */
 export interface RemainingItem {
@@ -60,6 +61,12 @@ export function undoTitleImport(
   const removedSources = [source, ...remainingItems.map(({ context }) => context.source)];
   let record = combineTitleCells(storedRecord, storedRecord, createSourceFilter(removedSources));
   if (storedRecord.removed_at) record.removed_at = storedRecord.removed_at;
+  // Without their markers, the other imports would restore notes that the member has deleted.
+  const noteMarkers = Object.entries(storedRecord.viewings ?? {}).filter(
+    ([, cell]) => isNoteMarker(cell) && cell.source !== source,
+  );
+  if (noteMarkers.length > 0)
+    record.viewings = { ...record.viewings, ...Object.fromEntries(noteMarkers) };
 
   for (const { item, context } of remainingItems) {
     const { titlePatch } = applyImportItem(item, { ...target, record }, context);

@@ -1,4 +1,4 @@
-import type { ServerTitle } from '@tracker/core/media-servers';
+import type { ServerTitle, WatchedItem } from '@tracker/core/media-servers';
 import { z } from 'zod';
 import {
   convertJellyfinItem,
@@ -9,7 +9,7 @@ import {
 } from './jellyfin-item.ts';
 import { createJellyfinHeaders } from './jellyfin-session.ts';
 import { PAGE_SIZE, PAGE_TIMEOUT_MS, readPages, type Page, type PageHandler } from './paging.ts';
-import type { CredentialOf, WatchedItem, WatchedStateClient } from './server-client.ts';
+import type { CredentialOf, WatchedStateClient } from './server-client.ts';
 import { MediaServerError } from './server-error.ts';
 import {
   fetchJson,

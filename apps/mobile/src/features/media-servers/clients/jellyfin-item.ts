@@ -5,10 +5,10 @@ import {
   parseYear,
   serverItemIdSchema,
   type ServerTitle,
+  type WatchedItem,
 } from '@tracker/core/media-servers';
 import { mapKeys, range } from 'es-toolkit';
 import { z } from 'zod';
-import type { WatchedItem } from './server-client.ts';
 
 /** A longer range comes from a misread file name, such as "S01E01-1080". */
 const MAX_EPISODES_PER_FILE = 30;

@@ -1,4 +1,4 @@
-import { serverIdSchema, type ServerTitle } from '@tracker/core/media-servers';
+import { serverIdSchema, type ServerTitle, type WatchedItem } from '@tracker/core/media-servers';
 import { z } from 'zod';
 import { CLIENT_NAME, CLIENT_VERSION } from './client-identity.ts';
 import { PAGE_SIZE, PAGE_TIMEOUT_MS, readPages, type Page } from './paging.ts';
@@ -9,7 +9,7 @@ import {
   plexMetadataSchema,
   type PlexMetadata,
 } from './plex-metadata.ts';
-import type { CredentialOf, WatchedItem, WatchedStateClient } from './server-client.ts';
+import type { CredentialOf, WatchedStateClient } from './server-client.ts';
 import { fetchJson, retryWhenUnavailable } from './server-request.ts';
 
 const TYPE_NUMBERS = { movie: 1, show: 2, episode: 4 };

@@ -1,4 +1,4 @@
-import type { ServerTitle } from '@tracker/core/media-servers';
+import type { ServerTitle, WatchedItem } from '@tracker/core/media-servers';
 import { z } from 'zod';
 
 export const serverCredentialSchema = z.discriminatedUnion('kind', [
@@ -31,15 +31,6 @@ export interface ServerClient {
   checkCredential(): Promise<void>;
   /** Passes every film and series to `onTitles` in batches, and awaits each call. */
   readTitles(onTitles: TitlesHandler): Promise<void>;
-}
-
-export interface WatchedItem {
-  /** The film, or the series that the episode belongs to. */
-  title: ServerTitle;
-  /** Null for a film. */
-  episode: { season: number; episode: number } | null;
-  /** Milliseconds since the epoch, or null when the server recorded no date. */
-  watchedAt: number | null;
 }
 
 export interface WatchedStateClient extends ServerClient {

@@ -1,0 +1,66 @@
+import { normalizeText } from '../../common/index.ts';
+import type { ImportItem } from '../import-item.ts';
+import { foldName, type MatchCandidate } from './screen-match.ts';
+
+/** Goodreads appends the series: "The Subtle Knife (His Dark Materials, #2)". */
+const SERIES_SUFFIX = / \([^()]*#[^()]*\)$/;
+const NAME_SUFFIX = / (?:jr|sr|ii|iii|iv|phd|md)$/;
+const DESCRIPTIVE_SUBTITLE = /^(?:a|an|how|why|what|or) /;
+const VOLUME_SUBTITLE = /\b(?:vol|volume|book|part|tome)\b/;
+
+interface BookTitle {
+  fullTitle: string;
+  mainTitle: string;
+  /** Empty when the title has no colon. */
+  subtitle: string;
+}
+
+export function parseBookTitle(title: string): BookTitle {
+  const fullTitle = title.trim().replace(SERIES_SUFFIX, '').trim();
+  const [mainTitle = '', ...subtitleParts] = fullTitle.split(': ');
+  return { fullTitle, mainTitle, subtitle: subtitleParts.join(': ') };
+}
+
+export function getSurname(author: string): string {
+  return normalizeText(author).replace(NAME_SUFFIX, '').split(' ').at(-1) ?? '';
+}
+
+/** The first initial and the surname, so "J.R.R. Tolkien" equals "John Ronald Reuel Tolkien". */
+function getAuthorKey(author: string): string {
+  return `${normalizeText(author).charAt(0)} ${getSurname(author)}`;
+}
+
+/**
+ * Whether one title is the other plus a subtitle that names the same book. "Sapiens: A Brief History"
+ * is "Sapiens", but "Mistborn: The Hero of Ages" is a sequel to "Mistborn".
+ */
+function differsBySubtitleOnly(item: ImportItem, candidate: MatchCandidate): boolean {
+  const itemTitle = parseBookTitle(item.title);
+  const candidateTitle = parseBookTitle(candidate.title);
+  if (foldName(itemTitle.mainTitle) !== foldName(candidateTitle.mainTitle)) return false;
+  if (itemTitle.subtitle && candidateTitle.subtitle) return false;
+  const subtitle = normalizeText(itemTitle.subtitle || candidateTitle.subtitle);
+  if (VOLUME_SUBTITLE.test(subtitle)) return false;
+  if (item.year !== null && item.year === candidate.year) return true;
+  return DESCRIPTIVE_SUBTITLE.test(subtitle);
+}
+
+/**
+ * The book with the item's title and one of its authors. Open Library holds duplicates of many
+ * works, so of candidates that are equal in both, the first in the catalogue's order is the match.
+ */
+export function findBookMatch(
+  item: ImportItem,
+  candidates: MatchCandidate[],
+): MatchCandidate | undefined {
+  const authorKeys = new Set(item.authors.map(getAuthorKey));
+  const authorBooks = candidates.filter(({ authors }) =>
+    authors.some((author) => authorKeys.has(getAuthorKey(author))),
+  );
+  const foldTitle = ({ title }: { title: string }): string =>
+    foldName(parseBookTitle(title).fullTitle);
+  const exactMatch = authorBooks.find((book) => foldTitle(book) === foldTitle(item));
+  if (exactMatch) return exactMatch;
+  const subtitleMatches = authorBooks.filter((book) => differsBySubtitleOnly(item, book));
+  return new Set(subtitleMatches.map(foldTitle)).size === 1 ? subtitleMatches[0] : undefined;
+}
