@@ -13,6 +13,7 @@ import {
   createRecommendationsFeature,
   findRecommendedTitleKeys,
 } from './features/recommendations/index.ts';
+import { createTransferFeature } from './features/transfer/index.ts';
 import { registerHealthRoute } from './platform/http/health.ts';
 import { createHttpApp } from './platform/http/http-app.ts';
 import { createRouter } from './platform/http/router.ts';
@@ -51,6 +52,7 @@ export async function createServer(parts: ServerParts): Promise<Server> {
     createRecommendationsFeature(platform, catalogue),
     createNotificationsFeature(platform, catalogue, parts.pushSender),
     createMediaServersFeature(platform, catalogue),
+    createTransferFeature(platform, catalogue),
   ];
 
   const app = await createHttpApp(platform.logger, parts.trustProxy);

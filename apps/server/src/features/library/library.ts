@@ -1,3 +1,4 @@
+import type { TitleKey } from '@tracker/core/catalogue';
 import type { MemberRecord, TitleRecord } from '@tracker/core/library';
 import { isEqual } from 'es-toolkit';
 import type { Database } from '../../platform/database/connection.ts';
@@ -15,8 +16,14 @@ function convertToLibrary({ titles, memberRecord }: Snapshot): Library {
   return { records: [...titles.values()].map(({ record }) => record), memberRecord };
 }
 
-export async function readLibrary(db: Database, userId: string): Promise<Library> {
-  return convertToLibrary(await readSnapshot(db, userId, 'whole_library'));
+/** With `titleKeys`, `records` holds one record for each of those titles and no other. */
+export async function readLibrary(
+  db: Database,
+  userId: string,
+  titleKeys?: TitleKey[],
+): Promise<Library> {
+  const scope = titleKeys ? { titleKeys, includesMemberRecord: true } : 'whole_library';
+  return convertToLibrary(await readSnapshot(db, userId, scope));
 }
 
 /**

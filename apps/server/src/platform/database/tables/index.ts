@@ -6,6 +6,7 @@ import type { MediaServerTables } from './media-servers.ts';
 import type { NotificationsTables } from './notifications.ts';
 import type { PlatformTables } from './platform.ts';
 import type { RecommendationsTables } from './recommendations.ts';
+import type { TransferTables } from './transfer.ts';
 
 export type Tables = PlatformTables &
   AccountTables &
@@ -14,4 +15,5 @@ export type Tables = PlatformTables &
   FriendsTables &
   RecommendationsTables &
   NotificationsTables &
-  MediaServerTables;
+  MediaServerTables &
+  TransferTables;
