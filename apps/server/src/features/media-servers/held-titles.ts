@@ -22,7 +22,10 @@ function isVerified(match: LinkedItemMatch): boolean {
   return match.unverifiedName === null;
 }
 
-/** The keys of all titles on a member's servers. Makes no catalogue call. */
+/**
+ * The keys of all titles on a member's servers. Makes no catalogue call.
+ * `db` must not be a transaction, since the matching opens its own.
+ */
 export async function readHeldTitleKeys(db: Database, userId: string): Promise<Set<TitleKey>> {
   const { rows } = await sql<{ title_keys: TitleKey[] | null }>`
     select json_agg(type || ':' || tmdb_id) as title_keys
