@@ -1,5 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
-import { withGradleProperties } from 'expo/config-plugins';
+import { withAppDelegate, withGradleProperties } from 'expo/config-plugins';
 
 const ICON_BACKGROUND = '#15110d';
 
@@ -72,4 +72,19 @@ function withLargerStorage(baseConfig: ExpoConfig): ExpoConfig {
   });
 }
 
-export default withLargerStorage(config);
+/** iOS writes cached requests to disk with their URLs and headers, which can hold credentials. */
+function withoutIosHttpCache(baseConfig: ExpoConfig): ExpoConfig {
+  const launchMethodStart = /didFinishLaunchingWithOptions[^{]*\{/;
+  const statement = 'URLCache.shared = URLCache(memoryCapacity: 0, diskCapacity: 0)';
+  return withAppDelegate(baseConfig, (appDelegate) => {
+    const { contents } = appDelegate.modResults;
+    if (contents.includes(statement)) return appDelegate;
+    if (!launchMethodStart.test(contents)) {
+      throw new Error('AppDelegate.swift has no didFinishLaunchingWithOptions method');
+    }
+    appDelegate.modResults.contents = contents.replace(launchMethodStart, `$&\n    ${statement}`);
+    return appDelegate;
+  });
+}
+
+export default withoutIosHttpCache(withLargerStorage(config));

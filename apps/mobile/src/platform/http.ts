@@ -9,7 +9,7 @@ export class NetworkError extends Error {
 
 export interface HttpRequest extends Pick<
   FetchOptions,
-  'method' | 'headers' | 'query' | 'body' | 'redirect'
+  'method' | 'headers' | 'query' | 'body' | 'redirect' | 'cache'
 > {
   signal?: AbortSignal;
   timeoutMs?: number;

@@ -55,6 +55,12 @@ describe.each(SERVER_KINDS)('%s', (kind) => {
     await expect(client.checkCredential()).rejects.toMatchObject({ reason });
   });
 
+  test('every request forbids caching', async () => {
+    await servers.testLogin(kind);
+    const directives = servers[kind].requests.map(({ headers }) => headers['cache-control']);
+    expect(new Set(directives)).toEqual(new Set(['no-cache, no-store']));
+  });
+
   test('a redirect is not followed', async () => {
     const client = await openServerClient(await servers.testLogin(kind));
     servers[kind].failRequests({ status: 307, headers: { location: servers.plexTv.url } });

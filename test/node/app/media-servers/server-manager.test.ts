@@ -158,7 +158,18 @@ describe('the refresh on opening', () => {
   });
 
   test('does not contact a server that synced recently', async () => {
-    await (await createSyncedLink('plex')).refreshAfter(0);
+    await (await createSyncedLink('plex')).refreshAfter(DAY_MS / 2);
+    expect(servers.plex.requests).toEqual([]);
+  });
+
+  test('does not repeat a sync that this device started within the hour', async () => {
+    const { link, refreshAfter } = await createSyncedLink('plex');
+    await backend.db
+      .updateTable('server_links')
+      .set({ status: 'failed', last_sync: null })
+      .where('id', '=', link.id)
+      .execute();
+    await refreshAfter(0);
     expect(servers.plex.requests).toEqual([]);
   });
 

@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@tracker/core/common';
 import {
   deleteServerLinkRoute,
   isRefreshDue,
@@ -11,6 +12,9 @@ import { endServerSession, isServerInReach } from './clients/open-client.ts';
 import type { ServerConnection } from './clients/server-client.ts';
 import type { CredentialStore } from './credential-store.ts';
 import { syncServer, type SyncProgress } from './server-sync.ts';
+
+/** Keeps a failed or cancelled sync from restarting each time the app returns to the foreground. */
+const MIN_REFRESH_INTERVAL_MS = HOUR_MS;
 
 /** A link's sync on this device. A link has no state before a sync, or after a complete one. */
 export type LocalSyncState =
@@ -48,6 +52,7 @@ export function createServerManager({
 }: ServerManagerOptions): ServerManager {
   const syncStates: ServerManager['syncStates'] = createStore(() => ({}));
   const runningSyncs = new Map<string, { controller: AbortController; end: Promise<void> }>();
+  const syncStartTimes = new Map<string, number>();
 
   /** The write before it has succeeded, so a failure here must not be reported as that write's. */
   async function reloadLinks(): Promise<void> {
@@ -84,6 +89,7 @@ export function createServerManager({
     const controller = new AbortController();
     const end = runSync(linkId, connection, controller.signal);
     runningSyncs.set(linkId, { controller, end });
+    syncStartTimes.set(linkId, Date.now());
     await end;
   }
 
@@ -137,7 +143,9 @@ export function createServerManager({
       const linkIds = links.map((link) => link.id);
       for (const linkId of difference(savedLinkIds, linkIds))
         await credentials.deleteConnection(linkId);
-      const dueLinks = links.filter((link) => isRefreshDue(link, now));
+      const dueLinks = links
+        .filter((link) => isRefreshDue(link, now))
+        .filter((link) => now - (syncStartTimes.get(link.id) ?? 0) > MIN_REFRESH_INTERVAL_MS);
       await Promise.all(dueLinks.map((link) => refreshLink(link, signal)));
     },
   };

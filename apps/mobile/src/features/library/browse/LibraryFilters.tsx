@@ -86,11 +86,11 @@ export function LibraryFilters({ matchCount }: { matchCount: number }): ReactEle
             value={view.sort}
             onChange={(sort) => updateLibraryView({ sort })}
           />
-          <OnMyServersChip
-            isSelected={view.isOnMyServersOnly}
-            onChange={(isOnMyServersOnly) => updateLibraryView({ isOnMyServersOnly })}
-          />
         </Row>
+        <OnMyServersChip
+          isSelected={view.isOnMyServersOnly}
+          onChange={(isOnMyServersOnly) => updateLibraryView({ isOnMyServersOnly })}
+        />
         <Text aria-live="polite" variant="caption" color="textMuted">
           {formatCount(matchCount, 'title')}
         </Text>

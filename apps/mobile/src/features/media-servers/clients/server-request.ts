@@ -5,9 +5,17 @@ import { hasErrorReason, MediaServerError, type ServerErrorReason } from './serv
 
 const RETRY_DELAY_MS = 500;
 
+// Expo's fetch ignores the `cache` option. In a browser this header would add a CORS preflight.
+const NO_STORE_HEADERS: Record<string, string> =
+  typeof document === 'undefined' ? { 'Cache-Control': 'no-cache, no-store' } : {};
+
 export type QueryParameters = Record<string, string | number | boolean>;
 
-export interface ServerRequest extends Omit<HttpRequest, 'query' | 'redirect'> {
+export interface ServerRequest extends Omit<
+  HttpRequest,
+  'query' | 'headers' | 'redirect' | 'cache'
+> {
+  headers?: Record<string, string>;
   query?: QueryParameters;
 }
 
@@ -27,12 +35,20 @@ function parseJsonText(body: unknown): unknown {
   }
 }
 
-/** Never follows a redirect, which would resend the credential to a host that was not checked. */
+/**
+ * Never follows a redirect, which would resend the credential to a host that was not checked.
+ * Bypasses the HTTP cache, which would write it to disk and could answer for another server.
+ */
 export async function sendServerRequest(url: string, request: ServerRequest): Promise<HttpReply> {
   const { query, ...options } = request;
   try {
     const fullUrl = query ? `${url}?${encodeParameters(query)}` : url;
-    const { status, body } = await sendHttpRequest(fullUrl, { ...options, redirect: 'manual' });
+    const { status, body } = await sendHttpRequest(fullUrl, {
+      ...options,
+      headers: { ...options.headers, ...NO_STORE_HEADERS },
+      redirect: 'manual',
+      cache: 'no-store',
+    });
     return { status, body: parseJsonText(body) };
   } catch {
     throw new MediaServerError('unreachable');

@@ -7,14 +7,14 @@ import { ServerTextField } from './ServerTextField.tsx';
 
 const KIND_OPTIONS = SERVER_KINDS.map((kind) => ({ value: kind, label: SERVER_KIND_LABELS[kind] }));
 
-const ADDRESS_HELP: Record<ServerKind, { placeholder: string; hint: string }> = {
-  plex: { placeholder: '192.168.1.20:32400', hint: 'Or paste a link to any page of your server.' },
+const ADDRESS_HELP: Record<ServerKind, { example: string; hint: string }> = {
+  plex: { example: '192.168.1.20:32400', hint: 'Or paste a link to any page of your server.' },
   jellyfin: {
-    placeholder: '192.168.1.20:8096',
+    example: '192.168.1.20:8096',
     hint: 'Or paste a link to any page of your server.',
   },
   xtream: {
-    placeholder: 'https://tv.example.com',
+    example: 'https://tv.example.com',
     hint: 'Paste your playlist link to fill in everything.',
   },
 };
@@ -29,7 +29,7 @@ export function AddressFields({ canChangeKind, onPaste }: AddressFieldsProps): R
   const { field: kindField } = useController({ control, name: 'kind' });
   const method = useWatch({ control, name: 'method' });
   const kind = kindField.value;
-  const { placeholder, hint } = ADDRESS_HELP[kind];
+  const { example, hint } = ADDRESS_HELP[kind];
 
   function changeKind(newKind: ServerKind): void {
     kindField.onChange(newKind);
@@ -55,7 +55,7 @@ export function AddressFields({ canChangeKind, onPaste }: AddressFieldsProps): R
       <ServerTextField
         name="address"
         label="Address"
-        placeholder={placeholder}
+        placeholder={`e.g. ${example}`}
         hint={
           usesPlexAccount({ kind, method }) ? 'Leave it empty, and Plex finds your server.' : hint
         }
