@@ -5,6 +5,7 @@ import {
   createCatalogueFeature,
   type CatalogueProvider,
 } from './features/catalogue/index.ts';
+import { createDiscoverFeature, findSuggestedTitleKeys } from './features/discover/index.ts';
 import { createFriendsFeature } from './features/friends/index.ts';
 import { createLibraryFeature, findTrackedTitleKeys } from './features/library/index.ts';
 import { createMediaServersFeature } from './features/media-servers/index.ts';
@@ -46,12 +47,17 @@ export async function createServer(parts: ServerParts): Promise<Server> {
   const catalogue = createCatalogue(platform, parts.catalogueProvider);
   const features: Feature[] = [
     createAccountFeature(platform, parts),
-    createCatalogueFeature(platform, catalogue, [findTrackedTitleKeys, findRecommendedTitleKeys]),
+    createCatalogueFeature(platform, catalogue, [
+      findTrackedTitleKeys,
+      findRecommendedTitleKeys,
+      findSuggestedTitleKeys,
+    ]),
     createLibraryFeature(platform),
     createFriendsFeature(platform, parts),
     createRecommendationsFeature(platform, catalogue),
     createNotificationsFeature(platform, catalogue, parts.pushSender),
     createMediaServersFeature(platform, catalogue),
+    createDiscoverFeature(platform, catalogue),
     createTransferFeature(platform, catalogue),
   ];
 

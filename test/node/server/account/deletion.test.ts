@@ -26,6 +26,7 @@ const TABLES_WITHOUT_MEMBER_DATA = [
   'rate_limits',
   'searched_title_names',
   'sign_in_codes',
+  'title_neighbours',
   'titles',
 ];
 

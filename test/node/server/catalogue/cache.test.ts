@@ -160,7 +160,9 @@ describe('the titles table', () => {
 test('cached offers are read per region, without a call', async () => {
   const offers = await catalogue.getOffers(duneFilm, 'FR', 'live');
   const titleKeys = [SAMPLE_KEYS.itFilm, duneFilm];
-  expect(await catalogue.readCachedOffers(titleKeys, 'FR')).toEqual(new Map([[duneFilm, offers]]));
+  expect(await catalogue.readCachedOffers(titleKeys, 'FR')).toEqual(
+    new Map([[duneFilm, { value: offers, isFresh: true }]]),
+  );
   expect(await catalogue.readCachedOffers(titleKeys, 'US')).toEqual(new Map());
   expect(tmdb.requests).toHaveLength(1);
 });

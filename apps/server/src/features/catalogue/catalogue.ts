@@ -9,7 +9,7 @@ import {
   createReplyEntry,
   createSearchKey,
 } from './cache/cache-entries.ts';
-import { createReadThroughCache } from './cache/read-through.ts';
+import { createReadThroughCache, type CachedValue } from './cache/read-through.ts';
 import { readReplies, type ReplyKey } from './cache/reply-store.ts';
 import type { CatalogueProvider, ListedTitle, RequestPriority } from './provider.ts';
 
@@ -40,7 +40,7 @@ export interface Catalogue extends Omit<
   readCachedOffers(
     titleKeys: readonly TitleKey[],
     region: string,
-  ): Promise<Map<TitleKey, TitleOffers>>;
+  ): Promise<Map<TitleKey, CachedValue<TitleOffers>>>;
   /**
    * Fetches, at background priority, those of `titleKeys` whose details are missing or expired.
    * Resolves to the keys that could not be fetched because their source failed.
@@ -139,10 +139,10 @@ export function createCatalogue(platform: Platform, provider: CatalogueProvider)
     async readCachedOffers(titleKeys, region) {
       const replyKeys = titleKeys.map((titleKey): ReplyKey => ['offers', titleKey, region]);
       const replies = await readReplies<TitleOffers>(platform, replyKeys);
-      const offersByKey = new Map<TitleKey, TitleOffers>();
+      const offersByKey = new Map<TitleKey, CachedValue<TitleOffers>>();
       titleKeys.forEach((titleKey, index) => {
         const reply = replies[index];
-        if (reply) offersByKey.set(titleKey, reply.value);
+        if (reply) offersByKey.set(titleKey, reply);
       });
       return offersByKey;
     },

@@ -7,6 +7,7 @@ import * as friends from './005-friends.ts';
 import * as recommendations from './006-recommendations.ts';
 import * as notifications from './007-notifications.ts';
 import * as mediaServers from './008-media-servers.ts';
+import * as discover from './009-discover.ts';
 import * as transfer from './010-transfer.ts';
 
 /** Applied in name order. A released migration never changes: add a new one. */
@@ -19,5 +20,6 @@ export const migrations: Record<string, Migration> = {
   '006-recommendations': recommendations,
   '007-notifications': notifications,
   '008-media-servers': mediaServers,
+  '009-discover': discover,
   '010-transfer': transfer,
 };

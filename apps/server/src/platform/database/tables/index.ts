@@ -1,5 +1,6 @@
 import type { AccountTables } from './account.ts';
 import type { CatalogueTables } from './catalogue.ts';
+import type { DiscoverTables } from './discover.ts';
 import type { FriendsTables } from './friends.ts';
 import type { LibraryTables } from './library.ts';
 import type { MediaServerTables } from './media-servers.ts';
@@ -15,5 +16,6 @@ export type Tables = PlatformTables &
   FriendsTables &
   RecommendationsTables &
   NotificationsTables &
+  DiscoverTables &
   MediaServerTables &
   TransferTables;

@@ -1,0 +1,2 @@
+export { createDiscoverFeature } from './feature.ts';
+export { findSuggestedTitleKeys } from './suggestions/store.ts';

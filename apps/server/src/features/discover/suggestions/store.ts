@@ -1,0 +1,147 @@
+import type { TitleKey } from '@tracker/core/catalogue';
+import { MIN_LIKED_RATING, type ScoredTitle, type Suggestion } from '@tracker/core/discover';
+import { groupBy, uniq } from 'es-toolkit';
+import { sql } from 'kysely';
+import { selectSuggestionFriends } from '../../../platform/access.ts';
+import type { Database } from '../../../platform/database/connection.ts';
+import { executePrepared } from '../../../platform/database/prepared.ts';
+import type { Platform } from '../../../platform/platform.ts';
+import { TITLE_SUMMARY_COLUMNS } from '../../catalogue/index.ts';
+
+export interface ComputedSuggestion extends ScoredTitle {
+  friendIds: string[];
+}
+
+/**
+ * Best first. Leaves out titles that were added or dismissed since the computation, and those
+ * whose named friends' ratings are all no longer visible.
+ */
+export async function readSuggestions(db: Database, userId: string): Promise<Suggestion[]> {
+  const suggestionsQuery = db
+    .selectFrom('suggestions')
+    .innerJoin('titles', 'titles.key', 'suggestions.title_key')
+    .select([...TITLE_SUMMARY_COLUMNS, 'score', 'reason', 'genre'])
+    .where('suggestions.user_id', '=', userId)
+    .where(
+      // Scalar subqueries are index look-ups. An anti-join could scan the whole of a large library.
+      sql<boolean>`
+        (select added_at from entries
+          where user_id = suggestions.user_id and title_key = suggestions.title_key) is null
+        and (select title_key from dismissed_suggestions
+          where user_id = suggestions.user_id and title_key = suggestions.title_key) is null`,
+    )
+    .orderBy('suggestions.position');
+  const friendsQuery = db
+    .selectFrom(selectSuggestionFriends(db, userId).as('friends'))
+    .select(['title_key', 'display_name'])
+    .where('rating', '>=', MIN_LIKED_RATING)
+    .orderBy('rating', 'desc')
+    .orderBy('display_name');
+  const [rows, friendRows] = await Promise.all([
+    executePrepared(db, suggestionsQuery.compile()),
+    executePrepared(db, friendsQuery.compile()),
+  ]);
+  const friendsByKey = groupBy(friendRows, (row) => row.title_key);
+  return rows.flatMap(({ score, reason: kind, genre, ...title }) => {
+    const friendNames = (friendsByKey[title.id] ?? []).map((friend) => friend.display_name);
+    if (kind === 'friends' && friendNames.length === 0) return [];
+    return [{ title, score, reason: { kind, genre, friend_names: friendNames } }];
+  });
+}
+
+export async function readTitleKeys(
+  db: Database,
+  table: 'suggestions' | 'dismissed_suggestions',
+  userId: string,
+): Promise<TitleKey[]> {
+  const rows = await db
+    .selectFrom(table)
+    .select('title_key')
+    .where('user_id', '=', userId)
+    .execute();
+  return rows.map((row) => row.title_key);
+}
+
+export async function hasStoredSuggestions(db: Database, userId: string): Promise<boolean> {
+  return (await readTitleKeys(db, 'suggestions', userId)).length > 0;
+}
+
+/** Returns those of `userIds` that exist, and blocks their deletion until the transaction ends. */
+async function lockExistingMembers(transaction: Database, userIds: string[]): Promise<Set<string>> {
+  const rows = await transaction
+    .selectFrom('profiles')
+    .select('id')
+    .where('id', 'in', uniq(userIds))
+    .forKeyShare()
+    .execute();
+  return new Set(rows.map((row) => row.id));
+}
+
+export function replaceSuggestions(
+  { db, getNow }: Platform,
+  userId: string,
+  suggestions: ComputedSuggestion[],
+): Promise<void> {
+  const computedAt = new Date(getNow());
+  const rows = suggestions.map(({ title, score, reason, genre }, position) => ({
+    user_id: userId,
+    title_key: title.id,
+    position,
+    score,
+    reason,
+    genre,
+    computed_at: computedAt,
+  }));
+  return db.transaction().execute(async (transaction) => {
+    const friendIds = suggestions.flatMap((suggestion) => suggestion.friendIds);
+    const existingIds = await lockExistingMembers(transaction, [userId, ...friendIds]);
+    if (!existingIds.has(userId)) return;
+    const friendRows = suggestions
+      .flatMap(({ title, friendIds }) =>
+        friendIds.map((id) => ({ user_id: userId, title_key: title.id, friend_id: id })),
+      )
+      .filter((row) => existingIds.has(row.friend_id));
+
+    // The scheduled job and a refresh can replace one member's rows at the same time.
+    const lockName = `suggestions:${userId}`;
+    await sql`select pg_advisory_xact_lock(hashtextextended(${lockName}, 0))`.execute(transaction);
+    await transaction.deleteFrom('suggestions').where('user_id', '=', userId).execute();
+    await transaction.deleteFrom('suggestion_friends').where('user_id', '=', userId).execute();
+    if (rows.length > 0) await transaction.insertInto('suggestions').values(rows).execute();
+    if (friendRows.length > 0) {
+      await transaction.insertInto('suggestion_friends').values(friendRows).execute();
+    }
+  });
+}
+
+export async function setDismissed(
+  db: Database,
+  userId: string,
+  titleKey: TitleKey,
+  isDismissed: boolean,
+): Promise<void> {
+  const query = isDismissed
+    ? db
+        .insertInto('dismissed_suggestions')
+        .values({ user_id: userId, title_key: titleKey })
+        .onConflict((conflict) => conflict.doNothing())
+    : db
+        .deleteFrom('dismissed_suggestions')
+        .where('user_id', '=', userId)
+        .where('title_key', '=', titleKey);
+  await query.execute();
+}
+
+/** The subset of `titleKeys` that the title cache must keep for stored suggestions. */
+export async function findSuggestedTitleKeys(
+  db: Database,
+  titleKeys: readonly TitleKey[],
+): Promise<TitleKey[]> {
+  const rows = await db
+    .selectFrom('suggestions')
+    .select('title_key')
+    .distinct()
+    .where(sql<boolean>`title_key = any(${titleKeys})`)
+    .execute();
+  return rows.map((row) => row.title_key);
+}
