@@ -8,6 +8,7 @@ import {
 } from '../../../../apps/server/src/features/account/index.ts';
 import { applyPatches } from '../../../../apps/server/src/features/library/index.ts';
 import { SAMPLE_KEYS } from '../../../../dev/sample-catalogue/index.ts';
+import { createFriendship } from '../../../support/friends.ts';
 import { createImage } from '../../../support/images.ts';
 import type { TestMember } from '../../../support/members.ts';
 import { startTestServer } from '../../../support/test-server.ts';
@@ -24,6 +25,7 @@ const TABLES_WITHOUT_MEMBER_DATA = [
   'kysely_migration',
   'kysely_migration_lock',
   'rate_limits',
+  'regional_release_dates',
   'searched_title_names',
   'sign_in_codes',
   'title_neighbours',
@@ -55,6 +57,7 @@ async function findTablesMentioning({ id, handle, email }: TestMember) {
 
 async function createMemberWithData() {
   const member = await server.createMember();
+  await createFriendship(member, await server.createMember());
   const image = await createImage('red').png().toBuffer();
   await member.api.callRoute(uploadAvatarRoute, {
     body: { image_base64: image.toString('base64') },
@@ -117,7 +120,15 @@ describe('deleting an account', () => {
   test('leaves no row that mentions the member', async () => {
     const member = await createMemberWithData();
     expect(await findTablesMentioning(member)).toEqual(
-      expect.arrayContaining(['accounts', 'avatars', 'entries', 'profiles', 'sessions']),
+      expect.arrayContaining([
+        'accounts',
+        'avatars',
+        'entries',
+        'friendships',
+        'notifications',
+        'profiles',
+        'sessions',
+      ]),
     );
     await member.api.callRoute(deleteAccountRoute, {});
     expect(await findTablesMentioning(member)).toEqual([]);
