@@ -30,3 +30,23 @@ export function compareEpisodes(left: EpisodeNumber, right: EpisodeNumber): numb
 export function formatEpisode({ season, episode }: EpisodeNumber): string {
   return `S${season}E${episode}`;
 }
+
+/** "S1E1–E3, S1E5, S2E1". `episodes` must be in ascending order. */
+export function formatEpisodeRanges(episodes: readonly EpisodeNumber[]): string {
+  const ranges: { first: EpisodeNumber; lastEpisode: number }[] = [];
+  for (const current of episodes) {
+    const range = ranges.at(-1);
+    if (range?.first.season === current.season && range.lastEpisode === current.episode - 1) {
+      range.lastEpisode = current.episode;
+    } else {
+      ranges.push({ first: current, lastEpisode: current.episode });
+    }
+  }
+  return ranges
+    .map(({ first, lastEpisode }) =>
+      lastEpisode === first.episode
+        ? formatEpisode(first)
+        : `${formatEpisode(first)}–E${lastEpisode}`,
+    )
+    .join(', ');
+}

@@ -11,6 +11,7 @@ export * from './merge.ts';
 export * from './removal.ts';
 export * from './season.ts';
 export * from './series-progress.ts';
+export * from './spoilers.ts';
 export * from './status.ts';
 export * from './title-record.ts';
 export * from './top-ten.ts';

@@ -33,6 +33,7 @@ export const memberRecordSchema = z.object({
       createCellSchema(z.int().min(1).max(MAX_READING_GOAL)),
     )
     .optional(),
+  hides_spoilers: createCellSchema(z.boolean()).optional(),
 });
 export type MemberRecord = z.infer<typeof memberRecordSchema>;
 
@@ -45,6 +46,7 @@ export function combineMemberCells(
     top_ten: combine(left.top_ten, right.top_ten),
     lists: combineCellMaps(left.lists, right.lists, combine),
     reading_goals: combineCellMaps(left.reading_goals, right.reading_goals, combine),
+    hides_spoilers: combine(left.hides_spoilers, right.hides_spoilers),
   } satisfies Record<keyof MemberRecord, unknown>;
   return omitBy(cells, isUndefined);
 }

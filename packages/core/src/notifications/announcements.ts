@@ -51,7 +51,8 @@ export function listDatedEpisodes(schedule: Schedule): DatedEpisode[] {
     );
 }
 
-function getScheduledKind(title: TrackedTitle, status: Status): ScheduledKind | null {
+/** Whether an entry awaits its title's release, its new episodes, or neither. */
+export function getScheduledKind(title: TrackedTitle, status: Status): ScheduledKind | null {
   if (!FOLLOWING_STATUSES[title.type].includes(status)) return null;
   return status === 'watchlist' ? 'release' : 'new_episode';
 }

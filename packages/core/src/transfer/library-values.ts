@@ -60,6 +60,7 @@ export const memberValuesSchema = z.object({
   top_ten: z.array(titleKeySchema).max(TOP_TEN_SIZE),
   lists: createBoundedMapSchema(listIdSchema, listSchema, IMPORT_LIMITS.listCount),
   reading_goals: z.record(z.string().regex(/^[1-9]\d{3}$/), z.int().min(1).max(MAX_READING_GOAL)),
+  hides_spoilers: z.boolean().optional(),
 } satisfies Record<keyof MemberRecord, unknown>);
 export type MemberValues = z.infer<typeof memberValuesSchema>;
 
@@ -90,5 +91,6 @@ export function getMemberValues(memberRecord: MemberRecord): MemberValues {
     top_ten: memberRecord.top_ten?.value ?? [],
     lists: getCellValues(memberRecord.lists),
     reading_goals: getCellValues(memberRecord.reading_goals),
+    hides_spoilers: memberRecord.hides_spoilers?.value ?? undefined,
   };
 }

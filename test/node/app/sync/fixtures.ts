@@ -24,6 +24,7 @@ const LIBRARY_TABLES: (keyof LibraryTables)[] = [
   'lists',
   'list_items',
   'reading_goals',
+  'spoiler_settings',
   'activities',
 ];
 

@@ -12,6 +12,7 @@ import {
   setComment,
   setPrivacy,
   setRating,
+  setSpoilersHidden,
   setStatus,
   STATUSES,
   unmarkEpisode,
@@ -66,6 +67,7 @@ export const ACTIONS = {
   setReadingGoal: (context, amount) => ({
     memberPatch: { reading_goals: { 2024: createCell(context, amount, amount) } },
   }),
+  setSpoilersHidden: (context, amount) => setSpoilersHidden(context, amount > 5),
 } satisfies Record<string, (context: TitleActionContext, amount: number) => Edit>;
 
 export const TITLES = { FILM, SERIES, BOOK } satisfies Record<string, TrackedTitle>;

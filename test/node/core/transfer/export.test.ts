@@ -211,6 +211,7 @@ function createLibraryArbitrary() {
           fc.shuffledSubarray(records.filter(isInLibrary).map(({ title_key }) => title_key)),
         ),
         lists: fc.dictionary(listId, cell(fc.record({ name: text, is_shared: fc.boolean() }))),
+        hides_spoilers: cell(fc.boolean()),
         reading_goals: fc
           .integer({ min: 1, max: 99 })
           .map((value) => ({ 2025: { value, stamp: MIN_MEMBER_STAMP } })),

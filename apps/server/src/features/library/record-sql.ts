@@ -49,5 +49,7 @@ export const TITLE_RECORD_SQL = `(select row_to_json(record) from (select
 export const MEMBER_RECORD_SQL = `json_build_object(
   'top_ten', (select json_build_array(${TOP_TEN}, stamp, source) from top_tens ${OF_MEMBER}),
   'lists', ${selectCellMap('id', LIST, `lists ${OF_MEMBER}`)},
-  'reading_goals', ${selectCellMap('year', 'book_count', `reading_goals ${OF_MEMBER}`)}
+  'reading_goals', ${selectCellMap('year', 'book_count', `reading_goals ${OF_MEMBER}`)},
+  'hides_spoilers',
+    (select json_build_array(hides_spoilers, stamp, source) from spoiler_settings ${OF_MEMBER})
 )`;

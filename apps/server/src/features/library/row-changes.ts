@@ -108,6 +108,12 @@ function listTopTenChanges(cell: MemberRecord['top_ten']): RowChange[] {
   return [topTen, ...items];
 }
 
+function createSpoilerChange(cell: MemberRecord['hides_spoilers']): RowChange {
+  return cell
+    ? createUpsert('spoiler_settings', { hides_spoilers: cell.value, ...getCellColumns(cell) })
+    : createDelete('spoiler_settings', {});
+}
+
 export function listMemberCellChanges(before: MemberRecord, after: MemberRecord): RowChange[] {
   const topTen = isEqual(before.top_ten, after.top_ten) ? [] : listTopTenChanges(after.top_ten);
   const lists = listChangedCells(before.lists, after.lists).map(([id, cell]) => {
@@ -128,5 +134,8 @@ export function listMemberCellChanges(before: MemberRecord, after: MemberRecord)
       ...getCellColumns(cell),
     });
   });
-  return [...topTen, ...lists, ...goals];
+  const spoilerSettings = isEqual(before.hides_spoilers, after.hides_spoilers)
+    ? []
+    : [createSpoilerChange(after.hides_spoilers)];
+  return [...topTen, ...lists, ...goals, ...spoilerSettings];
 }

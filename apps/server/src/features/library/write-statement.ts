@@ -16,6 +16,7 @@ const PRIMARY_KEYS = {
   top_ten_items: 'user_id, position',
   lists: 'user_id, id',
   reading_goals: 'user_id, year',
+  spoiler_settings: 'user_id',
 };
 
 type TableName = keyof typeof PRIMARY_KEYS;

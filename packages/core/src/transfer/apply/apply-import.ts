@@ -89,7 +89,7 @@ export function applyImportItem(
   };
 }
 
-/** The patch for an import's lists, Top 10 and reading goals. Empty when nothing is new. */
+/** The patch for an import's cells of the member record. Empty when nothing is new. */
 export function applyMemberValues(
   values: MemberValues,
   memberRecord: MemberRecord,
@@ -107,6 +107,7 @@ export function applyMemberValues(
         source,
       ),
       lists: fillCellMap(memberRecord.lists, Object.entries(lists), source),
+      hides_spoilers: fillCell(memberRecord.hides_spoilers, values.hides_spoilers ?? null, source),
       reading_goals: fillCellMap(
         memberRecord.reading_goals,
         Object.entries(values.reading_goals),

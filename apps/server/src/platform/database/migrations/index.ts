@@ -9,6 +9,7 @@ import * as notifications from './007-notifications.ts';
 import * as mediaServers from './008-media-servers.ts';
 import * as discover from './009-discover.ts';
 import * as transfer from './010-transfer.ts';
+import * as calendar from './011-calendar.ts';
 
 /** Applied in name order. A released migration never changes: add a new one. */
 export const migrations: Record<string, Migration> = {
@@ -22,4 +23,5 @@ export const migrations: Record<string, Migration> = {
   '008-media-servers': mediaServers,
   '009-discover': discover,
   '010-transfer': transfer,
+  '011-calendar': calendar,
 };

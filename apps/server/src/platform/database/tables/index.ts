@@ -1,4 +1,5 @@
 import type { AccountTables } from './account.ts';
+import type { CalendarTables } from './calendar.ts';
 import type { CatalogueTables } from './catalogue.ts';
 import type { DiscoverTables } from './discover.ts';
 import type { FriendsTables } from './friends.ts';
@@ -18,4 +19,5 @@ export type Tables = PlatformTables &
   NotificationsTables &
   DiscoverTables &
   MediaServerTables &
-  TransferTables;
+  TransferTables &
+  CalendarTables;

@@ -73,6 +73,7 @@ export interface LibraryTables {
   lists: CellColumns & { user_id: string; id: string; name: string | null; is_shared: boolean };
   list_items: TitleRow & CellColumns & { list_id: string; position: number | null };
   reading_goals: CellColumns & { user_id: string; year: number; book_count: number | null };
+  spoiler_settings: CellColumns & { user_id: string; hides_spoilers: boolean | null };
   activities: TitleRow & {
     local_date: LocalDate;
     occurred_at: Date;
