@@ -1,7 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@tracker/core/common';
-import { deleteServerLinkRoute, SERVER_KINDS, type ServerKind } from '@tracker/core/media-servers';
-import { afterAll, beforeEach, describe, expect, test, vi } from 'vitest';
+import {
+  deleteServerLinkRoute,
+  SERVER_KINDS,
+  SYNC_HEARTBEAT_INTERVAL_MS,
+  SYNC_HEARTBEAT_TIMEOUT_MS,
+  type ServerKind,
+} from '@tracker/core/media-servers';
+import { afterAll, beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 import type { ServerLogin } from '../../../../apps/mobile/src/features/media-servers/clients/connection-test.ts';
 import {
   createCredentialStore,
@@ -141,6 +147,22 @@ describe('a sync', () => {
     await vi.waitUntil(() => servers.jellyfin.requests.some(isSecondPage), { timeout: 30_000 });
     await manager.cancelSync(link.id);
     expect(await readState()).toEqual({ status: 'failed', heldKeys: OLD_KEYS, phase: 'cancelled' });
+  });
+
+  test('that waits for a slow server keeps sending heartbeats', async () => {
+    const { member, syncAgain } = await createSyncedLink('xtream');
+    vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+    onTestFinished(() => void vi.useRealTimers());
+    const releaseRequests = servers.xtream.holdRequests();
+    const sync = syncAgain();
+    await vi.waitUntil(() => servers.xtream.requests.length > 0, { timeout: 30_000 });
+    backend.advanceClock(SYNC_HEARTBEAT_TIMEOUT_MS + 1);
+    vi.advanceTimersByTime(SYNC_HEARTBEAT_INTERVAL_MS);
+    await expect
+      .poll(() => listLinks(member), { timeout: 30_000 })
+      .toMatchObject([{ status: 'syncing' }]);
+    releaseRequests();
+    await sync;
   });
 
   test('that is started twice ends as one complete sync', async () => {
