@@ -177,6 +177,30 @@ export function selectFriendActivities(
     .selectAll('latest');
 }
 
+/**
+ * The times of each friend's latest activities, read from the index alone. They include private
+ * entries' times, so use them only to narrow `selectFriendActivities`, and never send them.
+ */
+export function selectFriendActivityTimes(
+  db: Database,
+  viewerId: string,
+  condition: Expression<boolean>,
+  countPerFriend: number,
+): AliasableExpression<{ user_id: string; occurred_at: Date }> {
+  return db
+    .selectFrom(selectFriendIds(db, viewerId).as('friends'))
+    .crossJoinLateral(({ selectFrom }) =>
+      selectFrom('activities')
+        .select('occurred_at')
+        .whereRef('activities.user_id', '=', 'friends.id')
+        .where(condition)
+        .orderBy('occurred_at', 'desc')
+        .limit(countPerFriend)
+        .as('latest'),
+    )
+    .select(['friends.id as user_id', 'occurred_at']);
+}
+
 /** When friends finished titles. A series has no `finished_at`, since its status is derived. */
 export function selectFriendFinishEvents(
   db: Database,

@@ -8,7 +8,13 @@ import {
   listFriendRatingsRoute,
   type Page,
 } from '@tracker/core/friends';
-import { addToLibrary, addToTopTen, removeEntry, setStatus } from '@tracker/core/library';
+import {
+  addToLibrary,
+  addToTopTen,
+  removeEntry,
+  setPrivacy,
+  setStatus,
+} from '@tracker/core/library';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 import { loadSampleCatalogue, SAMPLE_KEYS } from '../../../../dev/sample-catalogue/index.ts';
 import {
@@ -105,7 +111,7 @@ test('feed pages hold every card once and in order, with ties and more friends t
   const expectedCards = filmKeys.map((titleKey) => `${friend.id} ${titleKey}`);
   for (let friendIndex = 0; friendIndex < 24; friendIndex++) {
     const member = await createFriend();
-    await rateTitlesAt(member, [duneFilm, itFilm], NOON + (friendIndex % 3) - 1);
+    await rateTitlesAt(member, [duneFilm, itFilm], NOON + Math.floor(friendIndex / 2) - 2);
     expectedCards.push(`${member.id} ${duneFilm}`, `${member.id} ${itFilm}`);
   }
 
@@ -115,6 +121,19 @@ test('feed pages hold every card once and in order, with ties and more friends t
     expectedCards.sort(),
   );
   expect(timestamps).toEqual(timestamps.toSorted((left, right) => right - left));
+});
+
+test('an older card is found behind many newer private entries', async () => {
+  await rateTitlesAt(friend, [duneBook], NOON - DAY_MS);
+  for (let friendIndex = 0; friendIndex < 9; friendIndex++) {
+    await editTitles(
+      await createFriend(),
+      filmKeys
+        .slice(0, 5)
+        .map((titleKey) => [titleKey, addToLibrary, (context) => setPrivacy(context, true)]),
+    );
+  }
+  expect((await readFeed()).items).toMatchObject([{ title: { id: duneBook } }]);
 });
 
 test('a malformed cursor is refused as invalid input', async () => {

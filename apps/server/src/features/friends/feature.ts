@@ -23,7 +23,7 @@ import type { Router } from '../../platform/http/router.ts';
 import type { Mailer } from '../../platform/mailer.ts';
 import type { Feature, Platform } from '../../platform/platform.ts';
 import { blockMember, listBlockedMembers, unblockMember } from './blocks.ts';
-import { listActivity, listFeed } from './feed.ts';
+import { listFeed, listFriendActivity } from './feed.ts';
 import { listFriendEntries, listFriendRatings } from './friend-entries.ts';
 import { getFriendProfile, getTitlesInCommon } from './friend-profile.ts';
 import {
@@ -95,7 +95,7 @@ function registerActivityRoutes(router: Router, { db }: Platform): void {
   );
   router.addRoute(listFriendActivityRoute, async ({ member, params, query }) => {
     const friend = await requireFriend(db, member.id, params.member_id);
-    return listActivity(db, { viewerId: member.id, friendIds: [friend.id], cursor: query.cursor });
+    return listFriendActivity(db, member.id, friend.id, query.cursor);
   });
   router.addRoute(listFriendRatingsRoute, async ({ member, params, query }) => {
     const friend = await requireFriend(db, member.id, params.member_id);

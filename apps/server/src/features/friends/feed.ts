@@ -1,24 +1,24 @@
 import { createPage, type FeedCard, type Page, type PageCursor } from '@tracker/core/friends';
+import { uniq } from 'es-toolkit';
 import { sql, type Expression } from 'kysely';
-import { selectFriendActivities, type SharedActivity } from '../../platform/access.ts';
+import {
+  selectFriendActivities,
+  selectFriendActivityTimes,
+  type SharedActivity,
+} from '../../platform/access.ts';
 import type { Database } from '../../platform/database/connection.ts';
 import { isBeforeCursor } from '../../platform/database/page-cursor.ts';
 import { convertToReview } from './friend-entries.ts';
 import { attachFriends, attachTitles } from './list-queries.ts';
 
 const PAGE_SIZE = 20;
+const SAMPLE_SIZE = 2 * PAGE_SIZE;
+const SAMPLE_COUNT_PER_FRIEND = 5;
 
 // A slash sorts before every character of a title key, so this order agrees with the column order.
 const CARD_ID = sql<string>`concat_ws('/', activities.title_key, activities.local_date, activities.user_id)`;
 
 type ActivityRow = SharedActivity & { id: string; friend_id: string };
-
-interface ActivityQuery {
-  viewerId: string;
-  /** Defaults to all friends. */
-  friendIds?: string[];
-  cursor: PageCursor | undefined;
-}
 
 function createPageCondition(cursor: PageCursor | undefined): Expression<boolean> {
   const sortKey = { timestamp: sql`activities.occurred_at`, id: CARD_ID };
@@ -26,19 +26,15 @@ function createPageCondition(cursor: PageCursor | undefined): Expression<boolean
   return sql`activities.occurred_at >= 'epoch' and ${isBeforeCursor(sortKey, cursor)}`;
 }
 
-function readLatestActivities(
+/** One row more than a page. `friendIds` defaults to all friends. */
+function readPageRows(
   db: Database,
-  { viewerId, friendIds, cursor }: ActivityQuery,
-  countPerFriend: number,
+  viewerId: string,
+  condition: Expression<boolean>,
+  friendIds?: string[],
 ): Promise<ActivityRow[]> {
-  const activities = selectFriendActivities(
-    db,
-    viewerId,
-    createPageCondition(cursor),
-    countPerFriend,
-  );
   const query = db
-    .selectFrom(activities.as('activities'))
+    .selectFrom(selectFriendActivities(db, viewerId, condition, PAGE_SIZE + 1).as('activities'))
     .selectAll()
     .select([CARD_ID.as('id'), 'user_id as friend_id'])
     .orderBy('occurred_at', 'desc')
@@ -47,13 +43,43 @@ function readLatestActivities(
   return (friendIds ? query.where('user_id', 'in', friendIds) : query).execute();
 }
 
-export async function listActivity(db: Database, query: ActivityQuery): Promise<Page<FeedCard>> {
-  const rows = await readLatestActivities(db, query, PAGE_SIZE + 1);
+/**
+ * Checking the privacy of a page of rows for every friend is slow. A sample of the newest times
+ * gives a short period and its few active friends, which usually fill the page.
+ */
+async function readFeedRows(
+  db: Database,
+  viewerId: string,
+  condition: Expression<boolean>,
+): Promise<ActivityRow[]> {
+  const sample = await db
+    .selectFrom(
+      selectFriendActivityTimes(db, viewerId, condition, SAMPLE_COUNT_PER_FRIEND).as('times'),
+    )
+    .selectAll()
+    .orderBy('occurred_at', 'desc')
+    .limit(SAMPLE_SIZE)
+    .execute();
+  const periodStart = sample[SAMPLE_SIZE - 1]?.occurred_at;
+  if (periodStart) {
+    const isInPeriod = sql<boolean>`${condition} and activities.occurred_at > ${periodStart}`;
+    const activeFriendIds = uniq(sample.map((row) => row.user_id));
+    const rows = await readPageRows(db, viewerId, isInPeriod, activeFriendIds);
+    if (rows.length > PAGE_SIZE) return rows;
+  }
+  return readPageRows(db, viewerId, condition);
+}
+
+async function createCardPage(
+  db: Database,
+  viewerId: string,
+  rows: ActivityRow[],
+): Promise<Page<FeedCard>> {
   const { items, next_cursor } = createPage(rows, PAGE_SIZE, ({ occurred_at, id }) => ({
     timestamp: occurred_at.getTime(),
     id,
   }));
-  const cardRows = await attachTitles(db, await attachFriends(db, query.viewerId, items));
+  const cardRows = await attachTitles(db, await attachFriends(db, viewerId, items));
   const cards = cardRows.map(({ last_season: season, last_episode: episode, ...row }) => ({
     id: row.id,
     friend: row.friend,
@@ -68,16 +94,21 @@ export async function listActivity(db: Database, query: ActivityQuery): Promise<
   return { items: cards, next_cursor };
 }
 
-/**
- * Reads one row per friend first. Only the friends with the newest of those rows can appear on the
- * page, so the second query reads a bounded number of rows however many friends there are.
- */
 export async function listFeed(
   db: Database,
   viewerId: string,
   cursor: PageCursor | undefined,
 ): Promise<Page<FeedCard>> {
-  const latestRows = await readLatestActivities(db, { viewerId, cursor }, 1);
-  if (latestRows.length === 0) return { items: [], next_cursor: null };
-  return listActivity(db, { viewerId, cursor, friendIds: latestRows.map((row) => row.friend_id) });
+  const rows = await readFeedRows(db, viewerId, createPageCondition(cursor));
+  return createCardPage(db, viewerId, rows);
+}
+
+export async function listFriendActivity(
+  db: Database,
+  viewerId: string,
+  friendId: string,
+  cursor: PageCursor | undefined,
+): Promise<Page<FeedCard>> {
+  const rows = await readPageRows(db, viewerId, createPageCondition(cursor), [friendId]);
+  return createCardPage(db, viewerId, rows);
 }
