@@ -1,5 +1,7 @@
 import { Platform } from 'react-native';
 import { createBackendAuthProvider, EmailSignInSheet } from './features/account/index.ts';
+import { createBrowserFilePicker, createDeviceFilePicker } from './platform/file-picker.ts';
+import { createBrowserFileSharer, createDeviceFileSharer } from './platform/file-sharer.ts';
 import { createBrowserKeychain, createDeviceKeychain } from './platform/keychain.ts';
 import { shareLinkInBrowser, shareLinkOnDevice } from './platform/link-sharing.ts';
 import { createPhotoPicker } from './platform/photo-picker.ts';
@@ -18,6 +20,8 @@ export function createProductionServices(apiUrl: string, plexTvUrls: PlexTvUrls)
       SignInForm: EmailSignInSheet,
     }),
     photoPicker: createPhotoPicker(),
+    filePicker: isBrowser ? createBrowserFilePicker() : createDeviceFilePicker(),
+    fileSharer: isBrowser ? createBrowserFileSharer() : createDeviceFileSharer(),
     shareLink: isBrowser ? shareLinkInBrowser : shareLinkOnDevice,
     sessionKeychain,
     credentialKeychain: isBrowser ? createBrowserKeychain(sessionStorage) : createDeviceKeychain(),

@@ -1,4 +1,6 @@
 import type { AuthProvider } from './auth-provider.ts';
+import type { FilePicker } from './file-picker.ts';
+import type { FileSharer } from './file-sharer.ts';
 import type { Keychain } from './keychain.ts';
 import type { LinkSharer } from './link-sharing.ts';
 import type { PhotoPicker } from './photo-picker.ts';
@@ -12,6 +14,8 @@ export interface Services {
   plexTvUrls: PlexTvUrls;
   authProvider: AuthProvider;
   photoPicker: PhotoPicker;
+  filePicker: FilePicker;
+  fileSharer: FileSharer;
   shareLink: LinkSharer;
   sessionKeychain: Keychain;
   /** Holds media-server credentials. In a browser they last as long as the tab. */

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { titleSummarySchema } from '../catalogue/index.ts';
+import { titleSummarySchema, type TitleType } from '../catalogue/index.ts';
 import { createTextSchema, timestampSchema } from '../common/index.ts';
 import { SERVER_KIND_LABELS } from '../media-servers/index.ts';
 import { FILE_SOURCE_LABELS, fileSourceSchema, importItemSchema } from './import-item.ts';
@@ -72,3 +72,8 @@ export const reviewItemSchema = importItemSchema
   .pick({ type: true, title: true, year: true, authors: true, ids: true, rating: true })
   .extend({ id: z.int(), episode_count: z.int(), candidates: z.array(titleSummarySchema) });
 export type ReviewItem = z.infer<typeof reviewItemSchema>;
+
+/** Services disagree on what is a film and what is a series, but never on what is a book. */
+export function canMatchType(item: Pick<ReviewItem, 'type'>, type: TitleType): boolean {
+  return (item.type === 'book') === (type === 'book');
+}

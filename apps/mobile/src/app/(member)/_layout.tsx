@@ -9,6 +9,7 @@ import {
 } from '../../features/media-servers/index.ts';
 import { FriendDataRefresher } from '../../features/friends/index.ts';
 import { deleteLibraryStorage, SyncProvider } from '../../features/sync/index.ts';
+import { uploadWatchedState } from '../../features/transfer/index.ts';
 import { useServices } from '../../platform/services.ts';
 
 // A deep link opens above the tabs, so Back has a destination.
@@ -18,7 +19,7 @@ function MemberStack(): ReactElement {
   const profile = useProfile();
   return (
     <SyncProvider userId={profile.id} timeZone={profile.time_zone}>
-      <MediaServersProvider userId={profile.id}>
+      <MediaServersProvider userId={profile.id} syncWatchedState={uploadWatchedState}>
         <FriendDataRefresher />
         <Stack screenOptions={{ headerShown: false }}>
           <Stack.Screen name="(tabs)" />
@@ -30,10 +31,11 @@ function MemberStack(): ReactElement {
 }
 
 export default function MemberLayout(): ReactElement {
-  const { credentialKeychain } = useServices();
+  const { fileSharer, credentialKeychain } = useServices();
   const localDataDeleters = [
     deleteLibraryStorage,
     deleteCatalogueCache,
+    fileSharer.deleteSharedFiles,
     deleteSavedHeldTitles,
     (userId: string) => deleteServerCredentials(credentialKeychain, userId),
   ];

@@ -21,7 +21,7 @@ import { OfflineSearch, SearchPrompt } from './SearchStates.tsx';
 import type { ResultRenderer } from './TitleList.tsx';
 import { TitleResults } from './TitleResults.tsx';
 
-const DEBOUNCE_MS = 400;
+export const SEARCH_DEBOUNCE_MS = 400;
 
 type SearchMode = SearchType | 'people';
 
@@ -45,7 +45,7 @@ export function SearchScreen({ renderResult, renderPeople }: SearchScreenProps):
   const isOnline = useIsOnline();
   const [text, setText] = useState('');
   const typedQuery = text.trim();
-  const [query] = useDebounce(typedQuery, DEBOUNCE_MS);
+  const [query] = useDebounce(typedQuery, SEARCH_DEBOUNCE_MS);
 
   function renderContent(): ReactNode {
     if (!isOnline) return <OfflineSearch />;

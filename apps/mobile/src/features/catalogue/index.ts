@@ -5,8 +5,9 @@ export {
   useSeason,
   useStreamingServices,
   useTitleDetails,
+  useTitleSearch,
 } from './queries.ts';
-export { SearchScreen } from './SearchScreen.tsx';
+export { SEARCH_DEBOUNCE_MS, SearchScreen } from './SearchScreen.tsx';
 export { ServiceLogo } from './ServiceLogo.tsx';
 export { StreamingServicesScreen } from './StreamingServicesScreen.tsx';
 export { WhereToWatch } from './WhereToWatch.tsx';

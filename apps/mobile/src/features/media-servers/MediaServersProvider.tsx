@@ -7,7 +7,11 @@ import { useServices } from '../../platform/services.ts';
 import { HeldTitleStoreContext, ServerManagerContext } from './contexts.ts';
 import { createCredentialStore } from './credential-store.ts';
 import { refetchServerLinks, useHeldTitlesQuery } from './queries.ts';
-import { createServerManager, type ServerManager } from './server-manager.ts';
+import {
+  createServerManager,
+  type ServerManager,
+  type ServerManagerOptions,
+} from './server-manager.ts';
 import { createHeldTitleStore, type HeldTitleStore } from './titles/held-title-store.ts';
 
 function useRefreshOnOpen(manager: ServerManager): void {
@@ -37,7 +41,7 @@ function useLoadHeldTitles(store: HeldTitleStore): void {
   }, [store, titleKeys, dataUpdatedAt]);
 }
 
-interface MediaServersProviderProps {
+interface MediaServersProviderProps extends Pick<ServerManagerOptions, 'syncWatchedState'> {
   userId: string;
   children: ReactNode;
 }
@@ -45,6 +49,7 @@ interface MediaServersProviderProps {
 /** Mounted once per sign-in, so that a sync continues while the member uses other screens. */
 export function MediaServersProvider({
   userId,
+  syncWatchedState,
   children,
 }: MediaServersProviderProps): ReactElement {
   const api = useApi();
@@ -55,6 +60,7 @@ export function MediaServersProvider({
     createServerManager({
       api,
       credentials: createCredentialStore(credentialKeychain, userId),
+      syncWatchedState,
       fetchLinks: () => refetchServerLinks(queryClient, api),
     }),
   );

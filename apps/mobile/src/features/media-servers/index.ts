@@ -1,6 +1,7 @@
 export { deleteServerCredentials } from './credential-store.ts';
 export { LinkedServerFormScreen } from './form/LinkedServerFormScreen.tsx';
 export { ServerFormScreen } from './form/ServerFormScreen.tsx';
+export type { ServerOptionProps } from './list/ServerCard.tsx';
 export { ServersScreen } from './list/ServersScreen.tsx';
 export { ServersSettingsRow } from './list/ServersSettingsRow.tsx';
 export { MediaServersProvider } from './MediaServersProvider.tsx';

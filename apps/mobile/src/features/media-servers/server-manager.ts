@@ -4,11 +4,12 @@ import {
   isRefreshDue,
   saveServerLinkRoute,
   type ServerLink,
+  type WatchedItem,
 } from '@tracker/core/media-servers';
 import { difference, isEqual, noop } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { ApiClient } from '../../platform/api-client.ts';
-import { endServerSession, isServerInReach } from './clients/open-client.ts';
+import { endServerSession, isServerInReach, openServerClient } from './clients/open-client.ts';
 import type { ServerConnection } from './clients/server-client.ts';
 import type { CredentialStore } from './credential-store.ts';
 import { syncServer, type SyncProgress } from './server-sync.ts';
@@ -27,6 +28,13 @@ export interface ServerManagerOptions {
   credentials: CredentialStore;
   /** Reads the links from the backend, and updates what the screens show. */
   fetchLinks: () => Promise<ServerLink[]>;
+  /** The last step of a Plex or Jellyfin sync. A rejection shows as that sync's failure. */
+  syncWatchedState?: (server: {
+    api: ApiClient;
+    linkId: string;
+    signal: AbortSignal;
+    listWatchedItems: () => Promise<WatchedItem[]>;
+  }) => Promise<void>;
 }
 
 export interface ServerManager {
@@ -45,10 +53,19 @@ export interface ServerManager {
   refreshDueLinks(now: number, signal?: AbortSignal): Promise<void>;
 }
 
+async function fetchWatchedItems(
+  connection: ServerConnection,
+  signal: AbortSignal,
+): Promise<WatchedItem[]> {
+  const client = await openServerClient(connection, signal);
+  return 'listWatchedItems' in client ? client.listWatchedItems() : [];
+}
+
 export function createServerManager({
   api,
   credentials,
   fetchLinks,
+  syncWatchedState,
 }: ServerManagerOptions): ServerManager {
   const syncStates: ServerManager['syncStates'] = createStore(() => ({}));
   const runningSyncs = new Map<string, { controller: AbortController; end: Promise<void> }>();
@@ -70,6 +87,14 @@ export function createServerManager({
     try {
       onProgress({ uploadedCount: 0, totalCount: null });
       await syncServer({ api, linkId, connection, signal, onProgress });
+      if (connection.credential.kind !== 'xtream') {
+        await syncWatchedState?.({
+          api,
+          linkId,
+          signal,
+          listWatchedItems: () => fetchWatchedItems(connection, signal),
+        });
+      }
     } catch (error) {
       endState = signal.aborted ? { phase: 'cancelled' } : { phase: 'failed', error };
     }

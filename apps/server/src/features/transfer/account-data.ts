@@ -9,6 +9,7 @@ import type { Database } from '../../platform/database/connection.ts';
 import type { Platform } from '../../platform/platform.ts';
 import { listPendingRequests } from '../friends/index.ts';
 import { listServerLinks } from '../media-servers/index.ts';
+import { readNotificationSettings } from '../notifications/index.ts';
 import { listImports } from './reports.ts';
 
 function readRows(db: Database, query: AliasableExpression<object>): Promise<unknown[]> {
@@ -41,6 +42,7 @@ export async function readAccountData(
       .select(['reason', 'details', 'title_key', 'created_at'])
       .where('reporter_id', '=', userId)
       .execute(),
+    notification_settings: await readNotificationSettings(db, userId),
     server_links: await listServerLinks(platform, userId),
     imports: await listImports(db, userId),
   };

@@ -1,6 +1,6 @@
 import { getTitleType } from '@tracker/core/catalogue';
 import { ApiError } from '@tracker/core/common';
-import type { ReviewDecision, ReviewQueue } from '@tracker/core/transfer';
+import { canMatchType, type ReviewDecision, type ReviewQueue } from '@tracker/core/transfer';
 import { pick } from 'es-toolkit';
 import type { Database } from '../../platform/database/connection.ts';
 import type { Platform } from '../../platform/platform.ts';
@@ -55,9 +55,8 @@ function applyDecision(row: ItemRow, decision: ReviewDecision): ItemRow {
     case 'skip':
       return { ...openRow, outcome: 'skipped', skip_reason: MEMBER_SKIP_REASON };
     case 'match': {
-      const isBook = row.item.type === 'book';
-      if ((getTitleType(decision.title_key) === 'book') !== isBook) {
-        const message = isBook ? 'Choose a book' : 'Choose a film or a series';
+      if (!canMatchType(row.item, getTitleType(decision.title_key))) {
+        const message = row.item.type === 'book' ? 'Choose a book' : 'Choose a film or a series';
         throw new ApiError('invalid_input', message, 'title_key');
       }
       return { ...openRow, outcome: 'pending', title_key: decision.title_key };

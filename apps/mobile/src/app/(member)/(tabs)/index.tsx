@@ -3,6 +3,7 @@ import { FriendFeed, useRefreshFriendData } from '../../../features/friends/inde
 import { ContinueWatching, HomePrompt } from '../../../features/library/index.ts';
 import { ProfileButton } from '../../../features/profile/index.ts';
 import { useSyncNow } from '../../../features/sync/index.ts';
+import { ImportPrompt } from '../../../features/transfer/index.ts';
 import { Screen } from '../../../ui/index.ts';
 
 export default function HomeRoute(): ReactElement {
@@ -12,6 +13,7 @@ export default function HomeRoute(): ReactElement {
   return (
     <Screen variant="tab" title="Home" actions={<ProfileButton />} onRefresh={refreshHome}>
       <HomePrompt />
+      <ImportPrompt />
       <ContinueWatching />
       <FriendFeed />
     </Screen>

@@ -3,13 +3,19 @@ import { SettingsScreen } from '../../../features/account/index.ts';
 import { BlockedMembersRow } from '../../../features/friends/index.ts';
 import { ServersSettingsRow } from '../../../features/media-servers/index.ts';
 import { useUnsentEditCount } from '../../../features/sync/index.ts';
+import { TransferSettingsRows } from '../../../features/transfer/index.ts';
 
 export default function SettingsRoute(): ReactElement {
   const unsentEditCount = useUnsentEditCount();
   return (
     <SettingsScreen
       unsentEditCount={unsentEditCount}
-      generalRows={<BlockedMembersRow />}
+      generalRows={
+        <>
+          <BlockedMembersRow />
+          <TransferSettingsRows />
+        </>
+      }
       watchingRows={<ServersSettingsRow />}
     />
   );

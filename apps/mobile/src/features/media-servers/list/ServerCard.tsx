@@ -1,6 +1,6 @@
 import { SERVER_KIND_LABELS, type ServerLink } from '@tracker/core/media-servers';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import {
@@ -42,12 +42,23 @@ function SyncProgressView({ progress }: { progress: SyncProgress }): ReactElemen
   );
 }
 
-interface ServerCardProps {
+export interface ServerOptionProps {
+  link: ServerLink;
+  isSyncing: boolean;
+  startSync: () => void;
+}
+
+export interface WatchedStateSlot {
+  /** Not called for Xtream, which has no watched state. */
+  renderWatchedState: (props: ServerOptionProps) => ReactNode;
+}
+
+interface ServerCardProps extends WatchedStateSlot {
   link: ServerLink;
   onRemove: () => void;
 }
 
-export function ServerCard({ link, onRemove }: ServerCardProps): ReactElement {
+export function ServerCard({ link, onRemove, renderWatchedState }: ServerCardProps): ReactElement {
   const styles = useStyles();
   const manager = useServerManager();
   const syncState = useStore(manager.syncStates, (states) => states[link.id]);
@@ -112,6 +123,12 @@ export function ServerCard({ link, onRemove }: ServerCardProps): ReactElement {
           onPress={onRemove}
         />
       </Row>
+      {link.kind !== 'xtream' &&
+        renderWatchedState({
+          link,
+          isSyncing: isRunning,
+          startSync: () => void startSync().catch(showErrorToast),
+        })}
     </Card>
   );
 }

@@ -14,12 +14,15 @@ import {
 import { ADD_SERVER_HREF } from '../hrefs.ts';
 import { useServerLinks } from '../queries.ts';
 import { RemoveServerDialog } from './RemoveServerDialog.tsx';
-import { ServerCard } from './ServerCard.tsx';
+import { ServerCard, type WatchedStateSlot } from './ServerCard.tsx';
 
 const CARD_HEIGHT = 200;
 const ADD_SERVER_ACTION = { label: 'Add server', onPress: () => router.push(ADD_SERVER_HREF) };
 
-function ServerList({ onRemove }: { onRemove: (link: ServerLink) => void }): ReactElement {
+function ServerList({
+  onRemove,
+  ...slot
+}: WatchedStateSlot & { onRemove: (link: ServerLink) => void }): ReactElement {
   const { data: links, error, refetch } = useServerLinks();
   if (!links) {
     return error ? (
@@ -43,7 +46,7 @@ function ServerList({ onRemove }: { onRemove: (link: ServerLink) => void }): Rea
   return (
     <Column gap="lg">
       {links.map((link) => (
-        <ServerCard key={link.id} link={link} onRemove={() => onRemove(link)} />
+        <ServerCard key={link.id} link={link} onRemove={() => onRemove(link)} {...slot} />
       ))}
       {links.length < MAX_LINK_COUNT ? (
         <Button {...ADD_SERVER_ACTION} icon="plus" />
@@ -56,12 +59,12 @@ function ServerList({ onRemove }: { onRemove: (link: ServerLink) => void }): Rea
   );
 }
 
-export function ServersScreen(): ReactElement {
+export function ServersScreen(slot: WatchedStateSlot): ReactElement {
   const { refetch } = useServerLinks();
   const [linkToRemove, setLinkToRemove] = useState<ServerLink>();
   return (
     <Screen title="My Servers" backHref="/settings" onRefresh={refetch}>
-      <ServerList onRemove={setLinkToRemove} />
+      <ServerList onRemove={setLinkToRemove} {...slot} />
       {linkToRemove && (
         <RemoveServerDialog link={linkToRemove} onClose={() => setLinkToRemove(undefined)} />
       )}

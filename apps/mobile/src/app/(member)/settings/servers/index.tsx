@@ -1,1 +1,7 @@
-export { ServersScreen as default } from '../../../../features/media-servers/index.ts';
+import type { ReactElement } from 'react';
+import { ServersScreen } from '../../../../features/media-servers/index.ts';
+import { WatchedStateOption } from '../../../../features/transfer/index.ts';
+
+export default function ServersRoute(): ReactElement {
+  return <ServersScreen renderWatchedState={(props) => <WatchedStateOption {...props} />} />;
+}

@@ -1,0 +1,27 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Card, ListRow, sizes } from '../../ui/index.ts';
+import { useIsFirstSyncComplete, useLibraryEntries } from '../sync/index.ts';
+import { IMPORT_HREF } from './hrefs.ts';
+
+/** Renders only while the library is empty. */
+export function ImportPrompt(): ReactElement | null {
+  const isLibraryKnown = useIsFirstSyncComplete();
+  const hasEntries = useLibraryEntries().length > 0;
+  if (!isLibraryKnown || hasEntries) return null;
+  return (
+    <Card variant="rows" style={styles.card}>
+      <ListRow
+        icon="download"
+        title="Import your history"
+        subtitle="From Letterboxd, Goodreads, StoryGraph, IMDb, Trakt or TV Time"
+        onPress={() => router.push(IMPORT_HREF)}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { alignSelf: 'center', width: '100%', maxWidth: sizes.dialog },
+});
