@@ -1,13 +1,13 @@
 import cors from '@fastify/cors';
-import { createServer } from '../apps/server/src/create-server.ts';
+import { createJobHandlers, createServer } from '../apps/server/src/create-server.ts';
 import {
   createCatalogue,
   createHttpCatalogueProvider,
 } from '../apps/server/src/features/catalogue/index.ts';
 import { createDatabase, createPool } from '../apps/server/src/platform/database/connection.ts';
 import { migrateDatabase } from '../apps/server/src/platform/database/migrate.ts';
-import { startWorker } from '../apps/server/src/platform/jobs.ts';
 import { createLogger } from '../apps/server/src/platform/logger.ts';
+import { startWorker } from '../apps/server/src/platform/worker/worker.ts';
 import { createDemoContext, seedDemo } from './demo/index.ts';
 import { createMailbox } from './mailbox.ts';
 import type { DevAddresses } from './network.ts';
@@ -31,8 +31,8 @@ export async function startDevServer(
   databaseUrl: string,
 ): Promise<DevServer> {
   const logger = createLogger('warn');
+  await migrateDatabase(databaseUrl, logger);
   const pool = createPool(databaseUrl, logger);
-  await migrateDatabase(pool, logger);
   const platform = { db: createDatabase(pool), logger, getNow: Date.now };
 
   const { TMDB_TOKEN, OPERATOR_EMAIL } = settings;
@@ -42,22 +42,23 @@ export async function startDevServer(
     : createSampleProvider(sampleCatalogue);
   const mailbox = createMailbox();
 
-  const { app, jobHandlers } = await createServer({
+  const parts = {
     platform,
     mailer: mailbox.mailer,
     catalogueProvider,
     pushSender: createLocalPushSender(),
     publicUrl: addresses.apiUrl,
     operatorEmail: OPERATOR_EMAIL,
-  });
+  };
+  const app = await createServer(parts);
   // Metro serves the app from another origin. In production the server serves both.
   await app.register(cors, { origin: addresses.appOrigins, methods: CORS_METHODS });
   app.get('/', { schema: { hide: true } }, (_request, reply) => reply.redirect(addresses.appUrl));
   mailbox.registerRoute(app);
   registerLogoRoutes(app, sampleCatalogue.platforms);
 
-  const worker = await startWorker(pool, jobHandlers, logger);
   await app.listen({ host: addresses.listenHost, port: settings.PORT });
+  const worker = startWorker(pool, createJobHandlers(parts), logger);
 
   return {
     seedDemo() {

@@ -1,41 +1,40 @@
 import { fileURLToPath } from 'node:url';
-import { createServer } from './src/create-server.ts';
-import { createDatabase, createPool } from './src/platform/database/connection.ts';
-import { migrateDatabase } from './src/platform/database/migrate.ts';
-import { startWorker } from './src/platform/jobs.ts';
-import { createLogger } from './src/platform/logger.ts';
-import { parseSettings, settingsSchema, type Settings } from './src/platform/settings.ts';
-import { createProductionParts } from './src/production-parts.ts';
+import { withTimeout } from 'es-toolkit';
+import { createBufferedOutput, createLogger } from './src/platform/logger.ts';
+import { describeError } from './src/platform/redaction.ts';
+import { parseSettings, settingsSchema } from './src/platform/settings.ts';
+import { startServer } from './src/start-server.ts';
 
 // Relative to the bundle, apps/server/dist/main.js.
-const WEB_DIRECTORY = fileURLToPath(new URL('../../mobile/dist/web', import.meta.url));
+const DEFAULT_WEB_DIRECTORY = fileURLToPath(new URL('../../mobile/dist/web', import.meta.url));
 
-function readSettingsOrExit(): Settings {
-  try {
-    return parseSettings(settingsSchema, process.env);
-  } catch (error) {
-    console.error((error as Error).message);
+/** Later signals are ignored: under `npm start`, one Ctrl+C arrives twice. */
+function waitForStopSignal(): Promise<NodeJS.Signals> {
+  return new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+}
+
+async function runServer(): Promise<void> {
+  const settings = parseSettings(settingsSchema, process.env);
+  const logger = createLogger(settings.LOG_LEVEL, createBufferedOutput());
+  // Node's own report would print every property of the error, unredacted.
+  process.on('uncaughtException', (error) => {
+    logger.fatal({ err: error }, 'Uncaught exception');
     process.exit(1);
-  }
+  });
+
+  const webDirectory = settings.WEB_DIRECTORY ?? DEFAULT_WEB_DIRECTORY;
+  const stopServer = await startServer(settings, webDirectory, logger);
+  logger.info({ signal: await waitForStopSignal() }, 'Server stopping');
+  await withTimeout(stopServer, settings.SHUTDOWN_TIMEOUT_SECONDS * 1000).catch((error) => {
+    throw new Error('Stopped before all requests and jobs had ended', { cause: error });
+  });
 }
 
-const settings = readSettingsOrExit();
-const logger = createLogger();
-const pool = createPool(settings.DATABASE_URL, logger);
-await migrateDatabase(pool, logger);
-
-const platform = { db: createDatabase(pool), logger, getNow: Date.now };
-const { app, jobHandlers } = await createServer({
-  ...createProductionParts(settings, platform),
-  webDirectory: WEB_DIRECTORY,
-});
-const worker = await startWorker(pool, jobHandlers, logger);
-await app.listen({ host: settings.HOST, port: settings.PORT });
-
-async function stopServer(): Promise<void> {
-  await Promise.all([app.close(), worker.stop()]);
-  await pool.end();
+try {
+  await runServer();
+  // A catalogue call can outlive its request, and would keep the process alive.
+  process.exit(0);
+} catch (error) {
+  console.error(describeError(error));
+  process.exit(1);
 }
-
-process.once('SIGINT', () => void stopServer());
-process.once('SIGTERM', () => void stopServer());

@@ -1,27 +1,34 @@
 import type { Profile } from '@tracker/core/account';
 import { runOnce } from 'graphile-worker';
-import { createServer, type ServerParts } from '../../apps/server/src/create-server.ts';
+import {
+  createJobHandlers,
+  createServer,
+  type ServerParts,
+} from '../../apps/server/src/create-server.ts';
 import { createDatabase, createPool } from '../../apps/server/src/platform/database/connection.ts';
 import { migrateDatabase } from '../../apps/server/src/platform/database/migrate.ts';
-import { createWorkerLogger } from '../../apps/server/src/platform/jobs.ts';
 import { createLogger } from '../../apps/server/src/platform/logger.ts';
 import { parseSettings, settingsSchema } from '../../apps/server/src/platform/settings.ts';
+import { createWorkerLogger } from '../../apps/server/src/platform/worker/runner-options.ts';
 import { createProductionParts } from '../../apps/server/src/production-parts.ts';
 import { createTestMember } from './members.ts';
 import { startOutsideServices } from './outside-services.ts';
 
 /** The production wiring in this process, with an adjustable clock. Jobs run only on request. */
-export async function startTestServer(overrides: Partial<ServerParts> = {}) {
+export async function startTestServer(
+  overrides: Partial<ServerParts> = {},
+  logger = createLogger('error'),
+) {
   const outside = await startOutsideServices();
-  const logger = createLogger('error');
+  await migrateDatabase(outside.database.url, logger);
   const pool = createPool(outside.database.url, logger);
-  await migrateDatabase(pool, logger);
 
   let clockOffsetMs = 0;
   const platform = { db: createDatabase(pool), logger, getNow: () => Date.now() + clockOffsetMs };
   const settings = parseSettings(settingsSchema, outside.environment);
   const parts = { ...createProductionParts(settings, platform), ...overrides };
-  const { app, jobHandlers } = await createServer(parts);
+  const app = await createServer(parts);
+  const jobHandlers = createJobHandlers(parts);
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
 
   return {

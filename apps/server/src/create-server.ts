@@ -15,11 +15,12 @@ import {
   findRecommendedTitleKeys,
 } from './features/recommendations/index.ts';
 import { createTransferFeature } from './features/transfer/index.ts';
+import { serveAppLinkFiles, type PhoneAppIdentity } from './platform/http/app-links.ts';
 import { registerHealthRoute } from './platform/http/health.ts';
 import { createHttpApp } from './platform/http/http-app.ts';
 import { createRouter } from './platform/http/router.ts';
 import { serveWebApp } from './platform/http/web-app.ts';
-import type { JobHandler } from './platform/jobs.ts';
+import { createFailedJobCleanupJob, type JobHandler } from './platform/jobs.ts';
 import type { Mailer } from './platform/mailer.ts';
 import type { Feature, Platform } from './platform/platform.ts';
 import { createRateLimitCleanupJob } from './platform/rate-limit.ts';
@@ -32,20 +33,15 @@ export interface ServerParts {
   pushSender: PushSender;
   publicUrl: string;
   operatorEmail: string;
-  trustProxy?: string;
+  trustedProxies?: string[];
+  phoneAppIdentity?: PhoneAppIdentity;
   webDirectory?: string;
 }
 
-export interface Server {
-  /** Not listening yet. */
-  app: FastifyInstance;
-  jobHandlers: JobHandler[];
-}
-
-export async function createServer(parts: ServerParts): Promise<Server> {
+function createFeatures(parts: ServerParts): Feature[] {
   const { platform } = parts;
   const catalogue = createCatalogue(platform, parts.catalogueProvider);
-  const features: Feature[] = [
+  return [
     createAccountFeature(platform, parts),
     createCatalogueFeature(platform, catalogue, [
       findTrackedTitleKeys,
@@ -60,13 +56,36 @@ export async function createServer(parts: ServerParts): Promise<Server> {
     createDiscoverFeature(platform, catalogue),
     createTransferFeature(platform, catalogue),
   ];
+}
 
-  const app = await createHttpApp(platform.logger, parts.trustProxy);
+function registerRoutes(app: FastifyInstance, platform: Platform, features: Feature[]): void {
   const router = createRouter(app, (token) => authenticateToken(platform, token));
   registerHealthRoute(router, platform.db);
   for (const feature of features) feature.registerRoutes(router);
-  if (parts.webDirectory) await serveWebApp(app, parts.webDirectory);
+}
 
-  const featureJobHandlers = features.flatMap((feature) => feature.jobHandlers);
-  return { app, jobHandlers: [createRateLimitCleanupJob(platform), ...featureJobHandlers] };
+/** The returned server is not listening yet. */
+export async function createServer(parts: ServerParts): Promise<FastifyInstance> {
+  const { platform } = parts;
+  const app = await createHttpApp(platform.logger, parts.trustedProxies);
+  registerRoutes(app, platform, createFeatures(parts));
+  if (parts.phoneAppIdentity) serveAppLinkFiles(app, parts.phoneAppIdentity);
+  if (parts.webDirectory) await serveWebApp(app, parts.webDirectory);
+  return app;
+}
+
+/** Answers only the health check, for a process that runs nothing but jobs. */
+export async function createHealthServer(platform: Platform): Promise<FastifyInstance> {
+  const app = await createHttpApp(platform.logger);
+  registerRoutes(app, platform, []);
+  return app;
+}
+
+export function createJobHandlers(parts: ServerParts): JobHandler[] {
+  const { platform } = parts;
+  return [
+    createRateLimitCleanupJob(platform),
+    createFailedJobCleanupJob(platform.db, platform.getNow),
+    ...createFeatures(parts).flatMap((feature) => feature.jobHandlers),
+  ];
 }

@@ -1,9 +1,22 @@
 import type { ServerParts } from './create-server.ts';
 import { createHttpCatalogueProvider } from './features/catalogue/index.ts';
 import { createExpoPushSender } from './features/notifications/index.ts';
+import type { PhoneAppIdentity } from './platform/http/app-links.ts';
 import { createSmtpMailer } from './platform/mailer.ts';
 import type { Platform } from './platform/platform.ts';
 import type { Settings } from './platform/settings.ts';
+
+function readPhoneAppIdentity(settings: Settings): PhoneAppIdentity | undefined {
+  const appleTeamId = settings.APPLE_TEAM_ID;
+  const androidCertificateFingerprints = settings.ANDROID_CERTIFICATE_FINGERPRINTS;
+  if (!appleTeamId && !androidCertificateFingerprints) return undefined;
+  if (!settings.APP_ID) {
+    throw new Error(
+      'Setting APP_ID is required with APPLE_TEAM_ID or ANDROID_CERTIFICATE_FINGERPRINTS',
+    );
+  }
+  return { appId: settings.APP_ID, appleTeamId, androidCertificateFingerprints };
+}
 
 /** Builds the real adapters from the settings. */
 export function createProductionParts(settings: Settings, platform: Platform): ServerParts {
@@ -15,6 +28,7 @@ export function createProductionParts(settings: Settings, platform: Platform): S
     pushSender: createExpoPushSender(settings.EXPO_PUSH_URL, settings.EXPO_ACCESS_TOKEN),
     publicUrl: settings.PUBLIC_URL,
     operatorEmail,
-    trustProxy: settings.TRUST_PROXY,
+    trustedProxies: settings.TRUST_PROXY,
+    phoneAppIdentity: readPhoneAppIdentity(settings),
   };
 }

@@ -1,9 +1,7 @@
-import { Logger as WorkerLogger, parseCronItems, run, type Runner } from 'graphile-worker';
+import { DAY_MS } from '@tracker/core/common';
 import { sql } from 'kysely';
-import type pg from 'pg';
 import type { z } from 'zod';
 import type { Database } from './database/connection.ts';
-import type { Logger } from './logger.ts';
 
 /** Payloads hold ids only, since queued jobs outlive account deletion. */
 export interface JobDefinition<Payload> {
@@ -30,7 +28,7 @@ export interface EnqueueOptions {
   maxAttempts?: number;
 }
 
-const WORKER_CONCURRENCY = 4;
+const FAILED_JOB_RETENTION_MS = 30 * DAY_MS;
 
 export function createJobHandler<Payload>(
   job: JobDefinition<Payload>,
@@ -59,30 +57,19 @@ export async function enqueueJob<Payload>(
   `.execute(db);
 }
 
-/** Forwards errors and warnings. The queue logs every finished job at info level. */
-export function createWorkerLogger(logger: Logger): WorkerLogger {
-  return new WorkerLogger(() => (level: string, message: string) => {
-    if (level === 'error') logger.error(message);
-    if (level === 'warning') logger.warn(message);
-  });
-}
-
-export function startWorker(
-  pool: pg.Pool,
-  handlers: JobHandler[],
-  logger: Logger,
-): Promise<Runner> {
-  const cronItems = handlers.flatMap(({ name, schedule }) =>
-    schedule ? [{ task: name, match: schedule, options: { backfillPeriod: 0, jobKey: name } }] : [],
-  );
-  return run({
-    pgPool: pool,
-    concurrency: WORKER_CONCURRENCY,
-    noHandleSignals: true,
-    logger: createWorkerLogger(logger),
-    taskList: Object.fromEntries(
-      handlers.map((handler) => [handler.name, (payload: unknown) => handler.run(payload)]),
-    ),
-    parsedCronItems: parseCronItems(cronItems),
-  });
+/** The queue keeps a job that has used all its attempts, for the operator to inspect. */
+export function createFailedJobCleanupJob(db: Database, getNow: () => number): JobHandler {
+  return {
+    name: 'delete_failed_jobs',
+    schedule: '29 4 * * *',
+    async run() {
+      await sql`
+        select from graphile_worker.complete_jobs(array(
+          select id from graphile_worker.jobs
+          where attempts >= max_attempts
+            and updated_at < ${new Date(getNow() - FAILED_JOB_RETENTION_MS)}
+        ))
+      `.execute(db);
+    },
+  };
 }

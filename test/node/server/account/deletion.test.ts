@@ -22,6 +22,7 @@ const TABLES_WITHOUT_MEMBER_DATA = [
   'catalogue_rate_budgets',
   'catalogue_replies',
   'deleted_account_tokens',
+  'job_runners',
   'kysely_migration',
   'kysely_migration_lock',
   'rate_limits',

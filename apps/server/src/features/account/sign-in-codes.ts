@@ -62,9 +62,7 @@ export async function sendSignInCode(
   try {
     await mailer.sendMail(createCodeMessage(email, code));
   } catch (error) {
-    // An SMTP reply can quote the recipient.
-    const reason = String(error).replaceAll(email, '[recipient]');
-    platform.logger.warn({ reason }, 'Sending a sign-in code failed');
+    platform.logger.warn({ err: error }, 'Sending a sign-in code failed');
     // An unsent code is never stored, so the refund allows no further guess.
     await refundAddressLimits(platform, email);
     throw new ApiError('unavailable', SIGN_IN_UNAVAILABLE_MESSAGE);

@@ -1,22 +1,11 @@
-import { CompiledQuery, type Kysely, type PostgresPool, type PostgresPoolClient } from 'kysely';
-import type pg from 'pg';
+import { CompiledQuery, type Kysely } from 'kysely';
 import type { Tables } from './tables/index.ts';
 
 const statementNamesBySql = new Map<string, string>();
 
-/** Kysely sends unnamed statements. This pool names those that `executePrepared` has seen. */
-export function createPreparingPool(pool: pg.Pool): PostgresPool {
-  return {
-    async connect() {
-      const client = await pool.connect();
-      return {
-        query: (text: string, values: unknown[]) =>
-          client.query({ name: statementNamesBySql.get(text), text, values }),
-        release: (shouldDestroy?: boolean) => client.release(shouldDestroy),
-      } as unknown as PostgresPoolClient;
-    },
-    end: () => pool.end(),
-  };
+/** Kysely sends unnamed statements. Only those that `executePrepared` has seen have a name. */
+export function getStatementName(sql: string): string | undefined {
+  return statementNamesBySql.get(sql);
 }
 
 /**

@@ -1,25 +1,45 @@
 import compress from '@fastify/compress';
-import helmet from '@fastify/helmet';
-import swagger from '@fastify/swagger';
-import { ApiError } from '@tracker/core/common';
-import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
-import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
-import { sendErrorReply } from './error-handler.ts';
+import { ApiError, MINUTE_MS } from '@tracker/core/common';
+import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import { validatorCompiler } from 'fastify-type-provider-zod';
+import { sendErrorReply, sendParserErrorReply } from './error-handler.ts';
+import { serveOpenApiDocument } from './openapi.ts';
+import { RequestLogController } from './request-log.ts';
+import { addSecurityHeaders } from './security-headers.ts';
 import { compileSerializer } from './serializer.ts';
 
 const DEFAULT_BODY_LIMIT_BYTES = 100_000;
+/** For receiving a whole request. The largest avatar takes two minutes at 1 Mbit/s. */
+const UPLOAD_TIMEOUT_MS = 3 * MINUTE_MS;
+const IDLE_CONNECTION_POLL_INTERVAL_MS = 100;
+
+/** Otherwise a connection that is busy when closing begins delays it by the keep-alive timeout. */
+function closeConnectionsWhenIdle(app: FastifyInstance): void {
+  app.addHook('preClose', async () => {
+    const { server } = app;
+    if (!server.listening) return;
+    const timer = setInterval(
+      () => server.closeIdleConnections(),
+      IDLE_CONNECTION_POLL_INTERVAL_MS,
+    );
+    server.once('close', () => clearInterval(timer));
+  });
+}
 
 export async function createHttpApp(
   logger: FastifyBaseLogger,
-  trustProxy: string | undefined,
+  trustedProxies?: string[],
 ): Promise<FastifyInstance> {
   const app = Fastify({
     loggerInstance: logger,
-    // URLs hold search terms and secret calendar addresses.
-    logController: new LogController({ disableRequestLogging: true }),
+    logController: new RequestLogController(),
     bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
-    trustProxy: trustProxy ?? false,
+    requestTimeout: UPLOAD_TIMEOUT_MS,
+    trustProxy: trustedProxies ?? false,
+    // A request that arrives on an open connection during shutdown is still served.
+    return503OnClosing: false,
     frameworkErrors: sendErrorReply,
+    clientErrorHandler: sendParserErrorReply,
   });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(compileSerializer);
@@ -28,26 +48,9 @@ export async function createHttpApp(
     throw new ApiError('not_found', `No route matches this ${request.method} request`);
   });
 
-  await app.register(helmet, {
-    contentSecurityPolicy: {
-      directives: {
-        imgSrc: ["'self'", 'data:', 'blob:', 'https:'],
-        // The app contacts media servers directly, at addresses that members enter.
-        connectSrc: ["'self'", 'blob:', 'https:', 'http:'],
-        upgradeInsecureRequests: null,
-      },
-    },
-    crossOriginResourcePolicy: { policy: 'same-site' },
-  });
+  closeConnectionsWhenIdle(app);
+  addSecurityHeaders(app);
   await app.register(compress, { globalDecompression: false });
-  await app.register(swagger, {
-    openapi: {
-      openapi: '3.1.0',
-      info: { title: 'Movie Book Tracker', version: '1' },
-      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
-    },
-    transform: jsonSchemaTransform,
-  });
-  app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger());
+  await serveOpenApiDocument(app);
   return app;
 }

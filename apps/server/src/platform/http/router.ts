@@ -1,6 +1,7 @@
 import { ApiError, errorReplySchema, type Route } from '@tracker/core/common';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { z } from 'zod';
+import { applyHandlerTimeout } from './handler-timeout.ts';
 
 /** A signed-in account that has completed Profile Setup. */
 export interface Member {
@@ -66,6 +67,7 @@ export function createRouter(app: FastifyInstance, authenticateToken: TokenAuthe
         method: route.method,
         url: route.path,
         bodyLimit: route.bodyLimitBytes,
+        config: { replyContentType: route.replyContentType },
         schema: {
           summary: route.summary,
           security: route.access === 'public' ? [] : [{ bearer: [] }],
@@ -82,7 +84,7 @@ export function createRouter(app: FastifyInstance, authenticateToken: TokenAuthe
         async handler(request, reply) {
           reply.header('Cache-Control', 'no-store');
           const session = sessionsByRequest.get(request);
-          const replyBody = await handleRequest({
+          const routeRequest = {
             params: request.params,
             query: request.query,
             body: request.body,
@@ -90,7 +92,8 @@ export function createRouter(app: FastifyInstance, authenticateToken: TokenAuthe
             member: session?.member,
             clientAddress: request.ip,
             reply,
-          } as RouteRequest<typeof route>);
+          } as RouteRequest<typeof route>;
+          const replyBody = await applyHandlerTimeout(handleRequest(routeRequest));
           if (route.replyContentType) reply.type(route.replyContentType);
           return replyBody;
         },

@@ -1,3 +1,5 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
@@ -13,6 +15,9 @@ function isPageRequest({ method, url, headers }: FastifyRequest): boolean {
 
 /** Serves the web build. Every page request gets index.html, and the app routes it. */
 export async function serveWebApp(app: FastifyInstance, webDirectory: string): Promise<void> {
+  if (!existsSync(join(webDirectory, 'index.html'))) {
+    throw new Error(`No web build in ${webDirectory}. Run "npm run build", or set WEB_DIRECTORY`);
+  }
   await app.register(fastifyStatic, {
     root: webDirectory,
     wildcard: false,

@@ -7,5 +7,10 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       request_count integer not null,
       expires_at timestamptz not null
     );
+
+    create table job_runners (
+      id text primary key,
+      heartbeat_at timestamptz not null
+    );
   `.execute(db);
 }
