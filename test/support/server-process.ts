@@ -4,7 +4,9 @@ import { createServer, type AddressInfo } from 'node:net';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 
-const SERVER_BUNDLE = fileURLToPath(new URL('../../apps/server/dist/main.js', import.meta.url));
+export const SERVER_BUNDLE = fileURLToPath(
+  new URL('../../apps/server/dist/main.js', import.meta.url),
+);
 
 export async function findFreePort() {
   const server = createServer().listen(0, '127.0.0.1');
@@ -22,7 +24,7 @@ export async function startServerProcess(environment: Record<string, string>) {
     env: { ...process.env, ...environment, HOST: '127.0.0.1', PORT: port, PUBLIC_URL: url },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
-  const exit = once(child, 'exit');
+  const exit = once(child, 'close');
   const logLines: string[] = [];
 
   await new Promise<void>((resolve, reject) => {
@@ -39,9 +41,11 @@ export async function startServerProcess(environment: Record<string, string>) {
     url,
     pid: child.pid,
     logLines,
+    /** Resolves to the exit code, or to null if the signal killed the process. */
     async stop(signal: NodeJS.Signals = 'SIGTERM') {
       child.kill(signal);
-      await exit;
+      const [exitCode] = await exit;
+      return exitCode as number | null;
     },
   };
 }
