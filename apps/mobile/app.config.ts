@@ -1,6 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 import { withAppDelegate, withGradleProperties } from 'expo/config-plugins';
 
+const ACCENT_COLOR = '#ffb627';
 const ICON_BACKGROUND = '#15110d';
 
 // Home media servers often have no TLS. NSAllowsLocalNetworking leaves out these local addresses.
@@ -53,6 +54,7 @@ const config: ExpoConfig = {
         microphonePermission: false,
       },
     ],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: ACCENT_COLOR }],
     // Android cannot allow http by address range, so parseServerAddress limits it to local hosts.
     ['expo-build-properties', { android: { usesCleartextTraffic: true } }],
     [

@@ -3,6 +3,7 @@ import { createProductionServices } from '@tracker/mobile/src/production-service
 import { Root } from '@tracker/mobile/src/Root.tsx';
 import { registerRootComponent } from 'expo';
 import { createLocalAuthProvider } from '../mobile-stand-ins/local-auth-provider.ts';
+import { createLocalPushProvider } from '../mobile-stand-ins/local-push-provider.ts';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 const plexTvUrl = process.env.EXPO_PUBLIC_PLEX_TV_URL;
@@ -19,6 +20,7 @@ const productionServices = createProductionServices(apiUrl, {
 const services = {
   ...productionServices,
   authProvider: createLocalAuthProvider(productionServices),
+  pushProvider: createLocalPushProvider(productionServices),
 };
 
 registerRootComponent(() => <Root services={services} />);

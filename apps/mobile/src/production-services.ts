@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 import { createBackendAuthProvider, EmailSignInSheet } from './features/account/index.ts';
+import { createDevicePushProvider } from './platform/expo-push-provider.ts';
 import { createBrowserFilePicker, createDeviceFilePicker } from './platform/file-picker.ts';
 import { createBrowserFileSharer, createDeviceFileSharer } from './platform/file-sharer.ts';
 import { createBrowserKeychain, createDeviceKeychain } from './platform/keychain.ts';
@@ -19,6 +20,7 @@ export function createProductionServices(apiUrl: string, plexTvUrls: PlexTvUrls)
       keychain: sessionKeychain,
       SignInForm: EmailSignInSheet,
     }),
+    pushProvider: createDevicePushProvider(),
     photoPicker: createPhotoPicker(),
     filePicker: isBrowser ? createBrowserFilePicker() : createDeviceFilePicker(),
     fileSharer: isBrowser ? createBrowserFileSharer() : createDeviceFileSharer(),

@@ -1,10 +1,14 @@
 import type { ReactElement } from 'react';
 import { SignedOutGuard, WelcomeScreen } from '../features/account/index.ts';
+import { PushDismisser } from '../features/notifications/index.ts';
 
 export default function WelcomeRoute(): ReactElement {
   return (
     <SignedOutGuard>
-      <WelcomeScreen />
+      <>
+        <WelcomeScreen />
+        <PushDismisser />
+      </>
     </SignedOutGuard>
   );
 }

@@ -5,6 +5,7 @@ import type { Keychain } from './keychain.ts';
 import type { LinkSharer } from './link-sharing.ts';
 import type { PhotoPicker } from './photo-picker.ts';
 import type { PlexTvUrls } from './plex-tv-urls.ts';
+import type { PushProvider } from './push-provider.ts';
 import { createRequiredContext } from './required-context.ts';
 
 /** What an entry point hands to the app: everything that differs by platform, or in development. */
@@ -13,6 +14,7 @@ export interface Services {
   apiUrl: string;
   plexTvUrls: PlexTvUrls;
   authProvider: AuthProvider;
+  pushProvider: PushProvider;
   photoPicker: PhotoPicker;
   filePicker: FilePicker;
   fileSharer: FileSharer;

@@ -8,6 +8,7 @@ import {
   MediaServersProvider,
 } from '../../features/media-servers/index.ts';
 import { FriendDataRefresher } from '../../features/friends/index.ts';
+import { PushConnector } from '../../features/notifications/index.ts';
 import { deleteLibraryStorage, SyncProvider } from '../../features/sync/index.ts';
 import { uploadWatchedState } from '../../features/transfer/index.ts';
 import { useServices } from '../../platform/services.ts';
@@ -25,6 +26,7 @@ function MemberStack(): ReactElement {
           <Stack.Screen name="(tabs)" />
         </Stack>
         <PendingLinkOpener />
+        <PushConnector userId={profile.id} />
       </MediaServersProvider>
     </SyncProvider>
   );

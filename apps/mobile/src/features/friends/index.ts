@@ -6,7 +6,8 @@ export { FriendFeed } from './FriendFeed.tsx';
 export { FriendsScreen } from './FriendsScreen.tsx';
 export { MemberRow } from './MemberRow.tsx';
 export { MemberScreen } from './MemberScreen.tsx';
-export { openPeopleSearch } from './navigation.ts';
+export { openMemberProfile, openPeopleSearch } from './navigation.ts';
+export { PagedScreenList } from './PagedScreenList.tsx';
 export { PeopleResults } from './PeopleResults.tsx';
 export {
   useFriendEntries,

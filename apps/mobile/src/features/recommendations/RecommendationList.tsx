@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Card, ErrorState, ListSkeleton, ScreenList, spacing } from '../../ui/index.ts';
-import type { PagedQuery } from '../friends/index.ts';
+import { Card, spacing } from '../../ui/index.ts';
+import { PagedScreenList, type PagedQuery } from '../friends/index.ts';
 
 interface RecommendationListProps<Item> {
   query: PagedQuery<Item>;
@@ -11,38 +11,17 @@ interface RecommendationListProps<Item> {
 }
 
 export function RecommendationList<Item extends { id: string }>({
-  query,
-  hiddenIds = [],
   renderCardContent,
-  emptyState,
+  ...listProps
 }: RecommendationListProps<Item>): ReactElement {
-  const { data: items, error } = query;
-  if (!items && error) return <ErrorState error={error} onRetry={() => void query.refetch()} />;
-  if (!items) return <ListSkeleton />;
-
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
-  }
-
   return (
-    <ScreenList
-      data={items.filter(({ id }) => !hiddenIds.includes(id))}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item }) => (
+    <PagedScreenList
+      {...listProps}
+      renderItem={(item) => (
         <Card variant="rows" style={styles.card}>
           {renderCardContent(item)}
         </Card>
       )}
-      onEndReached={loadNextPage}
-      ListEmptyComponent={emptyState}
-      ListFooterComponent={
-        <>
-          {query.isFetchingNextPage && <ListSkeleton rowCount={1} />}
-          {query.isFetchNextPageError && (
-            <ErrorState isCompact error={error} onRetry={loadNextPage} />
-          )}
-        </>
-      }
     />
   );
 }

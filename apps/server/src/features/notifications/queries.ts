@@ -15,6 +15,7 @@ import {
 } from '../../platform/access.ts';
 import type { Database } from '../../platform/database/connection.ts';
 import { isBeforeCursor } from '../../platform/database/page-cursor.ts';
+import { executePrepared } from '../../platform/database/prepared.ts';
 import { readTitleSummaries } from '../catalogue/index.ts';
 
 const PAGE_SIZE = 30;
@@ -104,11 +105,11 @@ export async function findNotification(
   viewerId: string,
   id: string,
 ): Promise<Notification | undefined> {
-  const rows = await db
+  const query = db
     .selectFrom(selectNotifications(db, viewerId).as('visible'))
     .selectAll()
-    .where('id', '=', id)
-    .execute();
+    .where('id', '=', id);
+  const rows = await executePrepared(db, query.compile());
   const [notification] = await resolveRows(db, rows);
   return notification;
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { FriendFeed, useRefreshFriendData } from '../../../features/friends/index.ts';
 import { ContinueWatching, HomePrompt } from '../../../features/library/index.ts';
+import { FriendsPushPrompt, NotificationBell } from '../../../features/notifications/index.ts';
 import { ProfileButton } from '../../../features/profile/index.ts';
 import { useSyncNow } from '../../../features/sync/index.ts';
 import { ImportPrompt } from '../../../features/transfer/index.ts';
@@ -11,10 +12,21 @@ export default function HomeRoute(): ReactElement {
   const refreshFriendData = useRefreshFriendData();
   const refreshHome = (): Promise<unknown> => Promise.all([syncNow(), refreshFriendData()]);
   return (
-    <Screen variant="tab" title="Home" actions={<ProfileButton />} onRefresh={refreshHome}>
+    <Screen
+      variant="tab"
+      title="Home"
+      actions={
+        <>
+          <NotificationBell />
+          <ProfileButton />
+        </>
+      }
+      onRefresh={refreshHome}
+    >
       <HomePrompt />
       <ImportPrompt />
       <ContinueWatching />
+      <FriendsPushPrompt />
       <FriendFeed />
     </Screen>
   );

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { SettingsScreen } from '../../../features/account/index.ts';
 import { BlockedMembersRow } from '../../../features/friends/index.ts';
 import { ServersSettingsRow } from '../../../features/media-servers/index.ts';
+import { NotificationSettingsRow } from '../../../features/notifications/index.ts';
 import { useUnsentEditCount } from '../../../features/sync/index.ts';
 import { TransferSettingsRows } from '../../../features/transfer/index.ts';
 
@@ -12,6 +13,7 @@ export default function SettingsRoute(): ReactElement {
       unsentEditCount={unsentEditCount}
       generalRows={
         <>
+          <NotificationSettingsRow />
           <BlockedMembersRow />
           <TransferSettingsRows />
         </>

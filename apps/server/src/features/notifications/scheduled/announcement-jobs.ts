@@ -41,7 +41,7 @@ function listNewNotifications(
   }));
 }
 
-async function notifyFollowers(platform: Platform, title: TrackedTitle): Promise<void> {
+export async function notifyFollowers(platform: Platform, title: TrackedTitle): Promise<void> {
   let followers = await listFollowers(platform, title, { afterUserId: undefined });
   while (followers.length > 0) {
     const now = platform.getNow();

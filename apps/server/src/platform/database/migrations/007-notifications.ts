@@ -67,8 +67,9 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     -- Announcements start from the titles that have a date today, never from entries.
     create index on regional_release_dates (release_date);
     create index titles_by_release_date on titles (release_date);
+    -- With fastupdate, a long pending list makes the planner parse every schedule instead.
     create index titles_by_air_date on titles
       using gin (jsonb_path_query_array(schedule::jsonb, '$[*].episodes[*][1]'))
-      where type = 'series';
+      with (fastupdate = off) where type = 'series';
   `.execute(db);
 }

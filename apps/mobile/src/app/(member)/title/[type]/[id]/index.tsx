@@ -5,6 +5,7 @@ import { WhereToWatch } from '../../../../../features/catalogue/index.ts';
 import { FriendEntries } from '../../../../../features/friends/index.ts';
 import { CommentSection, TitleDetailScreen } from '../../../../../features/library/index.ts';
 import { OnMyServers } from '../../../../../features/media-servers/index.ts';
+import { TitlePushPrompt } from '../../../../../features/notifications/index.ts';
 import { TopTenAction } from '../../../../../features/profile/index.ts';
 import { RecommendAction, RecommendedBy } from '../../../../../features/recommendations/index.ts';
 
@@ -13,6 +14,7 @@ export default function TitleRoute(): ReactElement {
   return (
     <TitleDetailScreen
       titleKey={createTitleKey(type, id)}
+      renderProgress={(title) => <TitlePushPrompt title={title} />}
       renderActions={(title) => (
         <>
           <TopTenAction title={title} />
