@@ -1,8 +1,11 @@
 import { z } from 'zod';
 
 /** Parses the text of a form field as an integer from `min` to `max`. */
-export function createIntegerTextSchema(min: number, max: number): z.ZodType<number, string> {
-  const message = `Enter a whole number from ${min} to ${max.toLocaleString('en-US')}`;
+export function createIntegerTextSchema(
+  min: number,
+  max: number,
+  message = `Enter a whole number from ${min} to ${max.toLocaleString('en-US')}`,
+): z.ZodType<number, string> {
   return z
     .string()
     .trim()

@@ -1,0 +1,3 @@
+export * from './actions.ts';
+export * from './diary.ts';
+export * from './viewings.ts';

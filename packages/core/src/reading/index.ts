@@ -1,0 +1,2 @@
+export * from './progress-form.ts';
+export * from './progress.ts';

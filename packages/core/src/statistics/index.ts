@@ -1,0 +1,2 @@
+export * from './reading-goal.ts';
+export * from './statistics.ts';
