@@ -1,5 +1,6 @@
 import { getTitleType, type Schedule, type TitleDetails } from '@tracker/core/catalogue';
 import { addDays, type LocalDate } from '@tracker/core/common';
+import { createEpisodeKey } from '@tracker/core/library';
 import type { RegionalRelease } from '../../apps/server/src/features/catalogue/index.ts';
 
 /** TMDB's names for the ways to watch a title. */
@@ -24,6 +25,8 @@ export interface DataSetTitle extends TitleDetails {
   platform_ids: number[];
   isbns: string[];
   episode_ids: EpisodeExternalIds[];
+  /** By episode key. Other episodes are named "Episode N". */
+  episode_names: Record<string, string>;
   /** A film's dates that differ from `release_date`. */
   regional_releases: RegionalRelease[];
   adult: boolean;
@@ -62,6 +65,7 @@ export function createDataSetTitle(fields: DataSetTitleFields): DataSetTitle {
     platform_ids: [],
     isbns: [],
     episode_ids: [],
+    episode_names: {},
     regional_releases: [],
     adult: false,
     ...fields,
@@ -81,4 +85,8 @@ export function createSeason(
       addDays(firstAirDate, index * intervalDays),
     ]),
   };
+}
+
+export function getEpisodeName(title: DataSetTitle, season: number, episode: number): string {
+  return title.episode_names[createEpisodeKey(season, episode)] ?? `Episode ${episode}`;
 }

@@ -9,7 +9,12 @@ import type {
   CatalogueProvider,
   ListedTitle,
 } from '../../apps/server/src/features/catalogue/index.ts';
-import type { CatalogueDataSet, DataSetPlatform, DataSetTitle } from './data-set.ts';
+import {
+  getEpisodeName,
+  type CatalogueDataSet,
+  type DataSetPlatform,
+  type DataSetTitle,
+} from './data-set.ts';
 import { getLogoPath } from './logo-routes.ts';
 import { createTitleIndex } from './title-index.ts';
 
@@ -63,7 +68,7 @@ export function createSampleProvider({ titles, platforms }: CatalogueDataSet): C
       if (!title || !season) return null;
       return season.episodes.map(([episodeNumber, airDate]) => ({
         episode_number: episodeNumber,
-        name: `Episode ${episodeNumber}`,
+        name: getEpisodeName(title, seasonNumber, episodeNumber),
         air_date: airDate,
         runtime: title.runtime_min,
       }));

@@ -1,5 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import { authenticateToken, createAccountFeature } from './features/account/index.ts';
+import { createCalendarFeature } from './features/calendar/index.ts';
 import {
   createCatalogue,
   createCatalogueFeature,
@@ -8,6 +9,7 @@ import {
 import { createDiscoverFeature, findSuggestedTitleKeys } from './features/discover/index.ts';
 import { createFriendsFeature } from './features/friends/index.ts';
 import { createLibraryFeature, findTrackedTitleKeys } from './features/library/index.ts';
+import { createListsFeature } from './features/lists/index.ts';
 import { createMediaServersFeature } from './features/media-servers/index.ts';
 import { createNotificationsFeature, type PushSender } from './features/notifications/index.ts';
 import {
@@ -49,6 +51,8 @@ function createFeatures(parts: ServerParts): Feature[] {
       findSuggestedTitleKeys,
     ]),
     createLibraryFeature(platform),
+    createListsFeature(platform),
+    createCalendarFeature(platform, catalogue, parts.publicUrl),
     createFriendsFeature(platform, parts),
     createRecommendationsFeature(platform, catalogue),
     createNotificationsFeature(platform, catalogue, parts.pushSender),

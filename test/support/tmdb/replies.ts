@@ -1,5 +1,9 @@
 import { getSourceId } from '@tracker/core/catalogue';
-import type { DataSetPlatform, DataSetTitle } from '../../../dev/sample-catalogue/index.ts';
+import {
+  getEpisodeName,
+  type DataSetPlatform,
+  type DataSetTitle,
+} from '../../../dev/sample-catalogue/index.ts';
 import type { LocalReply } from '../../../dev/local-server.ts';
 import { getTmdbGenres } from './genres.ts';
 
@@ -90,7 +94,7 @@ export function listEpisodes(title: DataSetTitle, seasons = title.schedule) {
       show_id: getTmdbId(title),
       season_number: season,
       episode_number: episode,
-      name: `Episode ${episode}`,
+      name: getEpisodeName(title, season, episode),
       overview: '',
       air_date: airDate,
       runtime: title.runtime_min,

@@ -7,6 +7,7 @@ import {
 } from '../../platform/access.ts';
 import type { Database } from '../../platform/database/connection.ts';
 import type { Platform } from '../../platform/platform.ts';
+import { readFeedCreationTime } from '../calendar/index.ts';
 import { listPendingRequests } from '../friends/index.ts';
 import { listServerLinks } from '../media-servers/index.ts';
 import { readNotificationSettings } from '../notifications/index.ts';
@@ -43,6 +44,7 @@ export async function readAccountData(
       .where('reporter_id', '=', userId)
       .execute(),
     notification_settings: await readNotificationSettings(db, userId),
+    calendar_feed_created_at: await readFeedCreationTime(db, userId),
     server_links: await listServerLinks(platform, userId),
     imports: await listImports(db, userId),
   };

@@ -1,0 +1,87 @@
+import {
+  getNamedEpisode,
+  listCalendarEvents,
+  type CalendarEvent,
+  type DateRange,
+} from '@tracker/core/calendar';
+import type { TitleKey } from '@tracker/core/catalogue';
+import { addDays, getLocalDate } from '@tracker/core/common';
+import type { EpisodeNumber } from '@tracker/core/library';
+import { uniq, withTimeout } from 'es-toolkit';
+import type { NotNull } from 'kysely';
+import type { Database } from '../../platform/database/connection.ts';
+import type { Platform } from '../../platform/platform.ts';
+import { TRACKED_TITLE_COLUMNS, type Catalogue } from '../catalogue/index.ts';
+import { readLibrary } from '../library/index.ts';
+import type { FeedOwner } from './feed-tokens.ts';
+
+const PAST_DAY_COUNT = 14;
+const FUTURE_DAY_COUNT = 365;
+/** Bounds the catalogue look-ups of one request. Later events have episode numbers only. */
+const MAX_NAMED_EVENT_COUNT = 50;
+const NAME_TIMEOUT_MS = 3000;
+
+export interface FeedEvent extends CalendarEvent {
+  episodeName?: string;
+}
+
+async function readCalendarEvents(
+  db: Database,
+  userId: string,
+  dateRange: DateRange,
+): Promise<CalendarEvent[]> {
+  const rows = await db
+    .selectFrom('entries')
+    .innerJoin('titles', 'titles.key', 'entries.title_key')
+    .select([...TRACKED_TITLE_COLUMNS, 'entries.status'])
+    .where('entries.user_id', '=', userId)
+    .where('entries.status', 'is not', null)
+    .where((where) =>
+      where('titles.type', '=', 'series').or('titles.release_date', '>=', dateRange.start),
+    )
+    .$narrowType<{ status: NotNull }>()
+    .execute();
+  const entries = rows.map(({ status, ...title }) => ({ status, title }));
+  return listCalendarEvents(entries, dateRange);
+}
+
+/** Undefined when the catalogue fails or is slow, since the feed is useful without names. */
+async function findEpisodeName(
+  catalogue: Catalogue,
+  titleKey: TitleKey,
+  { season, episode }: EpisodeNumber,
+): Promise<string | undefined> {
+  const episodes = await withTimeout(
+    () => catalogue.getSeason(titleKey, season, 'background'),
+    NAME_TIMEOUT_MS,
+  ).catch(() => null);
+  return episodes?.find(({ episode_number }) => episode_number === episode)?.name;
+}
+
+export async function readFeedEvents(
+  { db, getNow }: Platform,
+  catalogue: Catalogue,
+  owner: FeedOwner,
+): Promise<FeedEvent[]> {
+  const today = getLocalDate(getNow(), owner.time_zone);
+  const events = await readCalendarEvents(db, owner.id, {
+    start: addDays(today, -PAST_DAY_COUNT),
+    end: addDays(today, FUTURE_DAY_COUNT),
+  });
+  const namedEvents = events
+    .filter(({ date, episodes }) => date >= today && episodes.length > 0)
+    .slice(0, MAX_NAMED_EVENT_COUNT);
+  const titleKeys = uniq(namedEvents.map(({ title }) => title.id));
+  const { records, memberRecord } = await readLibrary(db, owner.id, titleKeys);
+
+  async function addEpisodeName(event: CalendarEvent): Promise<FeedEvent> {
+    const record = records.find(({ title_key }) => title_key === event.title.id);
+    const episode = record && getNamedEpisode(event, record, memberRecord);
+    if (!episode) return event;
+    return { ...event, episodeName: await findEpisodeName(catalogue, event.title.id, episode) };
+  }
+
+  return Promise.all(
+    events.map((event) => (namedEvents.includes(event) ? addEpisodeName(event) : event)),
+  );
+}

@@ -1,0 +1,2 @@
+export { createCalendarFeature } from './feature.ts';
+export { readFeedCreationTime } from './feed-tokens.ts';

@@ -1,0 +1,1 @@
+export { createListsFeature } from './feature.ts';
