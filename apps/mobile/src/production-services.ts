@@ -8,6 +8,8 @@ import { shareLinkInBrowser, shareLinkOnDevice } from './platform/link-sharing.t
 import { createPhotoPicker } from './platform/photo-picker.ts';
 import type { PlexTvUrls } from './platform/plex-tv-urls.ts';
 import type { Services } from './platform/services.ts';
+import { BrowserDateInput } from './ui/BrowserDateInput.tsx';
+import { DeviceDateInput } from './ui/DeviceDateInput.tsx';
 
 export function createProductionServices(apiUrl: string, plexTvUrls: PlexTvUrls): Services {
   const isBrowser = Platform.OS === 'web';
@@ -24,6 +26,7 @@ export function createProductionServices(apiUrl: string, plexTvUrls: PlexTvUrls)
     photoPicker: createPhotoPicker(),
     filePicker: isBrowser ? createBrowserFilePicker() : createDeviceFilePicker(),
     fileSharer: isBrowser ? createBrowserFileSharer() : createDeviceFileSharer(),
+    DateInput: isBrowser ? BrowserDateInput : DeviceDateInput,
     shareLink: isBrowser ? shareLinkInBrowser : shareLinkOnDevice,
     sessionKeychain,
     credentialKeychain: isBrowser ? createBrowserKeychain(sessionStorage) : createDeviceKeychain(),

@@ -1,4 +1,6 @@
+import type { ComponentType } from 'react';
 import type { AuthProvider } from './auth-provider.ts';
+import type { DateInputProps } from './date-input.ts';
 import type { FilePicker } from './file-picker.ts';
 import type { FileSharer } from './file-sharer.ts';
 import type { Keychain } from './keychain.ts';
@@ -18,6 +20,7 @@ export interface Services {
   photoPicker: PhotoPicker;
   filePicker: FilePicker;
   fileSharer: FileSharer;
+  DateInput: ComponentType<DateInputProps>;
   shareLink: LinkSharer;
   sessionKeychain: Keychain;
   /** Holds media-server credentials. In a browser they last as long as the tab. */

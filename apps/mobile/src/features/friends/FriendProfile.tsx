@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ErrorState, ListSkeleton, Notice, PosterRowSkeleton, Section } from '../../ui/index.ts';
 import { FinishedCounts, ProfileHeader, TopTenSection } from '../profile/index.ts';
 import { ActivityCard } from './ActivityCard.tsx';
@@ -16,7 +16,12 @@ export function ProfileSkeleton(): ReactElement {
   );
 }
 
-export function FriendProfile({ friendId }: { friendId: string }): ReactElement {
+interface FriendProfileProps {
+  friendId: string;
+  sections?: ReactNode;
+}
+
+export function FriendProfile({ friendId, sections }: FriendProfileProps): ReactElement {
   const { data: friend, error, refetch } = useFriendProfile(friendId);
   const activityQuery = useFriendActivity(friendId);
   if (!friend && error) return <ErrorState error={error} onRetry={() => void refetch()} />;
@@ -26,6 +31,7 @@ export function FriendProfile({ friendId }: { friendId: string }): ReactElement 
       <ProfileHeader member={friend} />
       <FinishedCounts counts={friend.finished_counts} />
       <TopTenSection titles={friend.top_ten} emptyMessage="No favourites chosen yet." />
+      {sections}
       <InCommonSection friendId={friendId} />
       <Section title="Recent activity">
         <PagedRows

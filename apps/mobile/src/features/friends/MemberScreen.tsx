@@ -2,7 +2,7 @@ import { handleSchema } from '@tracker/core/account';
 import { ApiError } from '@tracker/core/common';
 import type { Person } from '@tracker/core/friends';
 import { Redirect } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Avatar, Column, EmptyState, ErrorState, Notice, Screen, Text } from '../../ui/index.ts';
 import { FriendProfile, ProfileSkeleton } from './FriendProfile.tsx';
 import { MemberMenu } from './MemberMenu.tsx';
@@ -34,8 +34,14 @@ function StrangerProfile({ person }: { person: Person }): ReactElement {
   );
 }
 
+interface MemberScreenProps {
+  handle: string;
+  /** Sections of other features, shown under a friend's Top 10. */
+  renderFriendSections?: (friendId: string) => ReactNode;
+}
+
 /** Another member's profile, which is also where their invite link leads. */
-export function MemberScreen({ handle }: { handle: string }): ReactElement {
+export function MemberScreen({ handle, renderFriendSections }: MemberScreenProps): ReactElement {
   const { data, error, refetch } = usePerson(handle);
   const refreshFriendData = useRefreshFriendData();
   const isMissing =
@@ -57,7 +63,9 @@ export function MemberScreen({ handle }: { handle: string }): ReactElement {
     }
     if (!person && error) return <ErrorState error={error} onRetry={() => void refetch()} />;
     if (!person) return <ProfileSkeleton />;
-    if (person.relationship.kind === 'friend') return <FriendProfile friendId={person.id} />;
+    if (person.relationship.kind === 'friend') {
+      return <FriendProfile friendId={person.id} sections={renderFriendSections?.(person.id)} />;
+    }
     return <StrangerProfile person={person} />;
   }
 

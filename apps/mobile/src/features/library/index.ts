@@ -1,3 +1,4 @@
+export { LibraryLinks, type LibraryLink } from './browse/LibraryLinks.tsx';
 export { LibraryScreen } from './browse/LibraryScreen.tsx';
 export { TitleCard } from './cards/TitleCard.tsx';
 export { TitleFacts } from './cards/TitleFacts.tsx';
@@ -7,7 +8,11 @@ export { TitleActionButton } from './detail/TitleActions.tsx';
 export { TitleDetailScreen } from './detail/TitleDetailScreen.tsx';
 export { useAddToWatchlist, useUndoableEdit } from './editing/edit-hooks.ts';
 export { EpisodesScreen } from './episodes/EpisodesScreen.tsx';
+export { NoSpoilersRow } from './episodes/NoSpoilersRow.tsx';
 export { FirstSyncGate } from './FirstSyncGate.tsx';
 export { ContinueWatching } from './home/ContinueWatching.tsx';
 export { HomePrompt } from './home/HomePrompt.tsx';
+export { ProgressCard } from './home/ProgressCard.tsx';
+export { ProgressShelf } from './home/ProgressShelf.tsx';
+export { SortableTitleList } from './ordering/SortableTitleList.tsx';
 export { getEpisodesHref, getTitleHref } from './title-href.ts';

@@ -1,27 +1,15 @@
 import type { TitleKey } from '@tracker/core/catalogue';
 import { moveInTopTen, removeFromTopTen, type LibraryEntry } from '@tracker/core/library';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import Animated, { useAnimatedRef } from 'react-native-reanimated';
-import Sortable from 'react-native-sortables';
-import {
-  EmptyState,
-  playHaptic,
-  Screen,
-  showUndoToast,
-  spacing,
-  Text,
-  useScreenLayout,
-} from '../../ui/index.ts';
-import { FirstSyncGate } from '../library/index.ts';
+import { EmptyState, playHaptic, Screen, showUndoToast } from '../../ui/index.ts';
+import { FirstSyncGate, SortableTitleList } from '../library/index.ts';
 import { useLibraryEditor, useTopTen } from '../sync/index.ts';
 import { SEARCH_ACTION } from './search-action.ts';
-import { TopTenEditorRow } from './TopTenEditorRow.tsx';
 
 function SortableTopTen({ entries }: { entries: LibraryEntry[] }): ReactElement {
   const { editMember } = useLibraryEditor();
-  const { contentPadding } = useScreenLayout();
-  const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
+  const titles = useMemo(() => entries.map(({ title }) => title), [entries]);
 
   function moveTitle(titleKey: TitleKey, targetIndex: number): void {
     if (entries[targetIndex]?.title.id === titleKey) return;
@@ -36,33 +24,12 @@ function SortableTopTen({ entries }: { entries: LibraryEntry[] }): ReactElement 
   }
 
   return (
-    <Animated.ScrollView
-      ref={scrollViewRef}
-      style={{ marginHorizontal: -contentPadding.paddingHorizontal }}
-      contentContainerStyle={[contentPadding, { gap: spacing.md }]}
-    >
-      <Text color="textMuted">Drag a title by its handle, or use the arrows.</Text>
-      <Sortable.Grid
-        data={entries}
-        keyExtractor={({ title }) => title.id}
-        rowGap={spacing.sm}
-        scrollableRef={scrollViewRef}
-        customHandle
-        dragActivationDelay={0}
-        activeItemScale={1.03}
-        overDrag="vertical"
-        onDragEnd={({ key, toIndex }) => moveTitle(key, toIndex)}
-        renderItem={({ item: { title }, index }) => (
-          <TopTenEditorRow
-            title={title}
-            index={index}
-            isLast={index === entries.length - 1}
-            onMove={(targetIndex) => moveTitle(title.id, targetIndex)}
-            onRemove={() => removeTitle(title.id)}
-          />
-        )}
-      />
-    </Animated.ScrollView>
+    <SortableTitleList
+      listName="Top 10"
+      titles={titles}
+      onMove={moveTitle}
+      onRemove={removeTitle}
+    />
   );
 }
 

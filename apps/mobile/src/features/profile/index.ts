@@ -5,6 +5,7 @@ export { MyRatingsScreen } from './MyRatingsScreen.tsx';
 export { ProfileButton } from './ProfileButton.tsx';
 export { ProfileHeader } from './ProfileHeader.tsx';
 export { RatingsRow } from './RatingsRow.tsx';
+export { SEARCH_ACTION } from './search-action.ts';
 export { TopTenAction } from './TopTenAction.tsx';
 export { TopTenEditorScreen } from './TopTenEditorScreen.tsx';
 export { TopTenSection } from './TopTenSection.tsx';

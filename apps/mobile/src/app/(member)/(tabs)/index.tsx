@@ -3,6 +3,7 @@ import { FriendFeed, useRefreshFriendData } from '../../../features/friends/inde
 import { ContinueWatching, HomePrompt } from '../../../features/library/index.ts';
 import { FriendsPushPrompt, NotificationBell } from '../../../features/notifications/index.ts';
 import { ProfileButton } from '../../../features/profile/index.ts';
+import { CurrentlyReading } from '../../../features/reading/index.ts';
 import { useSyncNow } from '../../../features/sync/index.ts';
 import { ImportPrompt } from '../../../features/transfer/index.ts';
 import { Screen } from '../../../ui/index.ts';
@@ -26,6 +27,7 @@ export default function HomeRoute(): ReactElement {
       <HomePrompt />
       <ImportPrompt />
       <ContinueWatching />
+      <CurrentlyReading />
       <FriendsPushPrompt />
       <FriendFeed />
     </Screen>

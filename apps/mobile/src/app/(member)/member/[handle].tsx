@@ -1,8 +1,14 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { MemberScreen } from '../../../features/friends/index.ts';
+import { SharedListsSection } from '../../../features/lists/index.ts';
 
 export default function MemberRoute(): ReactElement {
   const { handle } = useLocalSearchParams<{ handle: string }>();
-  return <MemberScreen handle={handle} />;
+  return (
+    <MemberScreen
+      handle={handle}
+      renderFriendSections={(friendId) => <SharedListsSection friendId={friendId} />}
+    />
+  );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { SettingsScreen } from '../../../features/account/index.ts';
 import { BlockedMembersRow } from '../../../features/friends/index.ts';
+import { NoSpoilersRow } from '../../../features/library/index.ts';
 import { ServersSettingsRow } from '../../../features/media-servers/index.ts';
 import { NotificationSettingsRow } from '../../../features/notifications/index.ts';
 import { useUnsentEditCount } from '../../../features/sync/index.ts';
@@ -14,6 +15,7 @@ export default function SettingsRoute(): ReactElement {
       generalRows={
         <>
           <NotificationSettingsRow />
+          <NoSpoilersRow />
           <BlockedMembersRow />
           <TransferSettingsRows />
         </>

@@ -1,10 +1,7 @@
 import type { EntryComment } from '@tracker/core/library';
-import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
-import { useDebouncedCallback } from 'use-debounce';
+import { useState } from 'react';
+import { useAutosave } from '../../../platform/autosave.ts';
 
-const SAVE_DELAY_MS = 800;
-const MAX_SAVE_DELAY_MS = 5_000;
 const EMPTY_COMMENT: EntryComment = { text: '', is_spoiler: false };
 
 interface CommentDraft {
@@ -20,18 +17,8 @@ export function useCommentDraft(
   saveComment: (comment: EntryComment) => void,
 ): CommentDraft {
   const [draft, setDraft] = useState<EntryComment>();
-  const scheduleSave = useDebouncedCallback(saveComment, SAVE_DELAY_MS, {
-    maxWait: MAX_SAVE_DELAY_MS,
-  });
+  const scheduleSave = useAutosave(saveComment);
   const comment = draft ?? storedComment ?? EMPTY_COMMENT;
-
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', () => scheduleSave.flush());
-    return () => {
-      subscription.remove();
-      scheduleSave.flush();
-    };
-  }, [scheduleSave]);
 
   /** Follows the stored comment again, unless the draft is a spoiler flag that awaits its text. */
   function settleDraft(latestComment: EntryComment): void {

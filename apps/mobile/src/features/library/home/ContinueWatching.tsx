@@ -8,23 +8,16 @@ import {
 import { sortBy } from 'es-toolkit';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
-import { Section, sizes, spacing, useScreenLayout } from '../../../ui/index.ts';
+import { formatNumber, Section } from '../../../ui/index.ts';
 import { useLibraryEntries } from '../../sync/index.ts';
 import { useUndoableEdit } from '../editing/edit-hooks.ts';
-import { ContinueWatchingCard } from './ContinueWatchingCard.tsx';
-
-const MAX_CARD_WIDTH = 324;
-const NEXT_CARD_PEEK = spacing.lg;
-
-function CardSeparator(): ReactElement {
-  return <View style={styles.separator} />;
-}
+import { formatNextEpisode } from '../episodes/episode-text.ts';
+import { ProgressCard } from './ProgressCard.tsx';
+import { ProgressShelf } from './ProgressShelf.tsx';
 
 export function ContinueWatching(): ReactElement | null {
   const libraryEntries = useLibraryEntries();
   const editWithUndo = useUndoableEdit();
-  const { contentWidth } = useScreenLayout();
   // A mark would move its card to the front, and a second tap would then mark another series.
   // So the order is pinned from the first mark until the screen loses focus.
   const [pinnedIndexes, setPinnedIndexes] = useState<Map<TitleKey, number>>();
@@ -48,36 +41,28 @@ export function ContinueWatching(): ReactElement | null {
     );
   }
 
+  function renderCard(entry: ContinueWatchingEntry, width: number): ReactElement {
+    const { title, progress } = entry;
+    return (
+      <ProgressCard
+        title={title}
+        width={width}
+        headline={formatNextEpisode(progress.nextEpisode)}
+        caption={`${formatNumber(progress.airedCount - progress.markedCount)} left`}
+        percent={progress.percent}
+        action={{
+          label: `Mark ${title.title} ${formatEpisode(progress.nextEpisode)} watched`,
+          icon: 'check',
+          onPress: () => markNextEpisode(entry),
+        }}
+      />
+    );
+  }
+
   if (entries.length === 0) return null;
-  const cardWidth =
-    entries.length === 1
-      ? Math.min(contentWidth, sizes.dialog)
-      : Math.min(contentWidth - NEXT_CARD_PEEK, MAX_CARD_WIDTH);
   return (
     <Section title="Continue watching">
-      <FlatList
-        horizontal
-        data={entries}
-        keyExtractor={({ title }) => title.id}
-        initialNumToRender={4}
-        windowSize={5}
-        ItemSeparatorComponent={CardSeparator}
-        style={styles.shelf}
-        contentContainerStyle={styles.shelfContent}
-        renderItem={({ item }) => (
-          <ContinueWatchingCard
-            entry={item}
-            width={cardWidth}
-            onMarkNext={() => markNextEpisode(item)}
-          />
-        )}
-      />
+      <ProgressShelf entries={entries} renderCard={renderCard} />
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  shelf: { marginHorizontal: -sizes.gutter },
-  shelfContent: { paddingHorizontal: sizes.gutter },
-  separator: { width: spacing.md },
-});

@@ -14,9 +14,10 @@ import {
   Text,
   TITLE_TYPE_DISPLAY,
   useScreenLayout,
-} from '../../ui/index.ts';
+} from '../../../ui/index.ts';
 
-interface TopTenEditorRowProps {
+interface SortableTitleRowProps {
+  listName: string;
   title: TitleSummary;
   index: number;
   isLast: boolean;
@@ -27,13 +28,14 @@ interface TopTenEditorRowProps {
 const POSTER_WIDTH = 32;
 const MIN_WIDTH_FOR_POSTER = 340;
 
-export function TopTenEditorRow({
+export function SortableTitleRow({
+  listName,
   title,
   index,
   isLast,
   onMove,
   onRemove,
-}: TopTenEditorRowProps): ReactElement {
+}: SortableTitleRowProps): ReactElement {
   const styles = useStyles();
   const { contentWidth } = useScreenLayout();
   return (
@@ -67,7 +69,7 @@ export function TopTenEditorRow({
         isDisabled={isLast}
         onPress={() => onMove(index + 1)}
       />
-      <IconButton label={`Remove ${title.title} from Top 10`} icon="x" onPress={onRemove} />
+      <IconButton label={`Remove ${title.title} from ${listName}`} icon="x" onPress={onRemove} />
     </Row>
   );
 }

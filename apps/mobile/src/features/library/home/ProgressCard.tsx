@@ -1,11 +1,10 @@
-import { formatEpisode, type ContinueWatchingEntry } from '@tracker/core/library';
+import type { TitleSummary } from '@tracker/core/catalogue';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import {
   Column,
   createStylesHook,
-  formatNumber,
   IconButton,
   Poster,
   ProgressBar,
@@ -14,31 +13,37 @@ import {
   spacing,
   Text,
   Touchable,
+  type IconName,
 } from '../../../ui/index.ts';
-import { formatNextEpisode } from '../episodes/episode-text.ts';
 import { getTitleHref } from '../title-href.ts';
 
-interface ContinueWatchingCardProps {
-  entry: ContinueWatchingEntry;
+interface ProgressCardProps {
+  title: TitleSummary;
   width: number;
-  onMarkNext: () => void;
+  headline: string;
+  caption: string;
+  /** Null hides the bar. */
+  percent: number | null;
+  action: { label: string; icon: IconName; onPress: () => void };
 }
 
 const POSTER_WIDTH = 88;
 
-export function ContinueWatchingCard({
-  entry: { title, progress },
+/** A title in progress, with one button that advances it. Opens Title Detail. */
+export function ProgressCard({
+  title,
   width,
-  onMarkNext,
-}: ContinueWatchingCardProps): ReactElement {
+  headline,
+  caption,
+  percent,
+  action,
+}: ProgressCardProps): ReactElement {
   const styles = useStyles();
-  const nextEpisodeText = formatNextEpisode(progress.nextEpisode);
-  const remainingText = `${formatNumber(progress.airedCount - progress.markedCount)} left`;
   return (
     <View style={{ width }}>
       <Touchable
         role="link"
-        aria-label={`${title.title}, ${nextEpisodeText}, ${remainingText}`}
+        aria-label={`${title.title}, ${headline}, ${caption}`}
         onPress={() => router.push(getTitleHref(title.id))}
         style={styles.card}
       >
@@ -49,24 +54,18 @@ export function ContinueWatchingCard({
               {title.title}
             </Text>
             <Text variant="title" color="accentText">
-              {nextEpisodeText}
+              {headline}
             </Text>
           </Column>
           <Column gap="xs" justify="center" style={styles.progress}>
             <Text variant="caption" color="textMuted">
-              {remainingText}
+              {caption}
             </Text>
-            <ProgressBar label="Progress" percent={progress.percent} />
+            {percent !== null && <ProgressBar label="Progress" percent={percent} />}
           </Column>
         </Column>
       </Touchable>
-      <IconButton
-        label={`Mark ${title.title} ${formatEpisode(progress.nextEpisode)} watched`}
-        icon="check"
-        variant="primary"
-        onPress={onMarkNext}
-        style={styles.markButton}
-      />
+      <IconButton {...action} variant="primary" style={styles.actionButton} />
     </View>
   );
 }
@@ -81,5 +80,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   progress: { minHeight: sizes.touchTarget, marginRight: sizes.touchTarget + spacing.md },
-  markButton: { position: 'absolute', right: spacing.md, bottom: spacing.md },
+  actionButton: { position: 'absolute', right: spacing.md, bottom: spacing.md },
 }));

@@ -1,0 +1,2 @@
+export { DiaryScreen } from './DiaryScreen.tsx';
+export { ViewingsSection } from './ViewingsSection.tsx';

@@ -1,0 +1,61 @@
+import type { TitleKey, TitleSummary } from '@tracker/core/catalogue';
+import type { ReactElement } from 'react';
+import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import Sortable from 'react-native-sortables';
+import { spacing, Text, useScreenLayout } from '../../../ui/index.ts';
+import { SortableTitleRow } from './SortableTitleRow.tsx';
+
+interface SortableTitleListProps {
+  /** Completes the button label "Remove Dune from …". */
+  listName: string;
+  titles: TitleSummary[];
+  /** With `totalCount`, makes `titles` one page of a longer list. */
+  firstIndex?: number;
+  totalCount?: number;
+  /** `targetIndex` is an index of the whole list. */
+  onMove: (titleKey: TitleKey, targetIndex: number) => void;
+  onRemove: (titleKey: TitleKey) => void;
+}
+
+/** Fills a non-scrollable Screen with rows that move by drag or by buttons. It is not virtualised. */
+export function SortableTitleList({
+  listName,
+  titles,
+  firstIndex = 0,
+  totalCount = titles.length,
+  onMove,
+  onRemove,
+}: SortableTitleListProps): ReactElement {
+  const { contentPadding } = useScreenLayout();
+  const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
+  return (
+    <Animated.ScrollView
+      ref={scrollViewRef}
+      style={{ marginHorizontal: -contentPadding.paddingHorizontal }}
+      contentContainerStyle={[contentPadding, { gap: spacing.md }]}
+    >
+      <Text color="textMuted">Drag a title by its handle, or use the arrows.</Text>
+      <Sortable.Grid
+        data={titles}
+        keyExtractor={({ id }) => id}
+        rowGap={spacing.sm}
+        scrollableRef={scrollViewRef}
+        customHandle
+        dragActivationDelay={0}
+        activeItemScale={1.03}
+        overDrag="vertical"
+        onDragEnd={({ key, toIndex }) => onMove(key, firstIndex + toIndex)}
+        renderItem={({ item: title, index }) => (
+          <SortableTitleRow
+            listName={listName}
+            title={title}
+            index={firstIndex + index}
+            isLast={firstIndex + index === totalCount - 1}
+            onMove={(targetIndex) => onMove(title.id, targetIndex)}
+            onRemove={() => onRemove(title.id)}
+          />
+        )}
+      />
+    </Animated.ScrollView>
+  );
+}

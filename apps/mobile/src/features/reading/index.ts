@@ -1,0 +1,2 @@
+export { CurrentlyReading } from './CurrentlyReading.tsx';
+export { ReadingProgressCard } from './ReadingProgressCard.tsx';

@@ -1,0 +1,58 @@
+import { computeStatistics } from '@tracker/core/statistics';
+import { sum, uniq } from 'es-toolkit';
+import { useMemo, useState, type ReactElement } from 'react';
+import { ChipPicker, Column, EmptyState, Screen } from '../../ui/index.ts';
+import { FirstSyncGate } from '../library/index.ts';
+import { SEARCH_ACTION } from '../profile/index.ts';
+import { useLibraryEntries, useToday } from '../sync/index.ts';
+import { ReadingGoalSection } from './ReadingGoalSection.tsx';
+import { StatisticsCharts } from './StatisticsCharts.tsx';
+import { TotalsSummary } from './TotalsSummary.tsx';
+
+function StatisticsContent(): ReactElement {
+  const entries = useLibraryEntries();
+  const currentYear = Number(useToday().slice(0, 4));
+  const allTime = useMemo(() => computeStatistics(entries, null), [entries]);
+  const historyYears = allTime.years.map(({ year }) => year).reverse();
+  const [year, setYear] = useState<number | null>(currentYear);
+  const statistics = useMemo(
+    () => (year === null ? allTime : computeStatistics(entries, year)),
+    [allTime, entries, year],
+  );
+
+  const options = uniq([null, currentYear, ...historyYears]).map((value) => ({
+    value,
+    label: String(value ?? 'All time'),
+  }));
+  const isEmpty =
+    sum(Object.values(statistics.titleCounts)) === 0 && statistics.meanRating === null;
+  return (
+    <>
+      <Column gap="md">
+        <ChipPicker label="Period" options={options} value={year} onChange={setYear} />
+        {isEmpty ? (
+          <EmptyState
+            icon="chart-column"
+            title={year === null ? 'Nothing to count yet' : `Nothing logged in ${year}`}
+            message="Finish a film or a book, or tick an episode. History without a date counts under All time."
+            action={SEARCH_ACTION}
+          />
+        ) : (
+          <TotalsSummary statistics={statistics} />
+        )}
+      </Column>
+      {year !== null && <ReadingGoalSection year={year} bookCount={statistics.totals.books} />}
+      <StatisticsCharts statistics={statistics} />
+    </>
+  );
+}
+
+export function StatisticsScreen(): ReactElement {
+  return (
+    <Screen title="Statistics" backHref="/profile">
+      <FirstSyncGate>
+        <StatisticsContent />
+      </FirstSyncGate>
+    </Screen>
+  );
+}

@@ -1,0 +1,2 @@
+export { StatisticsRow } from './StatisticsRow.tsx';
+export { StatisticsScreen } from './StatisticsScreen.tsx';
