@@ -5,12 +5,20 @@ import { diarySeed } from './diary-seed.ts';
 import { friendsSeed } from './friends-seed.ts';
 import { librarySeed } from './library-seed.ts';
 import { listsSeed } from './lists-seed.ts';
+import { notificationsSeed } from './notifications-seed.ts';
 import { streamingSeed } from './streaming-seed.ts';
 
 export { createDemoContext } from './context.ts';
 
 /** Run in this order. A seed added here also reaches an existing demo account at the next start. */
-const SEEDS: DemoSeed[] = [librarySeed, diarySeed, listsSeed, friendsSeed, streamingSeed];
+const SEEDS: DemoSeed[] = [
+  librarySeed,
+  diarySeed,
+  listsSeed,
+  friendsSeed,
+  notificationsSeed,
+  streamingSeed,
+];
 
 const DEMO_PROFILE: DemoProfile = {
   handle: 'demo',

@@ -38,6 +38,15 @@ describe('TMDB', () => {
     });
   });
 
+  test('regional releases skip premieres, re-releases and discs', async () => {
+    serveRecording('/movie/550/release_dates', 'tmdb/movie-release-dates');
+    const releases = await tmdb.listRegionalReleases('film:550', 'live');
+    expect(releases.filter(({ region }) => ['AE', 'FR', 'US'].includes(region))).toEqual([
+      { region: 'FR', release_date: '1999-11-10' },
+      { region: 'US', release_date: '1999-10-15' },
+    ]);
+  });
+
   test('series search', async () => {
     serveRecording('/search/tv', 'tmdb/search-tv');
     const titles = await tmdb.searchTitles({ query: 'game of thrones', type: 'series' }, 'live');

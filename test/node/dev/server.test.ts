@@ -2,6 +2,7 @@ import { createSessionRoute, requestSignInCodeRoute } from '@tracker/core/accoun
 import { getOffersRoute } from '@tracker/core/catalogue';
 import { listFeedRoute, listFriendsRoute } from '@tracker/core/friends';
 import { listReceivedRecommendationsRoute } from '@tracker/core/recommendations';
+import { NOTIFICATION_KINDS } from '@tracker/core/notifications';
 import { syncRoute } from '@tracker/core/sync';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { createApiClient } from '../../../apps/mobile/src/platform/api-client.ts';
@@ -12,6 +13,7 @@ import { SAMPLE_KEYS } from '../../../dev/sample-catalogue/index.ts';
 import { startDevServer } from '../../../dev/server.ts';
 import { devSettingsSchema, getDevDatabaseName } from '../../../dev/settings.ts';
 import { createTestDatabase } from '../../support/database.ts';
+import { listNotifications } from '../../support/notifications.ts';
 import { startOutsideServices } from '../../support/outside-services.ts';
 import { findFreePort } from '../../support/server-process.ts';
 
@@ -88,6 +90,11 @@ describe('with the sample catalogue', () => {
     expect((await api.callRoute(listFeedRoute, { query: {} })).items).toHaveLength(20);
     const inbox = await api.callRoute(listReceivedRecommendationsRoute, { query: {} });
     expect(inbox.items).toHaveLength(3);
+  });
+
+  test('the demo account has a notification of every kind', async () => {
+    const kinds = (await listNotifications(server)).map(({ kind }) => kind);
+    expect(new Set(kinds)).toEqual(new Set(NOTIFICATION_KINDS));
   });
 
   test('seeding again leaves the library unchanged', async () => {
