@@ -22,10 +22,10 @@ export function MemberRow({ member, caption, trailing }: MemberRowProps): ReactE
         role="link"
         aria-label={joinDetails([member.display_name ?? handle, details])}
         onPress={() => openMemberProfile(member)}
-        style={styles.link}
+        style={[styles.link, member.display_name !== undefined && styles.wrappingLink]}
       >
         <Avatar name={member.display_name ?? member.handle} url={member.avatar_url} />
-        <Column isFlexible>
+        <Column style={styles.names}>
           <Text variant="strong" numberOfLines={2}>
             {member.display_name ?? handle}
           </Text>
@@ -50,6 +50,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     flexGrow: 1,
-    flexBasis: MIN_LINK_WIDTH,
+    flexShrink: 1,
   },
+  // A display name can wrap between words. A handle cannot, so it keeps its full width.
+  wrappingLink: { flexBasis: MIN_LINK_WIDTH },
+  names: { flexShrink: 1 },
 });

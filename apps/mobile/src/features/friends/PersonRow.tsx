@@ -5,6 +5,8 @@ import { RelationshipButtons } from './RelationshipButtons.tsx';
 
 export function describeRelationship(relationship: Relationship): string | undefined {
   switch (relationship.kind) {
+    case 'friend':
+      return 'Your friend';
     case 'request_received':
       return 'Wants to be friends';
     case 'request_sent':

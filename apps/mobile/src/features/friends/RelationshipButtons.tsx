@@ -1,7 +1,7 @@
 import type { Person, Relationship } from '@tracker/core/friends';
 import type { ReactElement } from 'react';
 import { useIsOnline } from '../../platform/connectivity.ts';
-import { Badge, Button, Row } from '../../ui/index.ts';
+import { Button, Row } from '../../ui/index.ts';
 import { useChangeRelationship, type RelationshipChange } from './mutations.ts';
 
 interface ButtonDefinition {
@@ -19,14 +19,14 @@ const BUTTONS_BY_KIND: Partial<Record<Relationship['kind'], ButtonDefinition[]>>
   ],
 };
 
-export function RelationshipButtons({ person }: { person: Person }): ReactElement {
+export function RelationshipButtons({ person }: { person: Person }): ReactElement | null {
   const isOnline = useIsOnline();
   const { mutate, isPending, variables: pendingChange } = useChangeRelationship(person);
-  const { kind } = person.relationship;
+  const buttons = BUTTONS_BY_KIND[person.relationship.kind];
+  if (!buttons) return null;
   return (
     <Row gap="sm" isWrapping>
-      {kind === 'friend' && <Badge label="Friends" icon="user-check" tone="success" />}
-      {BUTTONS_BY_KIND[kind]?.map(({ change, label, variant }) => (
+      {buttons.map(({ change, label, variant }) => (
         <Button
           key={change}
           label={label}

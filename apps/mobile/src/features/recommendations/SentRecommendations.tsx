@@ -3,7 +3,7 @@ import type { SentRecommendation } from '@tracker/core/recommendations';
 import { lowerFirst } from 'es-toolkit';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Divider, EmptyState, formatRelativeTime, StarRating } from '../../ui/index.ts';
+import { Badge, Divider, EmptyState, formatRelativeTime } from '../../ui/index.ts';
 import { MemberRow } from '../friends/index.ts';
 import { TitleRow } from '../library/index.ts';
 import { useSentRecommendations } from './queries.ts';
@@ -33,7 +33,7 @@ function SentItem({ recommendation }: { recommendation: SentRecommendation }): R
       <MemberRow
         member={recipient}
         caption={describeOutcome(recommendation)}
-        trailing={rating ? <StarRating rating={rating} size={14} /> : null}
+        trailing={rating ? <Badge label={`Rated ${rating}`} /> : null}
       />
     </>
   );

@@ -13,6 +13,7 @@ import type { Mailer } from '../../platform/mailer.ts';
 import type { Platform } from '../../platform/platform.ts';
 import { consumeRateLimit, type RateLimit } from '../../platform/rate-limit.ts';
 import { requireKnownMember } from './blocks.ts';
+import { lockMembers } from './pair.ts';
 
 const REPORT_LIMIT: RateLimit = {
   name: 'report',
@@ -53,6 +54,7 @@ export async function createReport(
   }
   await consumeRateLimit(platform, REPORT_LIMIT, reporterId);
   await platform.db.transaction().execute(async (transaction) => {
+    await lockMembers(transaction, [reporterId, report.member_id]);
     await requireKnownMember(transaction, { viewerId: reporterId, otherId: report.member_id });
     const reviewText = await readReviewText(transaction, reporterId, report);
     const { id } = await transaction
