@@ -24,6 +24,7 @@ function MemberStack(): ReactElement {
         <FriendDataRefresher />
         <Stack screenOptions={{ headerShown: false }}>
           <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="roulette" options={{ animation: 'slide_from_bottom' }} />
         </Stack>
         <PendingLinkOpener />
         <PushConnector userId={profile.id} />

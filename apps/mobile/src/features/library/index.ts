@@ -1,5 +1,6 @@
 export { LibraryLinks, type LibraryLink } from './browse/LibraryLinks.tsx';
 export { LibraryScreen } from './browse/LibraryScreen.tsx';
+export { AddToWatchlistButton } from './cards/AddToWatchlistButton.tsx';
 export { TitleCard } from './cards/TitleCard.tsx';
 export { TitleFacts } from './cards/TitleFacts.tsx';
 export { TitleRow } from './cards/TitleRow.tsx';

@@ -17,6 +17,11 @@ export function useLibraryEntry(titleKey: TitleKey): LibraryEntry | undefined {
   return useSyncState((state) => state.entries.get(titleKey));
 }
 
+/** Those of `titleKeys` that are in the library. An edit to any other title causes no render. */
+export function useKeysInLibrary(titleKeys: readonly TitleKey[]): TitleKey[] {
+  return useSyncState(useShallow((state) => titleKeys.filter((key) => state.entries.has(key))));
+}
+
 /** In no particular order. An entry keeps its identity until it changes. */
 export function useLibraryEntries(): LibraryEntry[] {
   const entries = useSyncState((state) => state.entries);

@@ -1,4 +1,10 @@
 import type { ReactElement } from 'react';
+import {
+  RouletteButton,
+  Suggestions,
+  UpcomingReleases,
+  useRefreshDiscover,
+} from '../../../features/discover/index.ts';
 import { FriendFeed, useRefreshFriendData } from '../../../features/friends/index.ts';
 import { ContinueWatching, HomePrompt } from '../../../features/library/index.ts';
 import { FriendsPushPrompt, NotificationBell } from '../../../features/notifications/index.ts';
@@ -11,7 +17,10 @@ import { Screen } from '../../../ui/index.ts';
 export default function HomeRoute(): ReactElement {
   const syncNow = useSyncNow();
   const refreshFriendData = useRefreshFriendData();
-  const refreshHome = (): Promise<unknown> => Promise.all([syncNow(), refreshFriendData()]);
+  const refreshDiscover = useRefreshDiscover();
+  // Suggestions wait for the sync, so that they reflect the latest ratings.
+  const refreshHome = (): Promise<unknown> =>
+    Promise.all([syncNow().then(refreshDiscover), refreshFriendData()]);
   return (
     <Screen
       variant="tab"
@@ -29,6 +38,9 @@ export default function HomeRoute(): ReactElement {
       <ContinueWatching />
       <CurrentlyReading />
       <FriendsPushPrompt />
+      <RouletteButton />
+      <Suggestions />
+      <UpcomingReleases />
       <FriendFeed />
     </Screen>
   );

@@ -1,0 +1,80 @@
+import {
+  listUpcomingReleases,
+  RELEASE_WINDOW_DAYS,
+  type UpcomingTitle,
+} from '@tracker/core/discover';
+import { router } from 'expo-router';
+import { memo, useMemo, type ReactElement } from 'react';
+import {
+  formatRelativeDate,
+  joinDetails,
+  Notice,
+  PosterRow,
+  Section,
+  TITLE_TYPE_DISPLAY,
+} from '../../../ui/index.ts';
+import { useProfile } from '../../account/index.ts';
+import { TitleCard } from '../../library/index.ts';
+import { useLibraryEntries, useToday } from '../../sync/index.ts';
+import { useRegionalReleases } from './queries.ts';
+import { ShelfPlaceholder } from './ShelfPlaceholder.tsx';
+
+const MAX_CARD_COUNT = 24;
+
+// Memoised, because the shelf renders again after every edit to the library.
+const UpcomingCard = memo(function UpcomingCard({ title }: { title: UpcomingTitle }): ReactElement {
+  const dateText = formatRelativeDate(title.release_date, useToday());
+  const caption = joinDetails([dateText, TITLE_TYPE_DISPLAY[title.type].label]);
+  return <TitleCard title={title} caption={caption} />;
+});
+
+function UpcomingShelf(): ReactElement {
+  const query = useRegionalReleases();
+  const { favourite_genres: favouriteGenres } = useProfile();
+  const entries = useLibraryEntries();
+  const today = useToday();
+  const titles = useMemo(() => {
+    const watchlist = entries
+      .filter((entry) => entry.status === 'watchlist')
+      .map((entry) => entry.title);
+    return listUpcomingReleases({
+      regionalTitles: query.data ?? [],
+      watchlist,
+      favouriteGenres,
+      today,
+    });
+  }, [query.data, entries, favouriteGenres, today]);
+
+  if (titles.length === 0 && !query.data) return <ShelfPlaceholder query={query} />;
+  if (titles.length === 0) {
+    const message = `Nothing in your genres in the next ${RELEASE_WINDOW_DAYS} days`;
+    return <Notice icon="calendar-days" message={message} />;
+  }
+  return (
+    <>
+      <PosterRow
+        items={titles.slice(0, MAX_CARD_COUNT)}
+        getKey={(title) => title.id}
+        renderItem={(title) => <UpcomingCard title={title} />}
+      />
+      {query.isLoadingError && <ShelfPlaceholder query={query} />}
+    </>
+  );
+}
+
+export function UpcomingReleases(): ReactElement {
+  const hasFavouriteGenres = useProfile().favourite_genres.length > 0;
+  return (
+    <Section title="Upcoming releases">
+      {hasFavouriteGenres ? (
+        <UpcomingShelf />
+      ) : (
+        <Notice
+          icon="calendar-days"
+          message="See what is coming in the genres you love"
+          action={{ label: 'Choose genres', onPress: () => router.push('/profile/edit') }}
+        />
+      )}
+    </Section>
+  );
+}
