@@ -1,4 +1,5 @@
 import { createTransport } from 'nodemailer';
+import { z } from 'zod';
 
 export interface MailMessage {
   to: string;
@@ -7,11 +8,20 @@ export interface MailMessage {
   text: string;
 }
 
+/** The mail server says that the address is malformed or does not exist. */
+export class InvalidRecipientError extends Error {}
+
 export interface Mailer {
   sendMail(message: MailMessage): Promise<void>;
 }
 
 const SMTP_TIMEOUT_MS = 8_000;
+
+// Other refusals of RCPT TO, such as "relay access denied", are the operator's to fix.
+const invalidRecipientSchema = z.object({
+  command: z.literal('RCPT TO'),
+  response: z.string().regex(/^501|^5\d\d[ -]5\.1\.[123]\b/),
+});
 
 export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
   const transport = createTransport({
@@ -22,7 +32,12 @@ export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
   });
   return {
     async sendMail(message) {
-      await transport.sendMail({ ...message, from });
+      try {
+        await transport.sendMail({ ...message, from });
+      } catch (error) {
+        if (!invalidRecipientSchema.safeParse(error).success) throw error;
+        throw new InvalidRecipientError('The mail server refused the recipient', { cause: error });
+      }
     },
   };
 }

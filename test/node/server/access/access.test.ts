@@ -1,9 +1,9 @@
-import { readdirSync } from 'node:fs';
 import { buildRoutePath } from '@tracker/core/common';
 import { sql } from 'kysely';
 import { afterAll, describe, expect, test } from 'vitest';
 import { startTestServer } from '../../../support/test-server.ts';
 import { ROLES, type AccessRow, type Role } from './access-row.ts';
+import { ACCESS_ROWS } from './access-rows.ts';
 import {
   addPrivateEntries,
   createScenario,
@@ -15,13 +15,7 @@ import {
 const server = await startTestServer();
 afterAll(() => server.stop());
 
-const rowsDirectory = new URL('./rows/', import.meta.url);
-const rowModules: { rows: AccessRow[] }[] = await Promise.all(
-  readdirSync(rowsDirectory).map((fileName) => import(new URL(fileName, rowsDirectory).pathname)),
-);
-const cases = rowModules
-  .flatMap(({ rows }) => rows)
-  .map((row) => [`${row.route.method} ${row.route.path}`, row] as const);
+const cases = ACCESS_ROWS.map((row) => [`${row.route.method} ${row.route.path}`, row] as const);
 const readCases = cases.filter(([, row]) => row.route.method === 'GET');
 
 // Another member's request or recommendation rightly adds a notification and raises the inbox version.

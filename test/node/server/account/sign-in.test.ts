@@ -198,3 +198,8 @@ describe('when sending mail fails', () => {
     expect((await client.signIn(email)).status).toBe(200);
   });
 });
+
+test('an address that the mail server rejects as malformed is an error in the email field', async () => {
+  const { status, body } = await createSignInClient(server).requestCode('reader@host-.example.org');
+  expect([status, body.error.field]).toEqual([400, 'email']);
+});

@@ -6,7 +6,7 @@ import {
 } from '@tracker/core/account';
 import { ApiError, DAY_MS, MINUTE_MS } from '@tracker/core/common';
 import { computeSha256 } from '../../platform/hash.ts';
-import type { Mailer, MailMessage } from '../../platform/mailer.ts';
+import { InvalidRecipientError, type Mailer, type MailMessage } from '../../platform/mailer.ts';
 import type { Platform } from '../../platform/platform.ts';
 import { consumeRateLimit, refundRateLimit, type RateLimit } from '../../platform/rate-limit.ts';
 
@@ -62,9 +62,12 @@ export async function sendSignInCode(
   try {
     await mailer.sendMail(createCodeMessage(email, code));
   } catch (error) {
-    platform.logger.warn({ err: error }, 'Sending a sign-in code failed');
     // An unsent code is never stored, so the refund allows no further guess.
     await refundAddressLimits(platform, email);
+    if (error instanceof InvalidRecipientError) {
+      throw new ApiError('invalid_input', 'This address cannot receive e-mail', 'email');
+    }
+    platform.logger.warn({ err: error }, 'Sending a sign-in code failed');
     throw new ApiError('unavailable', SIGN_IN_UNAVAILABLE_MESSAGE);
   }
 

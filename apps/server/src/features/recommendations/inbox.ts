@@ -139,7 +139,7 @@ function updateReceived(
       .where('id', 'in', ids)
       .returning('id')
       .execute();
-    await raiseInboxVersion(transaction, [viewerId]);
+    if (rows.length > 0) await raiseInboxVersion(transaction, [viewerId]);
     return rows.length;
   });
 }
