@@ -22,17 +22,18 @@ export async function startServerProcess(environment: Record<string, string>) {
   const url = `http://127.0.0.1:${port}`;
   const child = spawn(process.execPath, [SERVER_BUNDLE], {
     env: { ...process.env, ...environment, HOST: '127.0.0.1', PORT: port, PUBLIC_URL: url },
-    stdio: ['ignore', 'pipe', 'inherit'],
+    stdio: ['ignore', 'pipe', 'pipe'],
   });
   const exit = once(child, 'close');
   const logLines: string[] = [];
+  createInterface(child.stderr).on('line', (line) => logLines.push(line));
 
   await new Promise<void>((resolve, reject) => {
     createInterface(child.stdout).on('line', (line) => {
       logLines.push(line);
       if (line.includes('Server listening')) resolve();
     });
-    child.once('exit', (exitCode) => {
+    child.once('close', (exitCode) => {
       reject(new Error(`The server exited with code ${exitCode}:\n${logLines.join('\n')}`));
     });
   });
