@@ -13,8 +13,25 @@ const LOCAL_HTTP_EXCEPTIONS = {
   'fc00::/7': ALLOW_HTTP,
 };
 
+// Expo's template and libraries declare these for features that the app does not use.
+const UNUSED_ANDROID_PERMISSIONS = [
+  'android.permission.ACCESS_WIFI_STATE',
+  'android.permission.RECEIVE_BOOT_COMPLETED',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.USE_BIOMETRIC',
+  'android.permission.USE_FINGERPRINT',
+];
+
 const appId = process.env.APP_ID ?? 'org.example.moviebooktracker';
 const easProjectId = process.env.EAS_PROJECT_ID;
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+if (process.env.EAS_BUILD && !apiUrl) {
+  throw new Error('Setting EXPO_PUBLIC_API_URL is required in a phone build');
+}
+
+// A phone opens an invite link in the app only if the server names the app's id over https.
+const inviteHost =
+  process.env.APP_ID && apiUrl?.startsWith('https://') ? new URL(apiUrl).hostname : undefined;
 
 const config: ExpoConfig = {
   name: 'Movie Book Tracker',
@@ -25,7 +42,10 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   ios: {
     bundleIdentifier: appId,
+    appleTeamId: process.env.APPLE_TEAM_ID,
+    associatedDomains: inviteHost ? [`applinks:${inviteHost}`] : undefined,
     supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
     infoPlist: {
       NSLocalNetworkUsageDescription:
         'The app connects to your Plex, Jellyfin or Xtream server to see which titles it holds.',
@@ -38,6 +58,20 @@ const config: ExpoConfig = {
   },
   android: {
     package: appId,
+    googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
+    // Restored secrets could not be decrypted, and the server already holds the library.
+    allowBackup: false,
+    blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
+    intentFilters: inviteHost
+      ? [
+          {
+            action: 'VIEW',
+            autoVerify: true,
+            category: ['BROWSABLE', 'DEFAULT'],
+            data: { scheme: 'https', host: inviteHost, pathPrefix: '/member/' },
+          },
+        ]
+      : [],
     adaptiveIcon: {
       foregroundImage: './assets/icon-foreground.png',
       backgroundColor: ICON_BACKGROUND,
@@ -46,6 +80,8 @@ const config: ExpoConfig = {
   web: { output: 'single' },
   plugins: [
     'expo-router',
+    // Also excludes secrets from Android's device-to-device transfer, which ignores allowBackup.
+    ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-image-picker',
       {
