@@ -1,10 +1,14 @@
 import type { Profile } from '@tracker/core/account';
-import type { TitleKey } from '@tracker/core/catalogue';
+import type { Genre, TitleKey } from '@tracker/core/catalogue';
 import { MIN_LIKED_RATING, type LikedTitle } from '@tracker/core/discover';
 import type { Status } from '@tracker/core/library';
 import { sql, type AliasableExpression, type NotNull } from 'kysely';
 import { selectFriendEntries, type SharedEntry } from '../../platform/access.ts';
 import type { Database } from '../../platform/database/connection.ts';
+import { executePrepared } from '../../platform/database/prepared.ts';
+
+/** As JSON, which pg parses natively. It parses an array in JavaScript. */
+export const GENRES_COLUMN = sql<Genre[]>`to_json(titles.genres)`.as('genres');
 
 /** The entries of one member's library. */
 export type EntriesQuery = AliasableExpression<
@@ -41,17 +45,18 @@ export async function readLibrarySummary(
   db: Database,
   entries: EntriesQuery,
 ): Promise<LibrarySummary> {
+  const statusQuery = db.selectFrom(entries.as('entries')).select(['title_key', 'status']);
+  const likedQuery = db
+    .selectFrom(entries.as('entries'))
+    .innerJoin('titles', 'titles.key', 'entries.title_key')
+    .select(['titles.key as id', GENRES_COLUMN, 'rating'])
+    .where('rating', '>=', MIN_LIKED_RATING)
+    .orderBy(sql`coalesce(finished_at, added_at)`, 'desc')
+    .orderBy('titles.key')
+    .$narrowType<{ rating: NotNull }>();
   const [statusRows, likedTitles] = await Promise.all([
-    db.selectFrom(entries.as('entries')).select(['title_key', 'status']).execute(),
-    db
-      .selectFrom(entries.as('entries'))
-      .innerJoin('titles', 'titles.key', 'entries.title_key')
-      .select(['titles.key as id', 'genres', 'rating'])
-      .where('rating', '>=', MIN_LIKED_RATING)
-      .orderBy(sql`coalesce(finished_at, added_at)`, 'desc')
-      .orderBy('titles.key')
-      .$narrowType<{ rating: NotNull }>()
-      .execute(),
+    executePrepared(db, statusQuery.compile()),
+    executePrepared(db, likedQuery.compile()),
   ]);
   const statusesByKey = new Map(statusRows.map((row) => [row.title_key, row.status]));
   return { statusesByKey, likedTitles };

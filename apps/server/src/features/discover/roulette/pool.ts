@@ -14,8 +14,10 @@ import {
 import { sql } from 'kysely';
 import { createNotFoundError, requireFriend } from '../../../platform/access.ts';
 import type { Database } from '../../../platform/database/connection.ts';
+import { executePrepared } from '../../../platform/database/prepared.ts';
 import type { Catalogue } from '../../catalogue/index.ts';
 import {
+  GENRES_COLUMN,
   readLibrarySummary,
   selectEntriesOfFriend,
   selectOwnEntries,
@@ -30,7 +32,7 @@ const POOL_TITLE_COLUMNS = [
   'titles.key as id',
   'titles.type',
   'titles.year',
-  'titles.genres',
+  GENRES_COLUMN,
   'titles.runtime_min',
   'titles.release_date',
 ] as const;
@@ -45,12 +47,13 @@ export interface PoolContext {
 type GroupMember = Participant & LibrarySummary & { entries: EntriesQuery };
 
 function readWatchlist(db: Database, entries: EntriesQuery): Promise<PoolTitle[]> {
-  return db
+  const query = db
     .selectFrom(entries.as('entries'))
     .innerJoin('titles', 'titles.key', 'entries.title_key')
     .select(POOL_TITLE_COLUMNS)
     .where('status', '=', 'watchlist')
-    .execute();
+    .where('title_key', 'not like', 'book:%');
+  return executePrepared(db, query.compile());
 }
 
 async function readListTitles({ db, hostId }: PoolContext, listId: string): Promise<PoolTitle[]> {

@@ -10,6 +10,7 @@ import {
 import { sql } from 'kysely';
 import { selectFriendEntries } from '../../../platform/access.ts';
 import type { Database } from '../../../platform/database/connection.ts';
+import { executePrepared } from '../../../platform/database/prepared.ts';
 import type { Member } from '../../../platform/http/router.ts';
 import type { Platform } from '../../../platform/platform.ts';
 import { readLibrarySummary, selectOwnEntries } from '../member-queries.ts';
@@ -19,10 +20,9 @@ function readFriendLikes(
   db: Database,
   userId: string,
 ): Promise<(FriendLikes & { friend_ids: string[] })[]> {
-  // JSON, because pg parses it several times faster than an array.
   const friendIds = sql<string[]>`
     to_json((array_agg(user_id order by rating desc))[1:${sql.lit(MAX_NAMED_FRIEND_COUNT)}])`;
-  return db
+  const query = db
     .selectFrom(selectFriendEntries(db, userId).as('entries'))
     .select(({ fn }) => [
       'title_key',
@@ -31,8 +31,8 @@ function readFriendLikes(
       friendIds.as('friend_ids'),
     ])
     .where('rating', '>=', MIN_LIKED_RATING)
-    .groupBy('title_key')
-    .execute();
+    .groupBy('title_key');
+  return executePrepared(db, query.compile());
 }
 
 export async function computeMemberSuggestions(

@@ -1,4 +1,4 @@
-import type { TitleSummary } from '@tracker/core/catalogue';
+import type { TitleKey } from '@tracker/core/catalogue';
 import { HOUR_MS } from '@tracker/core/common';
 import type { Suggestion, SuggestionSources } from '@tracker/core/discover';
 import { uniq } from 'es-toolkit';
@@ -40,23 +40,20 @@ async function recomputeSuggestions(
   sources: SuggestionSources,
   members: RefreshedMember[],
 ): Promise<void> {
-  const titles: TitleSummary[] = [];
+  const keysWithoutRuntime = new Set<TitleKey>();
   for (const member of members) {
     const suggestions = await computeMemberSuggestions(platform, sources, member);
     await replaceSuggestions(platform, member.id, suggestions);
-    titles.push(...suggestions.map(({ title }) => title));
+    for (const { title } of suggestions) {
+      if (title.type !== 'book' && title.runtime_min === null) keysWithoutRuntime.add(title.id);
+    }
   }
-  await enqueueRuntimeFetch(platform.db, titles);
-}
-
-/** A catalogue list has no runtimes, and the roulette's runtime limit needs them. */
-async function enqueueRuntimeFetch(db: Database, titles: TitleSummary[]): Promise<void> {
-  const incompleteTitles = titles.filter(
-    (title) => title.type !== 'book' && title.runtime_min === null,
-  );
-  if (incompleteTitles.length === 0) return;
-  const payload = { title_keys: uniq(incompleteTitles.map((title) => title.id)) };
-  await enqueueJob(db, fetchTitleDetailsJob, payload, { priority: BACKGROUND_JOB_PRIORITY });
+  // A catalogue list has no runtimes, and the roulette's runtime limit needs them.
+  if (keysWithoutRuntime.size === 0) return;
+  const payload = { title_keys: [...keysWithoutRuntime] };
+  await enqueueJob(platform.db, fetchTitleDetailsJob, payload, {
+    priority: BACKGROUND_JOB_PRIORITY,
+  });
 }
 
 function listDueMembers({ db, getNow }: Platform, afterId: string): Promise<RefreshedMember[]> {

@@ -5,6 +5,7 @@ import { sql } from 'kysely';
 import { selectSuggestionFriends } from '../../../platform/access.ts';
 import type { Database } from '../../../platform/database/connection.ts';
 import { executePrepared } from '../../../platform/database/prepared.ts';
+import type { Tables } from '../../../platform/database/tables/index.ts';
 import type { Platform } from '../../../platform/platform.ts';
 import { TITLE_SUMMARY_COLUMNS } from '../../catalogue/index.ts';
 
@@ -77,6 +78,21 @@ async function lockExistingMembers(transaction: Database, userIds: string[]): Pr
   return new Set(rows.map((row) => row.id));
 }
 
+/** The rows travel as one JSON parameter, so the statement can be prepared. */
+async function replaceRows<Table extends 'suggestions' | 'suggestion_friends'>(
+  transaction: Database,
+  tableName: Table,
+  userId: string,
+  rows: Tables[Table][],
+): Promise<void> {
+  const table = sql.table(tableName);
+  const insertion = sql`
+    insert into ${table}
+    select * from json_populate_recordset(null::${table}, ${JSON.stringify(rows)})`;
+  await sql`delete from ${table} where user_id = ${userId}`.execute(transaction);
+  await executePrepared(transaction, insertion.compile(transaction));
+}
+
 export function replaceSuggestions(
   { db, getNow }: Platform,
   userId: string,
@@ -105,12 +121,8 @@ export function replaceSuggestions(
     // The scheduled job and a refresh can replace one member's rows at the same time.
     const lockName = `suggestions:${userId}`;
     await sql`select pg_advisory_xact_lock(hashtextextended(${lockName}, 0))`.execute(transaction);
-    await transaction.deleteFrom('suggestions').where('user_id', '=', userId).execute();
-    await transaction.deleteFrom('suggestion_friends').where('user_id', '=', userId).execute();
-    if (rows.length > 0) await transaction.insertInto('suggestions').values(rows).execute();
-    if (friendRows.length > 0) {
-      await transaction.insertInto('suggestion_friends').values(friendRows).execute();
-    }
+    await replaceRows(transaction, 'suggestions', userId, rows);
+    await replaceRows(transaction, 'suggestion_friends', userId, friendRows);
   });
 }
 
