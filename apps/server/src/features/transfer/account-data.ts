@@ -45,6 +45,16 @@ export async function readAccountData(
       .execute(),
     notification_settings: await readNotificationSettings(db, userId),
     calendar_feed_created_at: await readFeedCreationTime(db, userId),
+    dismissed_suggestions: await db
+      .selectFrom('dismissed_suggestions')
+      .select('title_key')
+      .where('user_id', '=', userId)
+      .execute(),
+    roulette_spins: await db
+      .selectFrom('roulette_spins')
+      .select(['title_key', 'spun_at'])
+      .where('user_id', '=', userId)
+      .execute(),
     server_links: await listServerLinks(platform, userId),
     imports: await listImports(db, userId),
   };
