@@ -24,7 +24,7 @@ const KIND_DESCRIPTIONS: Record<NotificationKind, string> = {
 const SECTIONS = [
   {
     title: 'Friends',
-    subtitle: 'Requests and recommendations always reach the Friends tab',
+    subtitle: 'The Friends tab shows these either way',
     kinds: SOCIAL_KINDS,
   },
   {
