@@ -1,0 +1,80 @@
+import { isInLibrary, type MemberRecord, type TitleRecord } from '@tracker/core/library';
+import { createExportArchive, createExportRoute, readImportFiles } from '@tracker/core/transfer';
+import fc from 'fast-check';
+import { afterAll, expect, test } from 'vitest';
+import { SAMPLE_KEYS } from '../../../../dev/sample-catalogue/index.ts';
+import {
+  getMemberValues,
+  getTitleValues,
+} from '../../../../packages/core/src/transfer/library-values.ts';
+import { createFriendship } from '../../../support/friends.ts';
+import { runImport } from '../../../support/imports.ts';
+import { pullLibrary, pushPatches } from '../../../support/library.ts';
+import { saveLink } from '../../../support/media-servers.ts';
+import type { TestMember } from '../../../support/members.ts';
+import { memberRecords, titleRecords } from '../../../support/record-arbitraries.ts';
+import { startTestServer } from '../../../support/test-server.ts';
+
+const server = await startTestServer();
+afterAll(() => server.stop());
+
+const KEY_OUTSIDE_CATALOGUE = 'film:2';
+const TITLE_KEYS = [
+  SAMPLE_KEYS.duneFilm,
+  SAMPLE_KEYS.twoSeasonSeries,
+  SAMPLE_KEYS.duneBook,
+  KEY_OUTSIDE_CATALOGUE,
+];
+
+const libraries: fc.Arbitrary<{ records: TitleRecord[]; memberRecord: MemberRecord }> = fc.record({
+  records: fc.tuple(
+    ...TITLE_KEYS.map((key) => titleRecords.map((record) => ({ ...record, title_key: key }))),
+  ),
+  memberRecord: fc
+    .tuple(memberRecords, fc.shuffledSubarray(TITLE_KEYS))
+    .map(([record, topTen]) => ({ ...record, top_ten: { value: topTen, stamp: 1 } })),
+});
+
+/** Every value that a newly installed app would show. */
+async function pullValues(member: TestMember) {
+  const { records, memberRecord } = await pullLibrary(member);
+  const { top_ten, ...memberValues } = getMemberValues(memberRecord);
+  return {
+    ...memberValues,
+    topTen: top_ten.filter((titleKey) => isInLibrary(records.get(titleKey))),
+    titles: TITLE_KEYS.map((key) => getTitleValues(records.get(key) ?? { title_key: key })),
+  };
+}
+
+test('export, then import into a new account, gives the same library', async () => {
+  await fc.assert(
+    fc.asyncProperty(libraries, async ({ records, memberRecord }) => {
+      const [exporter, importer] = [await server.createMember(), await server.createMember()];
+      await pushPatches(exporter, [
+        { member: memberRecord },
+        ...records.map((title) => ({ title })),
+      ]);
+      const archive = createExportArchive(await exporter.api.callRoute(createExportRoute, {}));
+      const content = await readImportFiles([archive], 'UTC');
+      await runImport(server, importer, content, { is_list_sharing_restored: true });
+      expect(await pullValues(importer)).toEqual(await pullValues(exporter));
+    }),
+    { numRuns: 20 },
+  );
+});
+
+test("the export holds the member's account data, and no friend's e-mail address", async () => {
+  const [member, friend] = [await server.createMember(), await server.createMember()];
+  await createFriendship(member, friend);
+  await saveLink(member, { name: 'Attic' });
+  const document = await member.api.callRoute(createExportRoute, {});
+  expect(document).toMatchObject({
+    profile: { handle: member.handle },
+    account_data: {
+      account: { email: member.email },
+      friends: [{ handle: friend.handle }],
+      server_links: [{ name: 'Attic' }],
+    },
+  });
+  expect(JSON.stringify(document)).not.toContain(friend.email);
+});
