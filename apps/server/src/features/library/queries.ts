@@ -62,6 +62,8 @@ interface SnapshotRow {
 }
 
 // Each key is looked up in a subquery of its own, so no plan can scan the whole library.
+// It compares with profiles.id, not $1: for a member whom the statistics lack, as after a first
+// import, the planner would expect one row and filter the (user_id, version) index for every key.
 function createSnapshotSql(titleKeysSql: string, memberRecordSql: string): string {
   return `select
     time_zone,
@@ -71,7 +73,7 @@ function createSnapshotSql(titleKeysSql: string, memberRecordSql: string): strin
       select json_agg(json_build_array(
         scope.key,
         (select json_build_array(${TITLE_RECORD_SQL}, title_version)
-          from entries where user_id = $1 and title_key = scope.key),
+          from entries where user_id = profiles.id and title_key = scope.key),
         (select schedule from titles where titles.key = scope.key and has_details)
       ))
       from ${titleKeysSql} as scope (key)
