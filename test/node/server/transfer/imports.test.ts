@@ -189,7 +189,7 @@ describe('undo', () => {
   });
 
   test('stops a batch that is waiting for the catalogue', async () => {
-    const id = await startImport(member, { items: [createFilmItem('Casablanca', null)] });
+    const id = await startImport(member, { items: [createFilmItem('1917', 2019)] });
     server.tmdb.reset();
     const releaseRequests = server.tmdb.holdRequests();
     const jobs = server.runQueuedJobs();

@@ -65,7 +65,7 @@ test.each<[string, Partial<ImportItem>, string]>([
   ],
   ['title and year', { title: 'DUNE', year: 1984 }, 'film:2'],
   ['a year that is off by one', { title: 'Dune', year: 2020 }, 'film:1'],
-  ['an original title that no other film has', { title: '기생충' }, 'film:5'],
+  ['an original title', { title: '기생충', year: 2019 }, 'film:5'],
   [
     'a mini-series listed as a film',
     { title: 'Chernobyl', year: 2019, is_type_uncertain: true },
@@ -87,6 +87,7 @@ test.each<[string, Partial<ImportItem>, string]>([
 
 test.each<[string, Partial<ImportItem>, string[]]>([
   ['two films of one name and year', { title: 'Lost Country', year: 2023 }, ['film:3', 'film:4']],
+  ['a title without a year', { title: 'Parasite' }, ['film:5']],
   ['remakes without a year', { title: 'Dune' }, ['film:1', 'film:2']],
   ['a year that is off by two', { title: 'Parasite', year: 2017 }, ['film:5']],
   [

@@ -43,6 +43,11 @@ export async function readAccountData(
       .select(['reason', 'details', 'title_key', 'created_at'])
       .where('reporter_id', '=', userId)
       .execute(),
+    notifications: await db
+      .selectFrom('notifications')
+      .select(['kind', 'title_key', 'read', 'created_at'])
+      .where('user_id', '=', userId)
+      .execute(),
     notification_settings: await readNotificationSettings(db, userId),
     calendar_feed_created_at: await readFeedCreationTime(db, userId),
     dismissed_suggestions: await db

@@ -69,7 +69,6 @@ export function undoImport(platform: Platform, userId: string, importId: number)
     const titleKeys = await listMatchedKeys(db, importId);
     await db.deleteFrom('imports').where('id', '=', importId).execute();
 
-    const matchedKeys = new Set(titleKeys);
     const titlesByKey = await readTrackedTitles(db, titleKeys);
     const remainingItemsByKey = await readRemainingItems(db, userId, titleKeys);
     const remainingValues = await readRemainingValues(db, userId);
@@ -77,7 +76,6 @@ export function undoImport(platform: Platform, userId: string, importId: number)
     await rewriteLibrary(lockedPlatform, userId, ({ records: storedRecords, memberRecord }) => {
       const records = storedRecords.map((record) => {
         const titleKey = record.title_key;
-        if (!matchedKeys.has(titleKey)) return record;
         const schedule = titlesByKey.get(titleKey)?.schedule ?? [];
         const target = { title: { type: getTitleType(titleKey), schedule }, record, memberRecord };
         return undoTitleImport(importId, target, remainingItemsByKey[titleKey] ?? []);

@@ -16,6 +16,7 @@ import { listServerLinks } from '../media-servers/index.ts';
 import {
   addStoredBytes,
   countJsonBytes,
+  createImportContext,
   insertItems,
   runWithImportLock,
   updateItemRows,
@@ -74,7 +75,7 @@ export function setWatchedState(
       return;
     }
     const now = new Date(platform.getNow());
-    await db
+    const importRow = await db
       .insertInto('imports')
       .values({
         ...changes,
@@ -89,6 +90,14 @@ export function setWatchedState(
         created_at: now,
       })
       .onConflict((conflict) => conflict.column('link_id').doUpdateSet(changes))
+      .returningAll()
+      .executeTakeFirstOrThrow();
+    // Titles that still await review follow the latest privacy choice.
+    await db
+      .updateTable('import_items')
+      .set({ context: JSON.stringify(createImportContext(importRow, now.getTime())) })
+      .where('import_id', '=', importRow.id)
+      .where('title_key', 'is', null)
       .execute();
   });
 }

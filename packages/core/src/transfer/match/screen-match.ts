@@ -28,7 +28,7 @@ export function filterNamesakes<Candidate extends MatchCandidate>(
   );
 }
 
-/** The films or series with the item's name and, if it has a year, one within `yearTolerance`. */
+/** The films or series with the item's name and a year within `yearTolerance`. None without a year. */
 export function filterScreenMatches(
   item: ImportItem,
   candidates: MatchCandidate[],
@@ -36,6 +36,6 @@ export function filterScreenMatches(
 ): MatchCandidate[] {
   return filterNamesakes(candidates, listItemNames(item)).filter(
     ({ year }) =>
-      item.year === null || (year !== null && Math.abs(year - item.year) <= yearTolerance),
+      item.year !== null && year !== null && Math.abs(year - item.year) <= yearTolerance,
   );
 }

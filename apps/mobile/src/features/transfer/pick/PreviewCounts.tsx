@@ -36,26 +36,26 @@ export function PreviewCounts({ summary }: { summary: ImportSummary }): ReactEle
     [summary.reviews, 'review'],
     [summary.lists, 'list'],
   ];
+  const shownFigures = figures.filter(([count]) => count > 0);
+  const figureStyle = shownFigures.length % 2 === 0 ? styles.halfWidth : styles.thirdWidth;
   const statuses = describeStatuses(summary);
   return (
     <Card>
       <Row gap="md" isWrapping>
-        {figures
-          .filter(([count]) => count > 0)
-          .map(([count, noun]) => (
-            <Column
-              key={noun}
-              accessible
-              role="group"
-              aria-label={formatCount(count, noun)}
-              style={styles.figure}
-            >
-              <Text variant="display">{formatNumber(count)}</Text>
-              <Text variant="label" color="textMuted">
-                {count === 1 ? noun : `${noun}s`}
-              </Text>
-            </Column>
-          ))}
+        {shownFigures.map(([count, noun]) => (
+          <Column
+            key={noun}
+            accessible
+            role="group"
+            aria-label={formatCount(count, noun)}
+            style={figureStyle}
+          >
+            <Text variant="display">{formatNumber(count)}</Text>
+            <Text variant="label" color="textMuted">
+              {count === 1 ? noun : `${noun}s`}
+            </Text>
+          </Column>
+        ))}
       </Row>
       <Divider />
       <Text variant="caption" color="textMuted">
@@ -66,4 +66,7 @@ export function PreviewCounts({ summary }: { summary: ImportSummary }): ReactEle
   );
 }
 
-const styles = StyleSheet.create({ figure: { minWidth: '30%' } });
+const styles = StyleSheet.create({
+  halfWidth: { minWidth: '45%' },
+  thirdWidth: { minWidth: '29%' },
+});

@@ -44,11 +44,7 @@ export function PreviewOptions(props: PreviewOptionsProps): ReactElement {
       <Card variant="rows">
         <SwitchRow
           label="Keep new titles private"
-          subtitle={
-            options.are_new_entries_private
-              ? 'Only you will see them'
-              : 'Friends will see them on your profile, but not in their feed'
-          }
+          subtitle="Otherwise friends see them on your profile, though not in their feed"
           isChecked={options.are_new_entries_private}
           onChange={(isChecked) => onChange({ are_new_entries_private: isChecked })}
         />

@@ -43,7 +43,7 @@ function EnableDialog({ link, onCancel, onEnabled }: EnableDialogProps): ReactEl
     >
       <SwitchRow
         label="Keep new titles private"
-        subtitle={isPrivate ? 'Only you will see them' : 'Friends will see them on your profile'}
+        subtitle="Otherwise friends see them on your profile"
         isChecked={isPrivate}
         onChange={setIsPrivate}
       />

@@ -8,7 +8,7 @@ import { applyPatches, readLibrary } from '../../library/index.ts';
 import { updateItemRows, type ItemRow } from '../import-rows.ts';
 import type { Match, MatchResult } from '../matching/match-result.ts';
 
-/** About six hours of retries, after which the member can search for the title. */
+/** After this many failures an item goes to review, where the member can search for its title. */
 const MAX_ATTEMPT_COUNT = 75;
 
 export interface MatchAttempt {
