@@ -71,7 +71,7 @@ export function createEditor(library: LocalLibrary, options: EditorOptions): Lib
     const edit = action(context);
     if (!queueEdit(edit, context.stamp, context.title)) return noop;
     return () => {
-      editTitle(title, ({ stamp }) => createUndoEdit(context, edit, stamp));
+      editTitle(title, (currentContext) => createUndoEdit(context, edit, currentContext));
     };
   }
 
@@ -80,7 +80,7 @@ export function createEditor(library: LocalLibrary, options: EditorOptions): Lib
     const edit = action(context);
     if (!queueEdit(edit, context.stamp)) return noop;
     return () => {
-      editMember(({ stamp }) => createUndoEdit(context, edit, stamp));
+      editMember((currentContext) => createUndoEdit(context, edit, currentContext));
     };
   }
 

@@ -68,9 +68,12 @@ export function clearRating(context: TitleActionContext): Edit {
 export function setComment(context: TitleActionContext, comment: EntryComment): Edit {
   const { stamp } = context;
   const text = removeUnstorableCharacters(comment.text).trim();
-  return text === ''
-    ? createTitleEdit(context, { comment: { value: null, stamp } })
-    : createEntryEdit(context, { comment: { value: { ...comment, text }, stamp } });
+  if (text !== '') {
+    return createEntryEdit(context, { comment: { value: { ...comment, text }, stamp } });
+  }
+  // Clearing an absent comment would erase one that this device has not received yet.
+  if (!context.record.comment?.value) return {};
+  return createTitleEdit(context, { comment: { value: null, stamp } });
 }
 
 export function setPrivacy(context: TitleActionContext, isPrivate: boolean): Edit {
@@ -78,7 +81,9 @@ export function setPrivacy(context: TitleActionContext, isPrivate: boolean): Edi
 }
 
 export function removeEntry(context: TitleActionContext): Edit {
-  const { title, topTen, stamp } = context;
+  const { title, memberRecord, stamp } = context;
+  // `context.topTen` lacks the titles whose records have not been pulled yet.
+  const topTen = memberRecord.top_ten?.value ?? [];
   const edit = createTitleEdit(context, { removed_at: stamp });
   if (!topTen.includes(title.id)) return edit;
   const remainingKeys = topTen.filter((titleKey) => titleKey !== title.id);

@@ -1,36 +1,61 @@
+import { isEqual, omit } from 'es-toolkit';
 import type { Edit } from './action.ts';
 import type { CellCombiner } from './cell.ts';
 import { combineMemberCells, type MemberRecord } from './member-record.ts';
 import { combineTitleCells, isInLibrary, type TitleRecord } from './title-record.ts';
 
-/** The records as they were before the edit. `record` is absent for a member action. */
-export interface RecordsBeforeEdit {
+/** The part of an action's context that an undo needs. `record` is absent for a member action. */
+export interface UndoContext {
   record?: TitleRecord;
   memberRecord: MemberRecord;
+  stamp: number;
 }
+
+const omitCell: CellCombiner = () => undefined;
+
+// These compare values and not stamps, because an unsent edit can be restamped.
+const pickEqualValue: CellCombiner = (left, right) =>
+  isEqual(left?.value, right?.value) ? left : undefined;
+const pickOtherValue: CellCombiner = (left, right) =>
+  left?.value === null || isEqual(left?.value, right?.value) ? undefined : left;
 
 function createCellReverter(stamp: number): CellCombiner {
   return (previous, patched) => patched && { value: previous?.value ?? null, stamp };
 }
 
-function revertTitlePatch(previous: TitleRecord, patch: TitleRecord, stamp: number): TitleRecord {
+/** Whether a removal of `record` would delete a value that `patch` did not write. */
+function hasOtherValues(record: TitleRecord, patch: TitleRecord): boolean {
+  const otherCells = combineTitleCells(record, patch, pickOtherValue, omitCell);
+  return Object.keys(omit(otherCells, ['title_key'])).length > 0;
+}
+
+function revertTitlePatch(
+  previous: TitleRecord,
+  patch: TitleRecord,
+  current: TitleRecord,
+  stamp: number,
+): TitleRecord {
   const revertCell = createCellReverter(stamp);
   if (patch.removed_at) {
     const restoreCell: CellCombiner = (cell) => cell && { value: cell.value, stamp };
     return combineTitleCells(previous, patch, restoreCell, revertCell);
   }
-  if (isInLibrary(patch) && !isInLibrary(previous)) {
-    const omitCell: CellCombiner = () => undefined;
+  if (isInLibrary(patch) && !isInLibrary(previous) && !hasOtherValues(current, patch)) {
     return { ...combineTitleCells(previous, patch, omitCell, revertCell), removed_at: stamp };
   }
-  return combineTitleCells(previous, patch, revertCell);
+  const unchangedCells = omit(combineTitleCells(patch, current, pickEqualValue), ['added_at']);
+  return combineTitleCells(previous, unchangedCells, revertCell);
 }
 
-/** A new edit, at `stamp`, that restores the previous value of every cell that `edit` changed. */
-export function createUndoEdit(before: RecordsBeforeEdit, edit: Edit, stamp: number): Edit {
+/**
+ * A new edit that restores the cells of `edit` to their values in `before`. Title cells that a
+ * later edit or another device has written stay, and keep their entry in the library.
+ */
+export function createUndoEdit(before: UndoContext, edit: Edit, current: UndoContext): Edit {
+  const { stamp } = current;
   const undoEdit: Edit = {};
-  if (edit.titlePatch && before.record) {
-    undoEdit.titlePatch = revertTitlePatch(before.record, edit.titlePatch, stamp);
+  if (edit.titlePatch && before.record && current.record) {
+    undoEdit.titlePatch = revertTitlePatch(before.record, edit.titlePatch, current.record, stamp);
   }
   if (edit.memberPatch) {
     const revertCell = createCellReverter(stamp);

@@ -95,7 +95,10 @@ export function createTestLibrary(timeZone = 'UTC') {
       };
       const edit = action(context, ...actionArguments);
       applyEdit(edit);
-      return () => applyEdit(createUndoEdit(context, edit, ++stamp));
+      return () =>
+        applyEdit(
+          createUndoEdit(context, edit, { record: getRecord(title), memberRecord, stamp: ++stamp }),
+        );
     },
   };
 }

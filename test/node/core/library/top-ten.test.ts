@@ -78,3 +78,15 @@ test.each([
     expect(library.listTopTen()).toEqual(createKeys(...expectedIds));
   },
 );
+
+test('removing an entry keeps the Top 10 items whose records have not been pulled yet', () => {
+  const library = createTestLibrary();
+  const [pulledFilm, unpulledFilm] = [createTitle('film:1'), createTitle('film:2')];
+  library.runAction(pulledFilm, addToLibrary);
+  library.applyEdit({
+    memberPatch: { top_ten: { value: [pulledFilm.id, unpulledFilm.id], stamp: 1 } },
+  });
+  library.runAction(pulledFilm, removeEntry);
+  library.runAction(unpulledFilm, addToLibrary);
+  expect(library.listTopTen()).toEqual([unpulledFilm.id]);
+});

@@ -24,6 +24,26 @@ test('undoing the first add takes the title out of the library', () => {
   expect(isInLibrary(library.getRecord(film))).toBe(false);
 });
 
+test('undoing the first add keeps an entry that was edited since', () => {
+  const library = createTestLibrary();
+  const undoRating = library.runAction(film, setRating, 8);
+  library.runAction(film, setComment, { text: 'Slow start', is_spoiler: false });
+  undoRating();
+  expect(library.getEntry(film)).toMatchObject({
+    status: 'watchlist',
+    rating: null,
+    record: { added_at: { value: NOW }, comment: { value: { text: 'Slow start' } } },
+  });
+});
+
+test('an undo keeps a later edit of the same field', () => {
+  const library = createTestLibrary();
+  const undoStatus = library.runAction(series, setStatus, 'watchlist');
+  library.runAction(series, markEpisode, { season: 1, episode: 1 });
+  undoStatus();
+  expect(library.getEntry(series).status).toBe('in_progress');
+});
+
 test('undoing a bulk mark keeps the earlier marks', () => {
   const library = createTestLibrary();
   library.runAction(series, markEpisode, { season: 1, episode: 2 });
