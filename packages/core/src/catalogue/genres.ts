@@ -33,3 +33,10 @@ export type Genre = z.infer<typeof genreSchema>;
 export function getGenreLabel(genre: Genre): string {
   return genre === 'SF' ? 'Science fiction' : genre;
 }
+
+/** Matches a genre's name or label, in any letter case. */
+export function findGenre(name: string): Genre | undefined {
+  return GENRES.find((genre) =>
+    [genre, getGenreLabel(genre)].some((known) => known.toLowerCase() === name.toLowerCase()),
+  );
+}

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { createTextSchema, defineRoute, regionSchema } from '../common/index.ts';
-import { GENRES, genreSchema } from './genres.ts';
+import { findGenre, GENRES, genreSchema } from './genres.ts';
 import { streamingServiceSchema, titleOffersSchema } from './offers.ts';
 import { TITLE_TYPES, titleKeySchema, titleTypeSchema, type TitleType } from './title-key.ts';
 import { episodeDetailsSchema, titleDetailsSchema, titleSummarySchema } from './title.ts';
@@ -12,9 +12,25 @@ export const MAX_SEARCH_LENGTH = 200;
 export type SearchType = TitleType | 'all';
 
 const searchTypeSchema = z
-  .enum([...TITLE_TYPES, 'all', ''])
+  .string()
+  .describe('film, series, book or all. Empty means all.')
+  .toLowerCase()
+  .pipe(z.enum([...TITLE_TYPES, 'all', '']))
   .optional()
   .transform((type): SearchType => type || 'all');
+
+const regionParameterSchema = z
+  .string()
+  .describe("A two-letter country code. Empty means the profile's region.")
+  .transform((region) => region || undefined)
+  .pipe(regionSchema.optional())
+  .optional();
+
+/** An unknown name is kept, so that validation reports it. */
+function parseGenreNames(text: string): string[] {
+  const names = text.split(',').map((name) => name.trim());
+  return names.filter(Boolean).map((name) => findGenre(name) ?? name);
+}
 
 /** A path's `id` is the source's id (`438631`), or a search result's `id` (`film:438631`). */
 export function getTitleKeyFromPath(type: TitleType, id: string): string {
@@ -88,7 +104,7 @@ export const getOffersRoute = defineRoute({
   params: z
     .object({ type: titleTypeSchema.exclude(['book']), id: idSchema })
     .refine(({ type, id }) => isTitleId(type, id), INVALID_ID_ISSUE),
-  query: z.object({ region: regionSchema.optional() }),
+  query: z.object({ region: regionParameterSchema }),
   reply: titleOffersSchema,
 });
 
@@ -103,9 +119,9 @@ export const listCatalogueUpcomingRoute = defineRoute({
       .max(300)
       .describe('Comma-separated. A title needs one of them; empty means any genre.')
       .default('')
-      .transform((genres) => (genres === '' ? [] : genres.split(',').map((name) => name.trim())))
+      .transform(parseGenreNames)
       .pipe(z.array(genreSchema).max(GENRES.length)),
-    region: regionSchema.optional(),
+    region: regionParameterSchema,
   }),
   reply: z.object({ results: z.array(titleSummarySchema) }),
 });
@@ -115,6 +131,6 @@ export const listStreamingServicesRoute = defineRoute({
   path: '/catalogue/services',
   summary: "List a region's streaming services, most prominent first",
   access: 'session',
-  query: z.object({ region: regionSchema.optional() }),
+  query: z.object({ region: regionParameterSchema }),
   reply: z.object({ services: z.array(streamingServiceSchema) }),
 });

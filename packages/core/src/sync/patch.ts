@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { memberRecordSchema, titleRecordSchema, type Edit } from '../library/index.ts';
 
 /** What one tap writes. The server accepts or refuses both parts together. */
-export const patchSchema = z.object({
+export const patchSchema = z.strictObject({
   title: titleRecordSchema.optional(),
   member: memberRecordSchema.optional(),
 });

@@ -13,9 +13,9 @@ export const syncRoute = defineRoute({
   access: 'member',
   bodyLimitBytes: MAX_SYNC_BODY_BYTES,
   body: z.object({
-    cursor: cursorSchema.nullable(),
+    cursor: cursorSchema.nullable().default(null),
     // An invalid patch becomes null and is refused alone, so it cannot block the others.
-    patches: z.array(patchSchema.nullable().catch(null)).max(MAX_PATCHES_PER_REQUEST),
+    patches: z.array(patchSchema.nullable().catch(null)).max(MAX_PATCHES_PER_REQUEST).default([]),
   }),
   reply: z.object({
     cursor: cursorSchema,
