@@ -20,14 +20,19 @@ import { getShardKey, packShard, unpackShard, type StoredShard } from './shard.t
 import type { MemberStorage } from './storage.ts';
 
 const MANIFEST_KEY = 'manifest';
+/** Apart from the manifest, which every edit rewrites, because lists can make it large. */
+const MEMBER_RECORD_KEY = 'member_record';
 
 const manifestSchema = z.object({
   cursor: cursorSchema.nullable(),
   is_complete: z.boolean(),
-  member_record: memberRecordSchema,
+  member_record_revision: z.string(),
   shard_revisions: z.record(z.string(), z.string()),
 });
 type Manifest = z.infer<typeof manifestSchema>;
+
+const storedMemberRecordSchema = z.object({ revision: z.string(), record: memberRecordSchema });
+type StoredMemberRecord = z.infer<typeof storedMemberRecordSchema>;
 
 /** The device's copy of what the server has confirmed. All of it can be pulled again. */
 export class Replica {
@@ -40,6 +45,7 @@ export class Replica {
   private readonly titles = new Map<TitleKey, TrackedTitle>();
   private readonly unsavedShardKeys = new Set<string>();
   private savedManifest: Manifest | undefined;
+  private savedMemberRecord: StoredMemberRecord | undefined;
 
   constructor(private readonly storage: MemberStorage) {}
 
@@ -90,40 +96,50 @@ export class Replica {
     const manifest = manifestSchema.safeParse(storedManifest).data;
     if (!manifest?.cursor) return;
 
-    await Promise.all(
-      Object.entries(manifest.shard_revisions).map(async ([shardKey, expectedRevision]) => {
+    await Promise.all([
+      this.loadMemberRecord(),
+      ...Object.entries(manifest.shard_revisions).map(async ([shardKey, expectedRevision]) => {
         // Another revision comes from a crash between two writes, or from a second tab.
         const revision = await this.loadShard(shardKey).catch(() => undefined);
         if (revision !== expectedRevision) this.unsavedShardKeys.add(shardKey);
       }),
-    );
-    const isIntact = this.unsavedShardKeys.size === 0;
+    ]);
+    const isIntact =
+      this.unsavedShardKeys.size === 0 &&
+      this.savedMemberRecord?.revision === manifest.member_record_revision;
     this.savedManifest = manifest;
-    this.memberRecord = manifest.member_record;
     this.cursor = isIntact ? manifest.cursor : createStartCursor(manifest.cursor.checkpoint);
     this.isComplete = isIntact && manifest.is_complete;
   }
 
-  /** Writes the changed shards, then the cursor. Records must not change until it has settled. */
+  /** Writes the changed records, then the cursor. Records must not change until it has settled. */
   async save(): Promise<void> {
     const revision = createUuid();
+    const storedMemberRecord =
+      this.savedMemberRecord?.record === this.memberRecord
+        ? this.savedMemberRecord
+        : { revision, record: this.memberRecord };
     const manifest: Manifest = {
       cursor: this.cursor,
       is_complete: this.isComplete,
-      member_record: this.memberRecord,
+      member_record_revision: storedMemberRecord.revision,
       shard_revisions: { ...this.savedManifest?.shard_revisions },
     };
-    const shardPairs: [string, StoredShard][] = [];
+    const changedPairs: [string, StoredShard | StoredMemberRecord][] = [];
+    if (storedMemberRecord !== this.savedMemberRecord) {
+      changedPairs.push([MEMBER_RECORD_KEY, storedMemberRecord]);
+    }
     for (const shardKey of this.unsavedShardKeys) {
       const records = [...(this.recordsByShard.get(shardKey)?.values() ?? [])];
       const items = records.map((record) => ({ record, title: this.titles.get(record.title_key) }));
-      shardPairs.push([shardKey, packShard(items, revision)]);
+      changedPairs.push([shardKey, packShard(items, revision)]);
       manifest.shard_revisions[shardKey] = revision;
     }
     if (isEqual(manifest, this.savedManifest)) return;
 
-    await this.storage.writeValues([...shardPairs, [MANIFEST_KEY, manifest]]);
+    await this.storage.writeValues([...changedPairs, [MANIFEST_KEY, manifest]]);
     this.savedManifest = manifest;
+    this.savedMemberRecord = storedMemberRecord;
     this.unsavedShardKeys.clear();
   }
 
@@ -133,6 +149,12 @@ export class Replica {
     if (!shardKey) return;
     await this.storage.deleteValues([shardKey]);
     this.unsavedShardKeys.add(shardKey);
+  }
+
+  private async loadMemberRecord(): Promise<void> {
+    const storedValue = await this.storage.readValue(MEMBER_RECORD_KEY).catch(() => undefined);
+    this.savedMemberRecord = storedMemberRecordSchema.safeParse(storedValue).data;
+    this.memberRecord = this.savedMemberRecord?.record ?? {};
   }
 
   /** Resolves to the shard's revision. Rejects when the shard is missing or unreadable. */

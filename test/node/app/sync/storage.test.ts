@@ -1,7 +1,14 @@
 import { DAY_MS } from '@tracker/core/common';
-import { addToLibrary, markEpisode, setRating } from '@tracker/core/library';
-import { createEndCursor, type SyncReply } from '@tracker/core/sync';
-import { noop, sum, sumBy } from 'es-toolkit';
+import {
+  addToLibrary,
+  addToTopTen,
+  markEpisode,
+  MAX_LIST_NAME_LENGTH,
+  setRating,
+} from '@tracker/core/library';
+import { createEndCursor, MAX_LISTS_PER_MEMBER, type SyncReply } from '@tracker/core/sync';
+import { noop, range, sum, sumBy } from 'es-toolkit';
+import { v4 as createUuid } from 'uuid';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import { deleteMemberStorage } from '../../../../apps/mobile/src/sync/storage.ts';
 import { editTitle, pullLibrary } from '../../../support/library.ts';
@@ -150,6 +157,37 @@ test('a poll with nothing new writes nothing', async () => {
   writtenValues.length = 0;
   await device.syncNow();
   expect(writtenValues).toEqual([]);
+});
+
+test('one tick rewrites under 100 kB for a member with the most lists', async () => {
+  device.editMember(({ stamp }) => {
+    const cell = { value: { name: '書'.repeat(MAX_LIST_NAME_LENGTH), is_shared: false }, stamp };
+    const lists = Object.fromEntries(range(MAX_LISTS_PER_MEMBER).map(() => [createUuid(), cell]));
+    return { memberPatch: { lists } };
+  });
+  await device.reconnect();
+
+  let writtenByteCount = 0;
+  device.onWrite = (value) => (writtenByteCount += Buffer.byteLength(value));
+  device.editTitle(SERIES, (context) => markEpisode(context, { season: 1, episode: 1 }));
+  await device.syncNow();
+  expect(writtenByteCount).toBeLessThan(100_000);
+  const { memberRecord } = (await openSameStorage()).getState();
+  expect(Object.keys(memberRecord.lists ?? {})).toHaveLength(MAX_LISTS_PER_MEMBER);
+});
+
+test('an unreadable member record is pulled again', async () => {
+  device.editTitle(FILM, addToTopTen);
+  await device.reconnect();
+  device.storedValues.set(`library.${member.id}.member_record`, '{"format":1,"val');
+
+  const restartedDevice = await openSameStorage();
+  expect(restartedDevice.getState().isFirstSyncComplete).toBe(false);
+  await restartedDevice.reconnect();
+  expect((await openSameStorage()).getState()).toMatchObject({
+    isFirstSyncComplete: true,
+    memberRecord: { top_ten: { value: [FILM.id] } },
+  });
 });
 
 test('storage written in format 1 opens whole', async () => {
