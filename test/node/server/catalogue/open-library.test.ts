@@ -67,6 +67,16 @@ describe('search', () => {
     expect(source.getQuery('/search.json')).toMatchObject({ title: 'Dune', author: 'Herbert' });
   });
 
+  test('a book filed as erotica is left out', async () => {
+    const subject = ['Fiction, romance, erotica', 'Love stories'];
+    expect(await searchBooks('dune', [{ ...WORK, subject }])).toEqual([]);
+  });
+
+  test('one erotic subject among many does not hide a book', async () => {
+    const subject = ['Erotic fiction', ...Array<string>(30).fill('Classic literature')];
+    expect(await searchBooks('dune', [{ ...WORK, subject }])).toHaveLength(1);
+  });
+
   test('a row needs only a key and a title', async () => {
     expect(await searchBooks('dune', [WORK, { key: '/works/OL2W' }])).toMatchObject([
       { id: 'book:OL1W', authors: [], genres: [], year: null, poster_url: null, page_count: null },

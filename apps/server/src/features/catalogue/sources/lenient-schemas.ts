@@ -1,12 +1,8 @@
-import { localDateSchema } from '@tracker/core/common';
+import { localDateSchema, removeUnstorableCharacters } from '@tracker/core/common';
 import { z } from 'zod';
 
 /** Non-empty text, without the NUL characters and unpaired surrogates that PostgreSQL refuses. */
-export const textSchema = z
-  .string()
-  .overwrite((text) => text.replace(/[\0\ud800-\udfff]/gu, ''))
-  .trim()
-  .min(1);
+export const textSchema = z.string().overwrite(removeUnstorableCharacters).trim().min(1);
 
 /** Some books have a paragraph as their title, which would not fit in a B-tree index entry. */
 const MAX_TITLE_LENGTH = 300;

@@ -83,9 +83,25 @@ const PHRASES_BY_GENRE: Partial<Record<Genre, string[]>> = {
   Western: ['western stories', 'westerns'],
 };
 
+const ADULT_PHRASES = ['erotica', 'erotic fiction', 'erotic romance', 'erotic stories'];
+/** A classic has dozens of subjects, and a stray one must not hide it. */
+const MIN_ADULT_SUBJECT_SHARE = 0.1;
+
+function listPhrases(subject: string): string[] {
+  return subject.split(/[,/]/).map(normalizeText);
+}
+
+/** Open Library has no adult flag, so this is an estimate. */
+export function isAdultBook(subjects: string[]): boolean {
+  const adultCount = subjects.filter((subject) =>
+    listPhrases(subject).some((phrase) => ADULT_PHRASES.includes(phrase)),
+  ).length;
+  return adultCount > 0 && adultCount / subjects.length >= MIN_ADULT_SUBJECT_SHARE;
+}
+
 /** The genres that `subjects` name most often. Whole phrases match, so science fiction is not science. */
 export function convertSubjects(subjects: string[]): Genre[] {
-  const phrases = subjects.flatMap((subject) => subject.split(/[,/]/)).map(normalizeText);
+  const phrases = subjects.flatMap(listPhrases);
   const matches = GENRES.map((genre) => ({
     genre,
     matchCount: phrases.filter((phrase) => PHRASES_BY_GENRE[genre]?.includes(phrase)).length,

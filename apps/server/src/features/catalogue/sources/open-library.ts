@@ -2,7 +2,7 @@ import { createTitleKey, getSourceId } from '@tracker/core/catalogue';
 import { uniq } from 'es-toolkit';
 import type { z } from 'zod';
 import type { CatalogueProvider, ListedTitle, RequestPriority, TitleSearch } from '../provider.ts';
-import { getGenreSubject } from './open-library-genres.ts';
+import { getGenreSubject, isAdultBook } from './open-library-genres.ts';
 import {
   authorSchema,
   convertSearchRow,
@@ -61,7 +61,8 @@ export function createOpenLibraryProvider({
   }
 
   async function searchBooks(query: Query, priority: RequestPriority): Promise<ListedTitle[]> {
-    return (await searchRows(query, priority)).map(convertSearchRow);
+    const rows = await searchRows(query, priority);
+    return rows.filter((row) => !isAdultBook(row.subject)).map(convertSearchRow);
   }
 
   async function findSearchRow(
