@@ -10,10 +10,14 @@ export interface ReceivedMail {
 
 export async function startSmtpServer() {
   const messages: ReceivedMail[] = [];
+  let isRefusingConnections = false;
   const server = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
+    onConnect(_session, callback) {
+      callback(isRefusingConnections ? new Error('Service not available') : undefined);
+    },
     onData(stream, session, callback) {
       void text(stream).then((source) => {
         messages.push({
@@ -30,6 +34,9 @@ export async function startSmtpServer() {
   return {
     url: `smtp://127.0.0.1:${port}`,
     messages,
+    setIsRefusingConnections(isRefusing: boolean) {
+      isRefusingConnections = isRefusing;
+    },
     stop: () => new Promise<void>((resolve) => server.close(resolve)),
   };
 }

@@ -170,13 +170,11 @@ describe('rate limits', () => {
   });
 });
 
-describe('when sending mail fails', () => {
-  function failMailer() {
-    return vi.spyOn(server.parts.mailer, 'sendMail').mockRejectedValue(new Error('ECONNREFUSED'));
-  }
+describe('when the SMTP server refuses connections', () => {
+  afterEach(() => server.smtp.setIsRefusingConnections(false));
 
   test('the reply says to retry', async () => {
-    failMailer();
+    server.smtp.setIsRefusingConnections(true);
     expect(await createSignInClient(server).requestCode(createEmail())).toEqual({
       status: 503,
       body: { error: { code: 'unavailable', message: 'Sign-in unavailable, retry' } },
@@ -185,16 +183,16 @@ describe('when sending mail fails', () => {
 
   test('the earlier code still works', async () => {
     const { client, email, code } = await startSignIn();
-    failMailer();
+    server.smtp.setIsRefusingConnections(true);
     await client.requestCode(email);
     expect((await client.submitCode(email, code)).status).toBe(200);
   });
 
   test('retries do not count against the address', async () => {
     const [client, email] = [createSignInClient(server), createEmail()];
-    const sendMail = failMailer();
+    server.smtp.setIsRefusingConnections(true);
     await runConcurrently(5, () => client.requestCode(email));
-    sendMail.mockRestore();
+    server.smtp.setIsRefusingConnections(false);
     expect((await client.signIn(email)).status).toBe(200);
   });
 });
