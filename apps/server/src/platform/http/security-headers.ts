@@ -4,10 +4,12 @@ import helmet from 'helmet';
 const SELF = "'self'";
 const NONE = "'none'";
 
-// Open Library redirects requests for covers to the Internet Archive.
 const CATALOGUE_IMAGE_ORIGINS = [
   'https://image.tmdb.org',
+  // The logo that TMDB requires in the credits.
+  'https://www.themoviedb.org',
   'https://covers.openlibrary.org',
+  // Open Library redirects requests for covers to the Internet Archive.
   'https://archive.org',
   'https://*.archive.org',
 ];

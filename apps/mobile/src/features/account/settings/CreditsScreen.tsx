@@ -9,16 +9,18 @@ const TMDB_NOTICE =
 const TMDB_LOGO_URL =
   'https://www.themoviedb.org/assets/2/v4/logos/v2/blue_short-8e7b30f73a4020692ccca9c88bafe5dcb6f8a62a4c6bc55cd9ba82bb2cd95f6c.svg';
 
+/** Transparent until it has loaded, so that a failing request never shows a broken image. */
 function TmdbLogo(): ReactElement | null {
-  const [hasFailed, setHasFailed] = useState(false);
-  if (hasFailed) return null;
+  const [loadState, setLoadState] = useState<'loading' | 'loaded' | 'failed'>('loading');
+  if (loadState === 'failed') return null;
   return (
     <Image
       source={TMDB_LOGO_URL}
       alt="TMDB logo"
       contentFit="contain"
-      onError={() => setHasFailed(true)}
-      style={styles.logo}
+      onLoad={() => setLoadState('loaded')}
+      onError={() => setLoadState('failed')}
+      style={[styles.logo, { opacity: loadState === 'loaded' ? 1 : 0 }]}
     />
   );
 }
