@@ -7,13 +7,19 @@ import {
   useSyncNow,
 } from '../sync/index.ts';
 
+interface FirstSyncGateProps {
+  /** By default the first entry opens the gate. */
+  needsWholeLibrary?: boolean;
+  children: ReactNode;
+}
+
 /** Renders `children` once the library is known, so that one that has not synced never looks empty. */
-export function FirstSyncGate({ children }: { children: ReactNode }): ReactNode {
+export function FirstSyncGate({ needsWholeLibrary, children }: FirstSyncGateProps): ReactNode {
   const hasEntries = useLibraryEntries().length > 0;
   const isFirstSyncComplete = useIsFirstSyncComplete();
   const hasSyncFailed = useHasSyncFailed();
   const syncNow = useSyncNow();
-  if (hasEntries || isFirstSyncComplete) return children;
+  if (isFirstSyncComplete || (hasEntries && !needsWholeLibrary)) return children;
   if (!hasSyncFailed) return <ListSkeleton rowCount={3} />;
   return (
     <ErrorState

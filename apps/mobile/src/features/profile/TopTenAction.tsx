@@ -18,7 +18,7 @@ import {
   TITLE_TYPE_DISPLAY,
 } from '../../ui/index.ts';
 import { TitleActionButton } from '../library/index.ts';
-import { useLibraryEditor, useTopTen } from '../sync/index.ts';
+import { useIsFirstSyncComplete, useLibraryEditor, useTopTen } from '../sync/index.ts';
 
 const POSTER_WIDTH = 32;
 
@@ -26,6 +26,8 @@ const POSTER_WIDTH = 32;
 export function TopTenAction({ title }: { title: TitleSummary | TrackedTitle }): ReactElement {
   const { editTitle, editMember } = useLibraryEditor();
   const topTenTitles = useTopTen().map((entry) => entry.title);
+  // An edit replaces the whole Top 10, including the items that have not been pulled yet.
+  const canEditTopTen = useIsFirstSyncComplete();
   const [isPromptOpen, setIsPromptOpen] = useState(false);
   const position = topTenTitles.findIndex(({ id }) => id === title.id) + 1;
   const isInTopTen = position > 0;
@@ -55,6 +57,7 @@ export function TopTenAction({ title }: { title: TitleSummary | TrackedTitle }):
         label={isInTopTen ? `#${position} in Top 10` : 'Add to Top 10'}
         icon="trophy"
         isActive={isInTopTen}
+        isDisabled={!canEditTopTen}
         onPress={toggleTitle}
       />
       <Sheet

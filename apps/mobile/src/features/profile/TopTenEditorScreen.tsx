@@ -37,18 +37,18 @@ export function TopTenEditorScreen(): ReactElement {
   const topTen = useTopTen();
   return (
     <Screen title="My Top 10" backHref="/profile" isScrollable={false}>
-      {topTen.length > 0 ? (
-        <SortableTopTen entries={topTen} />
-      ) : (
-        <FirstSyncGate>
+      <FirstSyncGate needsWholeLibrary>
+        {topTen.length > 0 ? (
+          <SortableTopTen entries={topTen} />
+        ) : (
           <EmptyState
             icon="trophy"
             title="Your Top 10 is empty"
             message="Open a favourite and choose Add to Top 10."
             action={SEARCH_ACTION}
           />
-        </FirstSyncGate>
-      )}
+        )}
+      </FirstSyncGate>
     </Screen>
   );
 }

@@ -11,6 +11,7 @@ import {
 import { router } from 'expo-router';
 import { useCallback } from 'react';
 import { playHaptic, showErrorToast, showUndoToast } from '../../../ui/index.ts';
+import { useFetchTitleDetails } from '../../catalogue/index.ts';
 import { useLibraryEditor, useToday } from '../../sync/index.ts';
 import { getEpisodesHref } from '../title-href.ts';
 
@@ -44,8 +45,10 @@ export function useChooseStatus(): (
   status: Status,
 ) => void {
   const editWithUndo = useUndoableEdit();
+  const fetchTitleDetails = useFetchTitleDetails();
   const today = useToday();
-  return (title, entry, status) => {
+
+  function applyStatus(title: TrackedTitle, entry: LibraryEntry | undefined, status: Status): void {
     const record = entry?.record ?? { title_key: title.id };
     const { airedCount, percent } = getSeriesProgress(record, title.schedule, today);
     if (title.type === 'series' && status === 'done' && airedCount === 0) {
@@ -62,6 +65,18 @@ export function useChooseStatus(): (
         (context) => setStatus(context, status),
         `Moved to ${getStatusLabel(status, title.type)}`,
       );
+    }
+  }
+
+  return (title, entry, status) => {
+    // Done marks episodes, and a series that was added from a list has no schedule until it syncs.
+    if (title.type === 'series' && status === 'done' && title.schedule.length === 0) {
+      fetchTitleDetails(title.id).then(
+        (details) => applyStatus(details, entry, status),
+        showErrorToast,
+      );
+    } else {
+      applyStatus(title, entry, status);
     }
   };
 }
