@@ -1,10 +1,8 @@
 import type { TitleKey } from '@tracker/core/catalogue';
 import { HOUR_MS } from '@tracker/core/common';
 import type { Suggestion, SuggestionSources } from '@tracker/core/discover';
-import { uniq } from 'es-toolkit';
 import { sql } from 'kysely';
 import { z } from 'zod';
-import type { Database } from '../../../platform/database/connection.ts';
 import type { Member } from '../../../platform/http/router.ts';
 import {
   createJobHandler,

@@ -93,11 +93,12 @@ async function replaceRows<Table extends 'suggestions' | 'suggestion_friends'>(
   await executePrepared(transaction, insertion.compile(transaction));
 }
 
-export function replaceSuggestions(
+export async function replaceSuggestions(
   { db, getNow }: Platform,
   userId: string,
   suggestions: ComputedSuggestion[],
 ): Promise<void> {
+  if (suggestions.length === 0 && !(await hasStoredSuggestions(db, userId))) return;
   const computedAt = new Date(getNow());
   const rows = suggestions.map(({ title, score, reason, genre }, position) => ({
     user_id: userId,
@@ -108,7 +109,7 @@ export function replaceSuggestions(
     genre,
     computed_at: computedAt,
   }));
-  return db.transaction().execute(async (transaction) => {
+  await db.transaction().execute(async (transaction) => {
     const friendIds = suggestions.flatMap((suggestion) => suggestion.friendIds);
     const existingIds = await lockExistingMembers(transaction, [userId, ...friendIds]);
     if (!existingIds.has(userId)) return;
