@@ -10,7 +10,7 @@ export interface ShelfItem {
 }
 
 /** Fits the two actions on one line. */
-const CARD_WIDTH = 144;
+const CARD_WIDTH = 136;
 
 export function SuggestionCard({
   title,
@@ -18,14 +18,14 @@ export function SuggestionCard({
   onDismiss,
 }: ShelfItem & { onDismiss: () => void }): ReactElement {
   const actions = (
-    <Row gap="xs">
+    <Row>
       <Touchable
         role="button"
         aria-label={`Not interested in ${title.title}`}
         onPress={onDismiss}
         style={styles.dismissButton}
       >
-        <Text variant="caption" color="accentText">
+        <Text variant="caption" color="textMuted">
           Not interested
         </Text>
       </Touchable>

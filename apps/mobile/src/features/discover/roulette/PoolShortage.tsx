@@ -1,7 +1,8 @@
 import { MIN_POOL_SIZE, SHORTAGE_MESSAGE, type Constraint } from '@tracker/core/discover';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Button, Column, EmptyState } from '../../../ui/index.ts';
+import { StyleSheet } from 'react-native';
+import { Button, Column, EmptyState, spacing } from '../../../ui/index.ts';
 
 interface PoolShortageProps {
   causes: Constraint[];
@@ -37,7 +38,7 @@ export function PoolShortage({ causes, isList, onLift }: PoolShortageProps): Rea
   const message = causes.map((cause) => CAUSE_TEXTS[cause].message).join(' ');
   return (
     <EmptyState icon="dices" title={SHORTAGE_MESSAGE} message={message}>
-      <Column gap="sm">
+      <Column gap="sm" style={styles.actions}>
         {causes.map((cause) => (
           <Button
             key={cause}
@@ -58,3 +59,5 @@ export function PoolShortage({ causes, isList, onLift }: PoolShortageProps): Rea
     </EmptyState>
   );
 }
+
+const styles = StyleSheet.create({ actions: { marginTop: spacing.md } });
