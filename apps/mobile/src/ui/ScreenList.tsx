@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useIsFocused } from 'expo-router';
-import { Activity, type ReactElement, type Ref } from 'react';
+import { Activity, useEffect, useRef, useState, type ReactElement, type Ref } from 'react';
 import { Platform, View } from 'react-native';
 import { useScreenLayout } from './screen-context.ts';
 
@@ -9,6 +9,21 @@ export type ScreenListProps<Item> = FlashListProps<Item> & {
   /** How far each side of the content extends into the gutter. */
   horizontalOutset?: number;
 };
+
+/**
+ * A suspended FlashList reads past the end of `data` that has shrunk. So it keeps its last props
+ * while `isHidden`, and for the one render after which its effects run again.
+ */
+function useHeldProps<Props>(props: Props, isHidden: boolean): Props {
+  const [wasHidden, setWasHidden] = useState(isHidden);
+  const lastPropsRef = useRef(props);
+  const currentProps = isHidden || wasHidden ? lastPropsRef.current : props;
+  useEffect(() => setWasHidden(isHidden), [isHidden]);
+  useEffect(() => {
+    lastPropsRef.current = currentProps;
+  });
+  return currentProps;
+}
 
 /** A virtualised list that fills a non-scrollable Screen, with its padding and pull-to-refresh. */
 export function ScreenList<Item>({
@@ -20,6 +35,7 @@ export function ScreenList<Item>({
   // A browser hides a covered screen with `display: none`. FlashList would then measure each row
   // as zero high and mount all of them, so its effects are suspended until the screen returns.
   const isHidden = !useIsFocused() && Platform.OS === 'web';
+  const heldListProps = useHeldProps(listProps, isHidden);
   return (
     <View style={{ flex: 1, marginHorizontal: -paddingHorizontal }}>
       <Activity mode={isHidden ? 'hidden' : 'visible'}>
@@ -31,7 +47,7 @@ export function ScreenList<Item>({
             paddingHorizontal: paddingHorizontal - horizontalOutset,
             paddingBottom,
           }}
-          {...listProps}
+          {...heldListProps}
         />
       </Activity>
     </View>
