@@ -85,6 +85,13 @@ test('a list is reordered by number, by button and by drag', async ({ page, back
   await expect.poll(() => pullListKeys(member)).toEqual([breakingBad, film1917, duneBook]);
 });
 
+test('Spin opens the roulette on the list', async ({ page, backend }) => {
+  await openAppAs(page, await createListOwner(backend), `/lists/${LIST_ID}`);
+  await page.getByRole('button', { name: 'Spin the roulette on this list' }).click();
+  await expect(page).toHaveURL(`/roulette?list=${LIST_ID}`);
+  await expect(page.getByRole('heading', { name: 'Roulette' })).toBeVisible();
+});
+
 test('a deleted list comes back whole with Undo', async ({ page, backend }) => {
   await openAppAs(page, await createListOwner(backend), '/lists');
   await page.getByRole('link', { name: 'Weekend' }).click();

@@ -2,7 +2,7 @@ import { listItemEpisodes, type DiaryItem } from '@tracker/core/diary';
 import { formatEpisodeRanges } from '@tracker/core/library';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   Badge,
   Column,
@@ -46,7 +46,13 @@ export const DiaryRow = memo(function DiaryRow({
         style={styles.link}
       >
         {date !== null && <DayLabel date={isFirstOfDay ? date : null} />}
-        <Poster title={title} width={POSTER_WIDTH} />
+        <Poster title={title} width={POSTER_WIDTH}>
+          {rating !== null && (
+            <View style={styles.sticker}>
+              <Badge icon="star" label={String(rating)} isSticker />
+            </View>
+          )}
+        </Poster>
         <Column isFlexible>
           <Text variant="strong" numberOfLines={2}>
             {title.title}
@@ -64,11 +70,6 @@ export const DiaryRow = memo(function DiaryRow({
             </Text>
           )}
         </Column>
-        {rating !== null && (
-          <Row>
-            <Badge icon="star" label={String(rating)} />
-          </Row>
-        )}
       </Touchable>
       <IconButton label={`Edit ${name}`} icon="ellipsis" onPress={() => onEdit(item)} />
     </Row>
@@ -76,6 +77,7 @@ export const DiaryRow = memo(function DiaryRow({
 });
 
 const styles = StyleSheet.create({
+  sticker: { position: 'absolute', top: -spacing.xs, right: -spacing.sm },
   link: {
     flex: 1,
     flexDirection: 'row',

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { radii, spacing, Text, useTheme, type ColorName } from '../../ui/index.ts';
 
 export interface ChartPoint {
@@ -24,22 +24,33 @@ interface ColumnChartProps {
 const MAX_BAR_HEIGHT = 112;
 const MIN_BAR_HEIGHT = 3;
 const MAX_BAR_WIDTH = 40;
+const VALUE_CHARACTER_WIDTH = 7;
+const AXIS_CHARACTER_WIDTH = 8;
 
 /** "950", "1.2k", "12k". */
 function abbreviateNumber(value: number): string {
   return value < 1000 ? String(value) : `${Number((value / 1000).toPrecision(2))}k`;
 }
 
-/** One image for screen readers, whose label lists every value. It scrolls when its labels need more width. */
+function estimateLabelWidth({ axisLabel, value }: ColumnPoint): number {
+  return Math.max(
+    axisLabel.length * AXIS_CHARACTER_WIDTH,
+    abbreviateNumber(value).length * VALUE_CHARACTER_WIDTH,
+  );
+}
+
+/** One image for screen readers, whose label lists every value. It scrolls sideways if needed. */
 export function ColumnChart({ label, points, color }: ColumnChartProps): ReactElement {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const width = fontScale * Math.max(...points.map(estimateLabelWidth));
   const maxValue = Math.max(1, ...points.map(({ value }) => value));
   const description = points.map(({ name, valueText }) => `${name}: ${valueText}`).join(', ');
   return (
     <ScrollView horizontal contentContainerStyle={styles.scrollContent}>
       <View accessible role="img" aria-label={`${label}. ${description}`} style={styles.chart}>
         {points.map(({ name, axisLabel, value }) => (
-          <View key={name} style={styles.column}>
+          <View key={name} style={[styles.column, { width }]}>
             {value > 0 && (
               <Text
                 variant="caption"
@@ -77,7 +88,7 @@ const styles = StyleSheet.create({
     gap: 3,
     minHeight: MAX_BAR_HEIGHT + spacing.xxxl,
   },
-  column: { flexGrow: 1, minWidth: 18, alignItems: 'center', gap: spacing.xs },
+  column: { flexGrow: 1, alignItems: 'center', gap: spacing.xs },
   value: { fontSize: 11 },
   bar: {
     width: '100%',

@@ -1,5 +1,7 @@
+import { listDiaryPeriods } from '@tracker/core/diary';
+import { UNKNOWN_DATE } from '@tracker/core/library';
 import { computeStatistics } from '@tracker/core/statistics';
-import { sum, uniq } from 'es-toolkit';
+import { sum, uniq, without } from 'es-toolkit';
 import { useMemo, useState, type ReactElement } from 'react';
 import { ChipPicker, Column, EmptyState, Screen } from '../../ui/index.ts';
 import { FirstSyncGate } from '../library/index.ts';
@@ -12,13 +14,12 @@ import { TotalsSummary } from './TotalsSummary.tsx';
 function StatisticsContent(): ReactElement {
   const entries = useLibraryEntries();
   const currentYear = Number(useToday().slice(0, 4));
-  const allTime = useMemo(() => computeStatistics(entries, null), [entries]);
-  const historyYears = allTime.years.map(({ year }) => year).reverse();
-  const [year, setYear] = useState<number | null>(currentYear);
-  const statistics = useMemo(
-    () => (year === null ? allTime : computeStatistics(entries, year)),
-    [allTime, entries, year],
+  const historyYears = useMemo(
+    () => without(listDiaryPeriods(entries), UNKNOWN_DATE).map(Number),
+    [entries],
   );
+  const [year, setYear] = useState<number | null>(currentYear);
+  const statistics = useMemo(() => computeStatistics(entries, year), [entries, year]);
 
   const options = uniq([null, currentYear, ...historyYears]).map((value) => ({
     value,
