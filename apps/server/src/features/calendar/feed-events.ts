@@ -75,13 +75,12 @@ export async function readFeedEvents(
   const { records, memberRecord } = await readLibrary(db, owner.id, titleKeys);
 
   async function addEpisodeName(event: CalendarEvent): Promise<FeedEvent> {
+    if (!namedEvents.includes(event)) return event;
     const record = records.find(({ title_key }) => title_key === event.title.id);
     const episode = record && getNamedEpisode(event, record, memberRecord);
     if (!episode) return event;
     return { ...event, episodeName: await findEpisodeName(catalogue, event.title.id, episode) };
   }
 
-  return Promise.all(
-    events.map((event) => (namedEvents.includes(event) ? addEpisodeName(event) : event)),
-  );
+  return Promise.all(events.map(addEpisodeName));
 }
