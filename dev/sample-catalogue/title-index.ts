@@ -2,6 +2,9 @@ import type { TitleKey, TitleType } from '@tracker/core/catalogue';
 import { normalizeText } from '@tracker/core/common';
 import type { DataSetTitle } from './data-set.ts';
 
+/** Keeps a request cheap in a data set of thousands of titles. */
+const MAX_SIMILAR_CANDIDATE_COUNT = 500;
+
 export type ExternalIdSource = 'imdb_id' | 'tvdb_id' | 'isbn';
 
 export interface EpisodeMatch {
@@ -100,6 +103,7 @@ export function createTitleIndex(titles: DataSetTitle[]): TitleIndex {
     },
     listSimilarTitles({ id, type, genres }) {
       return listTitles(type)
+        .slice(0, MAX_SIMILAR_CANDIDATE_COUNT)
         .map((title) => ({
           title,
           sharedGenreCount: title.genres.filter((genre) => genres.includes(genre)).length,
