@@ -15,9 +15,11 @@ import {
   createUnknownTitle,
   MAX_PATCHES_PER_REQUEST,
   syncRoute,
+  unpackSyncReply,
   type Cursor,
   type Patch,
   type SyncReply,
+  type UnpackedSyncReply,
 } from '@tracker/core/sync';
 import { chunk } from 'es-toolkit';
 import type { TestMember } from './members.ts';
@@ -30,9 +32,9 @@ export async function pullLibrary({ api }: Member) {
   const titles = new Map<TitleKey, TrackedTitle>();
   let memberRecord: MemberRecord = {};
   let cursor: Cursor | null = null;
-  let reply: SyncReply;
+  let reply: UnpackedSyncReply;
   do {
-    reply = await api.callRoute(syncRoute, { body: { cursor, patches: [] } });
+    reply = unpackSyncReply(await api.callRoute(syncRoute, { body: { cursor, patches: [] } }));
     for (const record of reply.records) records.set(record.title_key, record);
     for (const title of reply.titles) titles.set(title.id, title);
     memberRecord = reply.member_record ?? memberRecord;

@@ -3,7 +3,7 @@ import { getOffersRoute } from '@tracker/core/catalogue';
 import { listFeedRoute, listFriendsRoute } from '@tracker/core/friends';
 import { listReceivedRecommendationsRoute } from '@tracker/core/recommendations';
 import { NOTIFICATION_KINDS } from '@tracker/core/notifications';
-import { syncRoute } from '@tracker/core/sync';
+import { syncRoute, unpackSyncReply } from '@tracker/core/sync';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { createApiClient } from '../../../apps/mobile/src/platform/api-client.ts';
 import { DEMO_EMAIL } from '../../../dev/demo/demo-email.ts';
@@ -31,7 +31,8 @@ async function startSignedInServer(databaseUrl: string, environment: Record<stri
   const addresses = getDevAddresses(settings, false);
   const server = await startDevServer(settings, addresses, databaseUrl);
   const api = await signInAsDemo(addresses.apiUrl);
-  const pullLibrary = () => api.callRoute(syncRoute, { body: { cursor: null, patches: [] } });
+  const pullLibrary = () =>
+    api.callRoute(syncRoute, { body: { cursor: null, patches: [] } }).then(unpackSyncReply);
   return { ...server, ...addresses, api, pullLibrary };
 }
 

@@ -5,7 +5,7 @@ import {
   isTitleTracked,
   restampPatch,
   type Patch,
-  type SyncReply,
+  type UnpackedSyncReply,
 } from '@tracker/core/sync';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { Clock } from './clock.ts';
@@ -71,7 +71,7 @@ export class LocalLibrary {
   }
 
   /** `reply.refusals` holds indexes into `sentEdits`. */
-  applyReply(sentEdits: QueuedEdit[], reply: SyncReply): void {
+  applyReply(sentEdits: QueuedEdit[], reply: UnpackedSyncReply): void {
     const refusedIndexes = new Set(reply.refusals.map(({ index }) => index));
     for (const [index, { key, patch }] of sentEdits.entries()) {
       if (!refusedIndexes.has(index)) this.replica.mergeAcceptedPatch(patch);

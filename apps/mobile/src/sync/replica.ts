@@ -11,7 +11,7 @@ import {
   cursorSchema,
   type Cursor,
   type Patch,
-  type SyncReply,
+  type UnpackedSyncReply,
 } from '@tracker/core/sync';
 import { isEqual } from 'es-toolkit';
 import { v4 as createUuid } from 'uuid';
@@ -78,7 +78,7 @@ export class Replica {
   }
 
   /** Pulled records replace their copies, because undoing an import deletes cells. */
-  applyPage(page: SyncReply): void {
+  applyPage(page: UnpackedSyncReply): void {
     for (const record of page.records) this.setRecord(record);
     for (const title of page.titles) {
       const scheduleSource =

@@ -1,4 +1,10 @@
-import type { Patch, SyncReply, SyncRequest } from '@tracker/core/sync';
+import {
+  unpackSyncReply,
+  type Patch,
+  type SyncReply,
+  type SyncRequest,
+  type UnpackedSyncReply,
+} from '@tracker/core/sync';
 import { noop } from 'es-toolkit';
 import { takeBatch } from './batch.ts';
 import type { LocalLibrary } from './local-library.ts';
@@ -40,7 +46,7 @@ export class Synchronizer {
     this.isRunQueued = false;
     try {
       await library.loadStoredEdits();
-      let reply: SyncReply;
+      let reply: UnpackedSyncReply;
       do {
         reply = await this.exchangeBatch();
       } while (reply.has_more || library.listSendableEdits().length > 0);
@@ -51,7 +57,7 @@ export class Synchronizer {
     }
   }
 
-  private async exchangeBatch(): Promise<SyncReply> {
+  private async exchangeBatch(): Promise<UnpackedSyncReply> {
     const { library } = this;
     const edits = library.listSendableEdits();
     const patches = takeBatch(edits.map(({ patch }) => patch));
@@ -71,7 +77,7 @@ export class Synchronizer {
    * Sends every confirmed record to a server that has lost writes. The old cursor stays until the
    * last batch is answered, so an interrupted offer starts again.
    */
-  private async offerReplica(): Promise<SyncReply> {
+  private async offerReplica(): Promise<UnpackedSyncReply> {
     const { replica } = this.library;
     const patches: Patch[] = replica.listRecords().map((record) => ({ title: record }));
     while (patches.length > 0) {
@@ -80,14 +86,14 @@ export class Synchronizer {
     return this.sendPatches([{ member: replica.memberRecord }]);
   }
 
-  private async sendPatches(patches: Patch[]): Promise<SyncReply> {
+  private async sendPatches(patches: Patch[]): Promise<UnpackedSyncReply> {
     const { replica, clock } = this.library;
     const reply = await clock.observeRequest(() =>
       this.options.sendRequest({ cursor: replica.cursor, patches }),
     );
     this.throwIfStopped();
     if (reply.refusals.length > 0) this.options.onRefusal();
-    return reply;
+    return unpackSyncReply(reply);
   }
 
   private throwIfStopped(): void {

@@ -21,9 +21,16 @@ const APOSTROPHES = /['’‘`´]/g;
 // Whitespace and the ASCII, Latin-1, general and CJK punctuation ranges.
 const SEPARATORS = /[\s!-/:-@[-`{-~\u00a1-\u00bf\u2000-\u206f\u3001-\u3003\u3008-\u3011\u30fb]+/g;
 
+const NON_ASCII_CHARACTER = /[\u0080-\uffff]/;
+
+function removeAccents(text: string): string {
+  // deburr takes most of the time of sorting a large library by title.
+  return NON_ASCII_CHARACTER.test(text) ? deburr(text.normalize('NFKD')) : text;
+}
+
 /** Folds case, accents and punctuation for searching and matching. Non-Latin letters are kept. */
 export function normalizeText(text: string): string {
-  return deburr(text.replace(APOSTROPHES, '').normalize('NFKD'))
+  return removeAccents(text.replace(APOSTROPHES, ''))
     .toLowerCase()
     .replace(/&/g, ' and ')
     .replace(SEPARATORS, ' ')

@@ -14,9 +14,13 @@ export type CellMap<Value> = Record<string, Cell<Value>>;
 /** Member edits are stamped at or above this value and imports below it, so an edit always wins. */
 export const MIN_MEMBER_STAMP = 1_000_000_000;
 
-export function createCellSchema<Value>(
-  valueSchema: z.ZodType<Value, Value>,
-): z.ZodType<Cell<Value>, Cell<Value>> {
+type CellSchema<Value> = z.ZodObject<{
+  value: z.ZodType<Value | null, Value | null>;
+  stamp: z.ZodInt;
+  source: z.ZodOptional<z.ZodInt32>;
+}>;
+
+export function createCellSchema<Value>(valueSchema: z.ZodType<Value, Value>): CellSchema<Value> {
   return z.object({
     value: valueSchema.nullable(),
     stamp: timestampSchema.min(1),
@@ -37,12 +41,14 @@ export function combineCellMaps<Value>(
   combine: CellCombiner,
 ): CellMap<Value> | undefined {
   let combined: CellMap<Value> | undefined;
-  for (const key of Object.keys({ ...left, ...right })) {
-    const cell = combine(left?.[key], right?.[key]);
-    if (cell) {
-      combined ??= {};
-      combined[key] = cell;
-    }
+  function addCell(key: string, cell: Cell<Value> | undefined): void {
+    if (!cell) return;
+    combined ??= {};
+    combined[key] = cell;
+  }
+  for (const key in left) addCell(key, combine(left[key], right?.[key]));
+  for (const key in right) {
+    if (!left?.[key]) addCell(key, combine(undefined, right[key]));
   }
   return combined;
 }

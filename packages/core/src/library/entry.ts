@@ -1,7 +1,7 @@
 import type { TrackedTitle } from '../catalogue/index.ts';
 import type { LocalDate } from '../common/index.ts';
 import { getSeriesProgress, type SeriesProgress } from './series-progress.ts';
-import { getStatus } from './status.ts';
+import { getStatusFromProgress } from './status.ts';
 import type { Status, TitleRecord } from './title-record.ts';
 
 /** A record in the library, joined with its title and with the values derived for one day. */
@@ -19,11 +19,8 @@ export function createLibraryEntry(
   title: TrackedTitle,
   today: LocalDate,
 ): LibraryEntry {
-  return {
-    title,
-    record,
-    status: getStatus(record, title.schedule, today),
-    rating: record.rating?.value ?? null,
-    progress: title.type === 'series' ? getSeriesProgress(record, title.schedule, today) : null,
-  };
+  const progress =
+    title.type === 'series' ? getSeriesProgress(record, title.schedule, today) : null;
+  const status = getStatusFromProgress(record, progress);
+  return { title, record, status, rating: record.rating?.value ?? null, progress };
 }

@@ -18,6 +18,18 @@ export function createEpisodeKey(season: number, episode: number): EpisodeKey {
   return `${season}:${episode}`;
 }
 
+// Indexed by season, then episode.
+const scheduleEpisodeKeys: EpisodeKey[][] = [];
+
+/**
+ * Reuses one string per episode, which is a much faster property key than a new one. The strings
+ * are never released, so the numbers must come from a schedule and not from a member's input.
+ */
+export function getScheduleEpisodeKey(season: number, episode: number): EpisodeKey {
+  const seasonKeys = (scheduleEpisodeKeys[season] ??= []);
+  return (seasonKeys[episode] ??= createEpisodeKey(season, episode));
+}
+
 export function parseEpisodeKey(episodeKey: EpisodeKey): EpisodeNumber {
   const [season, episode] = episodeKey.split(':');
   return { season: Number(season), episode: Number(episode) };

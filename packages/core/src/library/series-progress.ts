@@ -1,6 +1,11 @@
 import type { Schedule } from '../catalogue/index.ts';
 import type { LocalDate } from '../common/index.ts';
-import { createEpisodeKey, SPECIALS_SEASON, type EpisodeNumber } from './episode.ts';
+import {
+  createEpisodeKey,
+  getScheduleEpisodeKey,
+  SPECIALS_SEASON,
+  type EpisodeNumber,
+} from './episode.ts';
 import type { TitleRecord } from './title-record.ts';
 
 /** Counts aired regular episodes only. */
@@ -41,14 +46,19 @@ export function getSeriesProgress(
   schedule: Schedule,
   today: LocalDate,
 ): SeriesProgress {
-  const airedEpisodes = listAiredRegularEpisodes(schedule, today);
-  const unmarkedEpisodes = airedEpisodes.filter((episode) => !isEpisodeMarked(record, episode));
-  const airedCount = airedEpisodes.length;
-  const markedCount = airedCount - unmarkedEpisodes.length;
-  return {
-    airedCount,
-    markedCount,
-    percent: airedCount === 0 ? 0 : Math.floor((100 * markedCount) / airedCount),
-    nextEpisode: unmarkedEpisodes[0] ?? null,
-  };
+  let airedCount = 0;
+  let markedCount = 0;
+  let nextEpisode: EpisodeNumber | null = null;
+  // Builds no list of episodes, since it runs for every series of the library at each start.
+  for (const { season, episodes } of schedule) {
+    if (season === SPECIALS_SEASON) continue;
+    for (const [episode, airDate] of episodes) {
+      if (!hasAired(airDate, today)) continue;
+      airedCount += 1;
+      if (record.marks?.[getScheduleEpisodeKey(season, episode)]?.value) markedCount += 1;
+      else nextEpisode ??= { season, episode };
+    }
+  }
+  const percent = airedCount === 0 ? 0 : Math.floor((100 * markedCount) / airedCount);
+  return { airedCount, markedCount, percent, nextEpisode };
 }

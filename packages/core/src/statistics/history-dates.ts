@@ -1,14 +1,10 @@
 import type { LocalDate } from '../common/index.ts';
 import {
-  createEpisodeKey,
+  getScheduleEpisodeKey,
   SPECIALS_SEASON,
   UNKNOWN_DATE,
-  type EpisodeKey,
   type LibraryEntry,
 } from '../library/index.ts';
-
-// Indexed by season, then episode. A reused string is a much faster property key than a new one.
-const episodeKeyCache: EpisodeKey[][] = [];
 
 /** Follows the schedule, since specials and episodes that left the catalogue never count. */
 function listMarkDates({ title, record: { marks } }: LibraryEntry): (LocalDate | null)[] {
@@ -16,10 +12,8 @@ function listMarkDates({ title, record: { marks } }: LibraryEntry): (LocalDate |
   if (!marks) return dates;
   for (const { season, episodes } of title.schedule) {
     if (season === SPECIALS_SEASON) continue;
-    const episodeKeys = (episodeKeyCache[season] ??= []);
     for (const [episode] of episodes) {
-      const episodeKey = (episodeKeys[episode] ??= createEpisodeKey(season, episode));
-      const mark = marks[episodeKey]?.value;
+      const mark = marks[getScheduleEpisodeKey(season, episode)]?.value;
       if (mark) dates.push(mark === UNKNOWN_DATE ? null : mark);
     }
   }

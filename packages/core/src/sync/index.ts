@@ -5,6 +5,8 @@ export * from './diff.ts';
 export * from './limits.ts';
 export * from './packed-record.ts';
 export * from './patch.ts';
+export * from './record-columns.ts';
 export * from './routes.ts';
 export * from './stamps.ts';
+export * from './title-columns.ts';
 export * from './titles.ts';

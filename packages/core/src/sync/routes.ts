@@ -1,10 +1,12 @@
 import { z } from 'zod';
-import { trackedTitleSchema } from '../catalogue/index.ts';
+import type { TrackedTitle } from '../catalogue/index.ts';
 import { defineRoute, timestampSchema } from '../common/index.ts';
-import { memberRecordSchema, titleRecordSchema } from '../library/index.ts';
+import { memberRecordSchema, type TitleRecord } from '../library/index.ts';
 import { cursorSchema, type Cursor } from './cursor.ts';
 import { MAX_PATCHES_PER_REQUEST, MAX_SYNC_BODY_BYTES } from './limits.ts';
 import { patchSchema, refusalSchema, type Patch } from './patch.ts';
+import { packedRecordColumnsSchema, unpackRecordColumns } from './record-columns.ts';
+import { titleColumnsSchema, unpackTitleColumns } from './title-columns.ts';
 
 export const syncRoute = defineRoute({
   method: 'POST',
@@ -23,8 +25,8 @@ export const syncRoute = defineRoute({
     is_restored: z.boolean(),
     has_more: z.boolean(),
     /** Each replaces the device's copy, after the device has merged its accepted patches. */
-    records: z.array(titleRecordSchema),
-    titles: z.array(trackedTitleSchema),
+    records: packedRecordColumnsSchema.nullable(),
+    titles: titleColumnsSchema.nullable(),
     member_record: memberRecordSchema.nullable(),
     refusals: z.array(refusalSchema),
     /** Changes whenever the member's requests, recommendations or notifications do. */
@@ -39,3 +41,16 @@ export interface SyncRequest {
 }
 
 export type SyncReply = z.infer<typeof syncRoute.reply>;
+
+export interface UnpackedSyncReply extends Omit<SyncReply, 'records' | 'titles'> {
+  records: TitleRecord[];
+  titles: TrackedTitle[];
+}
+
+export function unpackSyncReply(reply: SyncReply): UnpackedSyncReply {
+  return {
+    ...reply,
+    records: reply.records ? unpackRecordColumns(reply.records) : [],
+    titles: reply.titles ? unpackTitleColumns(reply.titles) : [],
+  };
+}

@@ -19,6 +19,7 @@ import {
   openDevice,
   type TestDevice,
 } from '../../../support/sync-device.ts';
+import { packPage } from '../../../support/sync-pages.ts';
 import { startTestServer } from '../../../support/test-server.ts';
 import { BOOK, FILM, SERIES } from './fixtures.ts';
 import storedValuesOfFormat1 from './format-1.json' with { type: 'json' };
@@ -209,8 +210,8 @@ describe('a library of 5,000 titles and 25,000 marks', () => {
     cursor: createEndCursor({ version: 5_000, token: '' }),
     is_restored: false,
     has_more: false,
-    records: [],
-    titles: [],
+    records: null,
+    titles: null,
     member_record: null,
     refusals: [],
     inbox_version: 0,
@@ -219,7 +220,7 @@ describe('a library of 5,000 titles and 25,000 marks', () => {
 
   beforeEach(async () => {
     device.network = async (_deliverRequest, { cursor }) =>
-      cursor ? reply : { ...reply, records, titles };
+      cursor ? reply : { ...reply, ...packPage(records, titles) };
     await device.syncNow();
   });
 

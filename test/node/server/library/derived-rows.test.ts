@@ -11,7 +11,7 @@ import {
   setRating,
   unmarkEpisode,
 } from '@tracker/core/library';
-import { restampPatch, syncRoute } from '@tracker/core/sync';
+import { restampPatch, syncRoute, unpackSyncReply } from '@tracker/core/sync';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import {
   createTitleRow,
@@ -69,7 +69,7 @@ describe('the status column', () => {
     await server.runJob(titleChangedJob.name, { title_key: SERIES_KEY });
     expect(await readStatus()).toBe('in_progress');
     const reply = await member.api.callRoute(syncRoute, { body: { cursor, patches: [] } });
-    expect(reply.titles).toMatchObject([{ schedule }]);
+    expect(unpackSyncReply(reply).titles).toMatchObject([{ schedule }]);
   });
 
   test('is null after a removal', async () => {

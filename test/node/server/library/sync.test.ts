@@ -10,6 +10,7 @@ import {
   MAX_RECORDS_PER_MEMBER,
   MAX_VIEWINGS_PER_RECORD,
   syncRoute,
+  unpackSyncReply,
   type Cursor,
   type Patch,
 } from '@tracker/core/sync';
@@ -35,8 +36,8 @@ afterAll(() => server.stop());
 
 const STAMP = Date.UTC(2024, 0, 10);
 
-function sendSync(member: TestMember, cursor: Cursor | null, patches: Patch[] = []) {
-  return member.api.callRoute(syncRoute, { body: { cursor, patches } });
+async function sendSync(member: TestMember, cursor: Cursor | null, patches: Patch[] = []) {
+  return unpackSyncReply(await member.api.callRoute(syncRoute, { body: { cursor, patches } }));
 }
 
 function createEntryPatch(titleKey: string, cells: Partial<TitleRecord> = {}): Patch {

@@ -1,6 +1,7 @@
 import type { TitleKey, TitleSummary, TrackedTitle } from '@tracker/core/catalogue';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../platform/database/connection.ts';
+import { readRowsAsJson } from '../../platform/database/json-rows.ts';
 
 /** Selecting these from a query that joins `titles` gives a TitleSummary. */
 export const TITLE_SUMMARY_COLUMNS = [
@@ -30,11 +31,11 @@ export async function readTitleSummaries(
   titleKeys: readonly TitleKey[],
 ): Promise<Map<TitleKey, TitleSummary>> {
   if (titleKeys.length === 0) return new Map();
-  const titles = await db
+  const query = db
     .selectFrom('titles')
     .select(TITLE_SUMMARY_COLUMNS)
-    .where(matchTitleKeys(titleKeys))
-    .execute();
+    .where(matchTitleKeys(titleKeys));
+  const titles = await readRowsAsJson(db, query);
   return new Map(titles.map((title) => [title.id, title]));
 }
 
@@ -44,10 +45,10 @@ export async function readTrackedTitles(
   titleKeys: readonly TitleKey[],
 ): Promise<Map<TitleKey, TrackedTitle>> {
   if (titleKeys.length === 0) return new Map();
-  const titles = await db
+  const query = db
     .selectFrom('titles')
     .select(TRACKED_TITLE_COLUMNS)
-    .where(matchTitleKeys(titleKeys))
-    .execute();
+    .where(matchTitleKeys(titleKeys));
+  const titles = await readRowsAsJson(db, query);
   return new Map(titles.map((title) => [title.id, title]));
 }

@@ -1,9 +1,5 @@
-// SQL that selects records in their packed form. `$1` is the member's id throughout.
-
-function selectCell(name: string, value: string): string {
-  return `case when ${name}_stamp is not null
-    then json_build_array(${value}, ${name}_stamp, ${name}_source) end`;
-}
+// SQL that selects records, packed one by one or as a page's columns. `$1` is the member's id.
+import type { CellField, CellMapField } from '@tracker/core/sync';
 
 function selectCellMap(key: string, value: string, rows: string): string {
   return `(select json_object_agg(${key}, json_build_array(${value}, stamp, source)) from ${rows})`;
@@ -29,21 +25,68 @@ const LIST = `case when name is not null
 const TOP_TEN = `case when not is_cleared
   then array(select title_key from top_ten_items ${OF_MEMBER} order by position) end`;
 
+/** The cells that `entries` holds. `prefix` starts the names of the stamp and source columns. */
+const CELLS = Object.entries({
+  added_at: { prefix: 'added_at', value: ADDED_AT },
+  status: { prefix: 'status', value: STATUS },
+  rating: { prefix: 'rating', value: 'rating' },
+  comment: { prefix: 'comment', value: COMMENT },
+  reading_progress: { prefix: 'reading_progress', value: 'reading_progress' },
+  page_count: { prefix: 'page_count', value: 'page_count' },
+  is_private: { prefix: 'privacy', value: 'privacy_choice' },
+} satisfies Record<CellField, unknown>);
+
+const CELL_MAPS = Object.entries({
+  marks: { table: 'episode_marks', key: "season || ':' || episode", value: MARK },
+  viewings: { table: 'viewings', key: 'id', value: VIEWING },
+  list_positions: { table: 'list_items', key: 'list_id', value: 'position' },
+} satisfies Record<CellMapField, unknown>);
+
+const PACKED_CELLS = CELLS.map(
+  ([field, { prefix, value }]) => `case when ${prefix}_stamp is not null
+    then json_build_array(${value}, ${prefix}_stamp, ${prefix}_source) end as ${field}`,
+);
+const PACKED_CELL_MAPS = CELL_MAPS.map(
+  ([field, { table, key, value }]) =>
+    `${selectCellMap(key, value, `${table} ${OF_ENTRY}`)} as ${field}`,
+);
+
 /** An expression for the packed TitleRecord of the enclosing query's `entries` row. */
-export const TITLE_RECORD_SQL = `(select row_to_json(record) from (select
-  title_key,
-  removed_stamp as removed_at,
-  ${selectCell('added_at', ADDED_AT)} as added_at,
-  ${selectCell('status', STATUS)} as status,
-  ${selectCell('rating', 'rating')} as rating,
-  ${selectCell('comment', COMMENT)} as comment,
-  ${selectCell('reading_progress', 'reading_progress')} as reading_progress,
-  ${selectCell('page_count', 'page_count')} as page_count,
-  ${selectCell('privacy', 'privacy_choice')} as is_private,
-  ${selectCellMap("season || ':' || episode", MARK, `episode_marks ${OF_ENTRY}`)} as marks,
-  ${selectCellMap('id', VIEWING, `viewings ${OF_ENTRY}`)} as viewings,
-  ${selectCellMap('list_id', 'position', `list_items ${OF_ENTRY}`)} as list_positions
+export const TITLE_RECORD_SQL = `(select row_to_json(record) from (
+  select title_key, removed_stamp as removed_at, ${PACKED_CELLS.join()}, ${PACKED_CELL_MAPS.join()}
 ) as record)`;
+
+/** The aggregates of one SELECT see rows in the same order, so their arrays line up. */
+function selectCellColumns(aggregates: string, rows: string): string {
+  return `(select row_to_json(cells) from (
+    select array_agg(record_index) as record_indexes, ${aggregates} from ${rows} having count(*) > 0
+  ) as cells)`;
+}
+
+const CELL_COLUMNS = CELLS.map(([field, { prefix, value }]) => {
+  const aggregates = `array_agg(${value}) as values,
+    array_agg(${prefix}_stamp) as stamps, array_agg(${prefix}_source) as sources`;
+  return `${selectCellColumns(aggregates, `page where ${prefix}_stamp is not null`)} as ${field}`;
+});
+const CELL_MAP_COLUMNS = CELL_MAPS.map(([field, { table, key, value }]) => {
+  const aggregates = `array_agg(key) as keys, array_agg(value) as values,
+    array_agg(stamp) as stamps, array_agg(source) as sources`;
+  // OFFSET keeps this one index look-up per entry, so a short page never scans the whole library.
+  const rows = `page as entries, lateral (
+    select ${key} as key, ${value} as value, stamp, source from ${table} ${OF_ENTRY} offset 0
+  ) as cell`;
+  return `${selectCellColumns(aggregates, rows)} as ${field}`;
+});
+
+/**
+ * An expression for the RecordColumns of `page`, or null if it is empty. `page` is a materialized
+ * CTE of `entries` rows, with each row's zero-based number in it as `record_index`.
+ */
+export const RECORD_COLUMNS_SQL = `(select row_to_json(records) from (
+  select array_agg(title_key) as title_key, array_agg(removed_stamp) as removed_at,
+    ${CELL_COLUMNS.join()}, ${CELL_MAP_COLUMNS.join()}
+  from page having count(*) > 0
+) as records)`;
 
 /** An expression for the packed MemberRecord. */
 export const MEMBER_RECORD_SQL = `json_build_object(

@@ -1,8 +1,9 @@
-import type { MemberRecord, TitleRecord } from '@tracker/core/library';
+import type { MemberRecord } from '@tracker/core/library';
 import {
   createEndCursor,
   createStartCursor,
-  isTitleTracked,
+  packRecordColumns,
+  packTitleColumns,
   unpackRecord,
   type Cursor,
   type Patch,
@@ -24,8 +25,8 @@ function createEmptyPage(head: LibraryHead): Page {
     cursor: createEndCursor(head),
     is_restored: false,
     has_more: false,
-    records: [],
-    titles: [],
+    records: null,
+    titles: null,
     member_record: null,
     inbox_version: head.inbox_version,
   };
@@ -38,23 +39,17 @@ async function pullPage(db: Database, userId: string, cursor: Cursor): Promise<P
     return { ...page, cursor: createStartCursor(row), is_restored: true, has_more: true };
   }
 
-  const titleKeys = [];
-  for (const [packedRecord, version, titleVersion] of row.entries) {
-    const record = unpackRecord<TitleRecord>(packedRecord);
-    page.records.push(record);
-    if (titleVersion > cursor.title_version && isTitleTracked(record)) {
-      titleKeys.push(record.title_key);
-    }
-    if (page.records.length === PAGE_SIZE) {
-      page.has_more = true;
-      page.cursor = {
-        ...page.cursor,
-        record_version: version,
-        title_version: cursor.title_version,
-      };
-    }
+  if (row.records?.title_key.length === PAGE_SIZE) {
+    page.has_more = true;
+    page.cursor = {
+      ...page.cursor,
+      record_version: row.last_version,
+      title_version: cursor.title_version,
+    };
   }
-  page.titles = [...(await readTrackedTitles(db, titleKeys)).values()];
+  const titlesByKey = await readTrackedTitles(db, row.outdated_title_keys);
+  if (titlesByKey.size > 0) page.titles = packTitleColumns([...titlesByKey.values()]);
+  page.records = row.records && packRecordColumns(row.records);
   page.member_record = row.member_record && unpackRecord<MemberRecord>(row.member_record);
   return page;
 }
