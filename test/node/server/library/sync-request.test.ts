@@ -15,7 +15,7 @@ async function postSync(payload: object) {
 
 test('an empty request pulls the library from its start', async () => {
   await editTitle(member, 'film:1', addToLibrary);
-  expect(await postSync({})).toMatchObject({ records: [{ title_key: 'film:1' }] });
+  expect(await postSync({})).toMatchObject({ records: { title_key: ['film:1'] } });
 });
 
 test('a record that is not wrapped in `title` is refused, not ignored', async () => {
