@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { previewRouletteRoute } from '@tracker/core/discover';
 import { SAMPLE_KEYS } from '../../dev/sample-catalogue/index.ts';
 import { addToWatchlist, createList, rateTitles } from '../support/discover.ts';
 import { createFriendship } from '../support/friends.ts';
@@ -33,6 +34,8 @@ test('a solo spin lands on its pick, and says why and where it plays', async ({
 }) => {
   const member = await backend.createMember({ streaming_services: [1] });
   await addToWatchlist(member, [...FILM_KEYS, SAMPLE_KEYS.filmWithoutOffers, 'series:1399']);
+  // Caches the offers, which a request waits for only briefly.
+  await member.api.callRoute(previewRouletteRoute, { body: { is_available_only: true } });
   await openAppAs(page, member, '/roulette');
   await page.getByRole('radio', { name: 'Film', exact: true }).click();
   await page.getByRole('switch', { name: 'Available to me' }).click();
