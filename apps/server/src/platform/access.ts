@@ -23,5 +23,9 @@ export {
   selectFriends,
   selectVisibleMembers,
 } from './access/members.ts';
-export { selectRecommendations, type VisibleRecommendation } from './access/recommendations.ts';
+export {
+  selectReceivedRecommendations,
+  selectSentRecommendations,
+  type VisibleRecommendation,
+} from './access/recommendations.ts';
 export { selectSuggestionFriends, streamAnonymousLikeHistories } from './access/suggestions.ts';

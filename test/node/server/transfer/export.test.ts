@@ -1,4 +1,8 @@
 import { isInLibrary, type MemberRecord, type TitleRecord } from '@tracker/core/library';
+import {
+  listReceivedRecommendationsRoute,
+  setRecommendationDismissedRoute,
+} from '@tracker/core/recommendations';
 import { createExportArchive, createExportRoute, readImportFiles } from '@tracker/core/transfer';
 import fc from 'fast-check';
 import { afterAll, expect, test } from 'vitest';
@@ -12,6 +16,7 @@ import { runImport } from '../../../support/imports.ts';
 import { pullLibrary, pushPatches } from '../../../support/library.ts';
 import { saveLink } from '../../../support/media-servers.ts';
 import type { TestMember } from '../../../support/members.ts';
+import { recommendTitle } from '../../../support/notifications.ts';
 import { memberRecords, titleRecords } from '../../../support/record-arbitraries.ts';
 import { startTestServer } from '../../../support/test-server.ts';
 
@@ -77,4 +82,21 @@ test("the export holds the member's account data, and no friend's e-mail address
     },
   });
   expect(JSON.stringify(document)).not.toContain(friend.email);
+});
+
+test("the export does not show that a friend dismissed the member's recommendation", async () => {
+  const [member, friend] = [await server.createMember(), await server.createMember()];
+  await createFriendship(member, friend);
+  await recommendTitle(member, friend, SAMPLE_KEYS.duneFilm);
+  const exportSentRecommendations = async () =>
+    (await member.api.callRoute(createExportRoute, {})).account_data.sent_recommendations;
+  const exportedBeforeDismissal = await exportSentRecommendations();
+
+  const { items } = await friend.api.callRoute(listReceivedRecommendationsRoute, { query: {} });
+  await friend.api.callRoute(setRecommendationDismissedRoute, {
+    params: { id: items[0].id },
+    body: { is_dismissed: true },
+  });
+  expect(exportedBeforeDismissal).toHaveLength(1);
+  expect(await exportSentRecommendations()).toEqual(exportedBeforeDismissal);
 });

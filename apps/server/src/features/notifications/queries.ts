@@ -10,7 +10,7 @@ import { compact } from 'es-toolkit';
 import { sql, type AliasableExpression } from 'kysely';
 import {
   selectFriends,
-  selectRecommendations,
+  selectReceivedRecommendations,
   selectVisibleMembers,
 } from '../../platform/access.ts';
 import type { Database } from '../../platform/database/connection.ts';
@@ -47,7 +47,7 @@ function selectNotifications(db: Database, viewerId: string): AliasableExpressio
     .selectFrom('notifications')
     .leftJoin(selectVisibleMembers(db, viewerId).as('actors'), 'actors.id', 'actor_id')
     .leftJoin(selectFriends(db, viewerId).as('friends'), 'friends.id', 'actor_id')
-    .leftJoin(selectRecommendations(db, viewerId, 'received').as('recommendations'), (join) =>
+    .leftJoin(selectReceivedRecommendations(db, viewerId).as('recommendations'), (join) =>
       join.on('recommendations.id', '=', sql<string>`(payload ->> 'recommendation_id')::uuid`),
     )
     .leftJoin('titles', 'titles.key', 'notifications.title_key')

@@ -7,7 +7,8 @@ import {
   createNotFoundError,
   selectFriendEntries,
   selectFriendFinishEvents,
-  selectRecommendations,
+  selectReceivedRecommendations,
+  selectSentRecommendations,
   type VisibleRecommendation,
 } from '../../platform/access.ts';
 import type { Database } from '../../platform/database/connection.ts';
@@ -38,7 +39,7 @@ export async function listReceived(
   cursor: PageCursor | undefined,
 ): Promise<Page<ReceivedRecommendation>> {
   const rows = await db
-    .selectFrom(selectRecommendations(db, viewerId, 'received').as('recommendations'))
+    .selectFrom(selectReceivedRecommendations(db, viewerId).as('recommendations'))
     .selectAll()
     .where('is_dismissed', '=', false)
     .where(isBeforeCursor(SORT_KEY, cursor))
@@ -60,7 +61,7 @@ export async function listReceivedForTitle(
   titleKey: TitleKey,
 ): Promise<Omit<ReceivedRecommendation, 'title'>[]> {
   const rows = await db
-    .selectFrom(selectRecommendations(db, viewerId, 'received').as('recommendations'))
+    .selectFrom(selectReceivedRecommendations(db, viewerId).as('recommendations'))
     .selectAll()
     .where('title_key', '=', titleKey)
     .orderBy('created_at', 'desc')
@@ -71,7 +72,7 @@ export async function listReceivedForTitle(
 
 export async function countUnseen(db: Database, viewerId: string): Promise<number> {
   const { unseen_count } = await db
-    .selectFrom(selectRecommendations(db, viewerId, 'received').as('recommendations'))
+    .selectFrom(selectReceivedRecommendations(db, viewerId).as('recommendations'))
     .select(({ fn }) => fn.countAll<number>().as('unseen_count'))
     .where('seen', '=', false)
     .executeTakeFirstOrThrow();
@@ -84,7 +85,7 @@ export async function listSent(
   cursor: PageCursor | undefined,
 ): Promise<Page<SentRecommendation>> {
   const rows = await db
-    .selectFrom(selectRecommendations(db, viewerId, 'sent').as('recommendations'))
+    .selectFrom(selectSentRecommendations(db, viewerId).as('recommendations'))
     .leftJoin(selectFriendEntries(db, viewerId).as('entries'), (join) =>
       join
         .onRef('entries.user_id', '=', 'recommendations.friend_id')

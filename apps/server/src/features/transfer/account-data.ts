@@ -3,7 +3,8 @@ import type { AliasableExpression } from 'kysely';
 import {
   selectBlockedMembers,
   selectFriends,
-  selectRecommendations,
+  selectReceivedRecommendations,
+  selectSentRecommendations,
 } from '../../platform/access.ts';
 import type { Database } from '../../platform/database/connection.ts';
 import type { Platform } from '../../platform/platform.ts';
@@ -36,8 +37,8 @@ export async function readAccountData(
     received_friend_requests: await listPendingRequests(db, userId, 'received'),
     sent_friend_requests: await listPendingRequests(db, userId, 'sent'),
     blocked_members: await readRows(db, selectBlockedMembers(db, userId)),
-    received_recommendations: await readRows(db, selectRecommendations(db, userId, 'received')),
-    sent_recommendations: await readRows(db, selectRecommendations(db, userId, 'sent')),
+    received_recommendations: await readRows(db, selectReceivedRecommendations(db, userId)),
+    sent_recommendations: await readRows(db, selectSentRecommendations(db, userId)),
     reports: await db
       .selectFrom('reports')
       .select(['reason', 'details', 'title_key', 'created_at'])

@@ -3,23 +3,40 @@ import type { Database } from '../database/connection.ts';
 import type { Tables } from '../database/tables/index.ts';
 import { selectFriendIds } from './members.ts';
 
+/** `friend_id` is the other member. */
 export type VisibleRecommendation = Omit<
   Selectable<Tables['recommendations']>,
   'from_id' | 'to_id'
 > & { friend_id: string };
 
-/** Recommendations between the viewer and current friends. `friend_id` is the other member. */
-export function selectRecommendations(
+const SHARED_COLUMNS = [
+  'recommendations.id',
+  'friends.id as friend_id',
+  'title_key',
+  'note',
+  'created_at',
+] as const;
+
+/** Recommendations to the viewer from current friends. */
+export function selectReceivedRecommendations(
   db: Database,
   viewerId: string,
-  direction: 'received' | 'sent',
 ): AliasableExpression<VisibleRecommendation> {
-  const viewerColumn = direction === 'sent' ? 'from_id' : 'to_id';
-  const friendColumn = direction === 'sent' ? 'to_id' : 'from_id';
   return db
     .selectFrom('recommendations')
-    .innerJoin(selectFriendIds(db, viewerId).as('friends'), 'friends.id', friendColumn)
-    .select(['recommendations.id', 'friends.id as friend_id', 'title_key', 'note'])
-    .select(['seen', 'is_dismissed', 'created_at'])
-    .where(viewerColumn, '=', viewerId);
+    .innerJoin(selectFriendIds(db, viewerId).as('friends'), 'friends.id', 'from_id')
+    .select([...SHARED_COLUMNS, 'seen', 'is_dismissed'])
+    .where('to_id', '=', viewerId);
+}
+
+/** Recommendations from the viewer to current friends. `seen` and `is_dismissed` are the recipient's. */
+export function selectSentRecommendations(
+  db: Database,
+  viewerId: string,
+): AliasableExpression<Omit<VisibleRecommendation, 'seen' | 'is_dismissed'>> {
+  return db
+    .selectFrom('recommendations')
+    .innerJoin(selectFriendIds(db, viewerId).as('friends'), 'friends.id', 'to_id')
+    .select(SHARED_COLUMNS)
+    .where('from_id', '=', viewerId);
 }
