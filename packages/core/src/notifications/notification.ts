@@ -50,10 +50,7 @@ export const notificationSchema = z.discriminatedUnion('kind', [
   baseSchema.extend({ kind: z.literal('release'), title: titleSummarySchema }),
 ]);
 export type Notification = z.infer<typeof notificationSchema>;
-export type ScheduledNotification = Extract<Notification, { kind: ScheduledKind }>;
 
-export function isScheduledNotification(
-  notification: Notification,
-): notification is ScheduledNotification {
-  return SCHEDULED_KINDS.some((kind) => kind === notification.kind);
+export function isScheduledKind(kind: NotificationKind): kind is ScheduledKind {
+  return SCHEDULED_KINDS.some((scheduledKind) => scheduledKind === kind);
 }

@@ -153,6 +153,26 @@ describe('a push postponed by quiet hours', () => {
     expect(expoPush.listMessages(deviceToken)).toMatchObject([{ body: 'New episode: S2E1' }]);
   });
 
+  test('is sent when it was announced on the last night of the grace period', async () => {
+    const { deviceToken } = await createFollower(addSeries());
+    await announceAt(addDays(AIR_DATE, 2), '23:01');
+    setTime(addDays(AIR_DATE, 3), '09:00');
+    await server.runJob('send_pushes');
+    expect(expoPush.listMessages(deviceToken)).toMatchObject([{ body: 'New episode: S2E1' }]);
+  });
+
+  test("follows each member's own marks within one batch", async () => {
+    const key = addSeries(createSchedule(AIR_DATE, 2));
+    const members = [await createFollower(key), await createFollower(key)];
+    await announceAt(AIR_DATE, '00:01');
+    await editTitle(members[0], key, markNewEpisode);
+    await sendPushesAt('09:00');
+    expect(members.map(({ deviceToken }) => expoPush.listMessages(deviceToken))).toMatchObject([
+      [{ body: 'New episode: S2E2' }],
+      [{ body: '2 new episodes in season 2' }],
+    ]);
+  });
+
   test.each<[string, TitleAction]>([
     ['the episode is marked', markNewEpisode],
     ['the series is dropped', (context) => setStatus(context, 'dropped')],

@@ -1,4 +1,6 @@
+import type { TitleKey } from '@tracker/core/catalogue';
 import { MINUTE_MS } from '@tracker/core/common';
+import type { NotificationKind } from '@tracker/core/notifications';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Database } from '../../../platform/database/connection.ts';
@@ -17,13 +19,19 @@ export const sendPushesJob: JobDefinition<object> = {
 export interface Delivery {
   id: number;
   notification_id: string;
+  kind: NotificationKind;
+  title_key: TitleKey | null;
   event_key: string;
+  created_at: Date;
   device_token: string;
   failure_count: number;
   user_id: string;
   time_zone: string;
-  is_suspended: boolean;
+  /** False when the notification is read, its kind is turned off or the account is suspended. */
+  is_pushable: boolean;
 }
+
+export type RescheduledDelivery = Pick<Delivery, 'id' | 'failure_count'> & { send_at: Date };
 
 export function enqueueSendJob(db: Database, runAt?: Date): Promise<void> {
   // A serial queue, so that a push service that hangs cannot occupy every worker.
@@ -60,7 +68,12 @@ export async function claimDeliveries(
       where id in (select id from due)
       returning id, notification_id, device_token, failure_count
     )
-    select claimed.*, event_key, user_id, time_zone, suspended_at is not null as is_suspended
+    select
+      claimed.*, kind, title_key, event_key, notifications.created_at, user_id, time_zone,
+      not read and suspended_at is null and not exists (
+        select from disabled_notification_kinds as disabled
+        where disabled.user_id = notifications.user_id and disabled.kind = notifications.kind
+      ) as is_pushable
     from claimed
     join notifications on notifications.id = claimed.notification_id
     join profiles on profiles.id = notifications.user_id
@@ -70,16 +83,16 @@ export async function claimDeliveries(
   return rows;
 }
 
-export async function rescheduleDelivery(
+export async function rescheduleDeliveries(
   db: Database,
-  { id, failure_count }: Pick<Delivery, 'id' | 'failure_count'>,
-  sendAt: number,
+  deliveries: RescheduledDelivery[],
 ): Promise<void> {
-  await db
-    .updateTable('push_deliveries')
-    .set({ send_at: new Date(sendAt), failure_count })
-    .where('id', '=', id)
-    .execute();
+  if (deliveries.length === 0) return;
+  await sql`
+    update push_deliveries set send_at = changes.send_at, failure_count = changes.failure_count
+    from json_populate_recordset(null::push_deliveries, ${JSON.stringify(deliveries)}) as changes
+    where push_deliveries.id = changes.id
+  `.execute(db);
 }
 
 export async function deleteDeliveries(db: Database, deliveries: Delivery[]): Promise<void> {

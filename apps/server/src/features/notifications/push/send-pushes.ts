@@ -1,15 +1,15 @@
 import { getPushRetryDelayMs } from '@tracker/core/notifications';
-import { delay, zip } from 'es-toolkit';
+import { delay, minBy, zip } from 'es-toolkit';
 import type { JobHandler } from '../../../platform/jobs.ts';
 import type { Platform } from '../../../platform/platform.ts';
-import { planDelivery } from './delivery-plan.ts';
+import { planDeliveries } from './delivery-plan.ts';
 import { deleteDeadToken } from './device-tokens.ts';
 import { logPushFailures } from './failure-log.ts';
 import {
   claimDeliveries,
   deleteDeliveries,
   enqueueSendJob,
-  rescheduleDelivery,
+  rescheduleDeliveries,
   sendPushesJob,
   type Delivery,
 } from './outbox.ts';
@@ -21,33 +21,15 @@ const MAX_BATCHES_PER_RUN = 10;
 /** Keeps the queued run and the scheduled run together below Expo's 600 messages a second. */
 const BATCH_INTERVAL_MS = 350;
 
-/** Returns the messages to send now. The other deliveries are postponed or deleted. */
-async function prepareMessages(
-  platform: Platform,
-  deliveries: Delivery[],
-): Promise<Map<Delivery, PushMessage>> {
-  const messagesByDelivery = new Map<Delivery, PushMessage>();
-  const droppedDeliveries: Delivery[] = [];
-  for (const delivery of deliveries) {
-    const plan = await planDelivery(platform, delivery);
-    if (plan.action === 'send') messagesByDelivery.set(delivery, plan.message);
-    else if (plan.action === 'drop') droppedDeliveries.push(delivery);
-    else await rescheduleDelivery(platform.db, delivery, plan.sendAt);
-  }
-  await deleteDeliveries(platform.db, droppedDeliveries);
-  return messagesByDelivery;
-}
-
 async function scheduleRetries({ db, getNow }: Platform, deliveries: Delivery[]): Promise<void> {
-  const now = getNow();
-  const retryTimes: number[] = [];
-  for (const { id, failure_count } of deliveries) {
-    const failureCount = failure_count + 1;
-    const retryAt = now + getPushRetryDelayMs(failureCount);
-    await rescheduleDelivery(db, { id, failure_count: failureCount }, retryAt);
-    retryTimes.push(retryAt);
-  }
-  if (retryTimes.length > 0) await enqueueSendJob(db, new Date(Math.min(...retryTimes)));
+  if (deliveries.length === 0) return;
+  const retries = deliveries.map(({ id, failure_count }) => ({
+    id,
+    failure_count: failure_count + 1,
+    send_at: new Date(getNow() + getPushRetryDelayMs(failure_count + 1)),
+  }));
+  await rescheduleDeliveries(db, retries);
+  await enqueueSendJob(db, minBy(retries, ({ send_at }) => send_at.getTime())?.send_at);
 }
 
 async function sendBatch(
@@ -56,7 +38,10 @@ async function sendBatch(
   deliveries: Delivery[],
 ): Promise<void> {
   const { db, logger, getNow } = platform;
-  const messagesByDelivery = await prepareMessages(platform, deliveries);
+  const plan = await planDeliveries(platform, deliveries);
+  await deleteDeliveries(db, plan.droppedDeliveries);
+  await rescheduleDeliveries(db, plan.postponedDeliveries);
+  const { messagesByDelivery } = plan;
   if (messagesByDelivery.size === 0) return;
   const sentAt = new Date(getNow());
   const tickets = await sender.sendMessages([...messagesByDelivery.values()]);
@@ -85,9 +70,9 @@ export function createSendHandler(platform: Platform, sender: PushSender): JobHa
     async run() {
       for (let batchIndex = 0; batchIndex < MAX_BATCHES_PER_RUN; batchIndex += 1) {
         const deliveries = await claimDeliveries(platform, MAX_MESSAGES_PER_REQUEST);
-        await sendBatch(platform, sender, deliveries);
-        if (deliveries.length < MAX_MESSAGES_PER_REQUEST) return;
-        await delay(BATCH_INTERVAL_MS);
+        const isLastBatch = deliveries.length < MAX_MESSAGES_PER_REQUEST;
+        if (isLastBatch) return sendBatch(platform, sender, deliveries);
+        await Promise.all([sendBatch(platform, sender, deliveries), delay(BATCH_INTERVAL_MS)]);
       }
       await enqueueSendJob(platform.db);
     },

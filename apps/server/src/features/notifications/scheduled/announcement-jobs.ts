@@ -41,18 +41,22 @@ function listNewNotifications(
   }));
 }
 
-export async function notifyFollowers(platform: Platform, title: TrackedTitle): Promise<void> {
-  let followers = await listFollowers(platform, title, { afterUserId: undefined });
+export async function notifyFollowers(
+  { db, getNow }: Platform,
+  title: TrackedTitle,
+): Promise<void> {
+  const now = getNow();
+  const dates = listAnnounceableDates(now);
+  let followers = await listFollowers(db, title, dates, { afterUserId: undefined });
   while (followers.length > 0) {
-    const now = platform.getNow();
     const notifications = followers.flatMap((row) => listNewNotifications(title, row, now));
     if (notifications.length > 0) {
-      await platform.db.transaction().execute(async (transaction) => {
+      await db.transaction().execute(async (transaction) => {
         const userIds = await createNotifications(transaction, notifications);
         await raiseInboxVersion(transaction, userIds);
       });
     }
-    followers = await listFollowers(platform, title, { afterUserId: followers.at(-1)?.userId });
+    followers = await listFollowers(db, title, dates, { afterUserId: followers.at(-1)?.userId });
   }
 }
 

@@ -1,13 +1,9 @@
 import type { TrackedTitle } from '@tracker/core/catalogue';
+import type { LocalDate } from '@tracker/core/common';
 import type { EpisodeNumber } from '@tracker/core/library';
-import {
-  FOLLOWING_STATUSES,
-  listAnnounceableDates,
-  listDatedEpisodes,
-  type Follower,
-} from '@tracker/core/notifications';
+import { FOLLOWING_STATUSES, listDatedEpisodes, type Follower } from '@tracker/core/notifications';
 import { sql, type Expression, type NotNull, type RawBuilder } from 'kysely';
-import type { Platform } from '../../../platform/platform.ts';
+import type { Database } from '../../../platform/database/connection.ts';
 
 const PAGE_SIZE = 500;
 
@@ -17,8 +13,8 @@ export interface FollowerRow extends Omit<Follower, 'knownEpisodes'> {
   announcedEpisodes: EpisodeNumber[];
 }
 
-/** One member, or the page of members after an id. */
-type FollowerScope = { userId: string } | { afterUserId: string | undefined };
+/** Up to a page of given members, or the page of members after an id. */
+type FollowerScope = { userIds: string[] } | { afterUserId: string | undefined };
 
 /**
  * A condition on `titles`. The scalar subquery makes one index probe per title, whereas the planner
@@ -51,17 +47,20 @@ function selectMarkedEpisodes(episodes: EpisodeNumber[]): RawBuilder<EpisodeNumb
 }
 
 function matchScope(scope: FollowerScope): Expression<boolean> {
-  if ('userId' in scope) return sql`entries.user_id = ${scope.userId}`;
+  if ('userIds' in scope) return sql`entries.user_id = any(${scope.userIds})`;
   return scope.afterUserId ? sql`entries.user_id > ${scope.afterUserId}` : sql.lit(true);
 }
 
-/** The members whose entry for `title` can cause a notification, in id order. */
+/**
+ * The members whose entry for `title` can cause a notification, in id order. `markedEpisodes`
+ * covers the episodes that air on `dates`.
+ */
 export async function listFollowers(
-  { db, getNow }: Platform,
+  db: Database,
   title: TrackedTitle,
+  dates: LocalDate[],
   scope: FollowerScope,
 ): Promise<FollowerRow[]> {
-  const dates = listAnnounceableDates(getNow());
   const recentEpisodes = listDatedEpisodes(title.schedule).filter(({ airDate }) =>
     dates.includes(airDate),
   );

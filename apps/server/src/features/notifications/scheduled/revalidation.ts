@@ -1,42 +1,83 @@
+import type { TitleKey, TrackedTitle } from '@tracker/core/catalogue';
 import {
+  listAnnounceableDates,
   listAnnouncements,
-  type Announcement,
-  type ScheduledNotification,
+  notificationSchema,
+  type Notification,
 } from '@tracker/core/notifications';
-import type { TitleKey } from '@tracker/core/catalogue';
-import type { Platform } from '../../../platform/platform.ts';
+import { compact, uniq } from 'es-toolkit';
+import type { Database } from '../../../platform/database/connection.ts';
 import { readTrackedTitles } from '../../catalogue/index.ts';
 import { raiseInboxVersion } from '../../library/index.ts';
-import { listFollowers } from './followers.ts';
+import { listFollowers, type FollowerRow } from './followers.ts';
 
-/** What the member would be told about the title now, had nothing been announced yet. */
-async function listCurrentAnnouncements(
-  platform: Platform,
-  userId: string,
-  titleKey: TitleKey,
-): Promise<Announcement[]> {
-  const title = (await readTrackedTitles(platform.db, [titleKey])).get(titleKey);
-  if (!title) return [];
-  const [follower] = await listFollowers(platform, title, { userId });
-  if (!follower) return [];
+/** An unread notification of a scheduled kind. */
+interface AnnouncedRow {
+  notification_id: string;
+  user_id: string;
+  title_key: TitleKey | null;
+  event_key: string;
+  created_at: Date;
+}
+
+function rebuildNotification(
+  row: AnnouncedRow,
+  title: TrackedTitle,
+  follower: FollowerRow,
+): Notification | undefined {
+  // Evaluated at created_at, or the grace period could end while the push waits for the morning.
+  const createdAt = row.created_at.getTime();
   const knownEpisodes = follower.markedEpisodes;
-  return listAnnouncements(title, { ...follower, knownEpisodes }, platform.getNow());
+  const announcements = listAnnouncements(title, { ...follower, knownEpisodes }, createdAt);
+  const announcement = announcements.find(({ eventKey }) => eventKey === row.event_key);
+  if (!announcement) return undefined;
+  return notificationSchema.parse({
+    ...announcement.payload,
+    id: row.notification_id,
+    kind: announcement.kind,
+    read: false,
+    created_at: createdAt,
+    title,
+  });
+}
+
+async function rebuildTitleNotifications(
+  db: Database,
+  title: TrackedTitle,
+  rows: AnnouncedRow[],
+): Promise<Notification[]> {
+  const dates = uniq(rows.map((row) => row.created_at.getTime())).flatMap(listAnnounceableDates);
+  const userIds = rows.map((row) => row.user_id);
+  const followers = await listFollowers(db, title, dates, { userIds });
+  const notifications = rows.map((row) => {
+    const follower = followers.find(({ userId }) => userId === row.user_id);
+    return follower && rebuildNotification(row, title, follower);
+  });
+  return compact(notifications);
 }
 
 /**
- * Returns `notification` without the episodes marked since its creation. If it no longer applies it
- * is deleted, so that a postponed title is announced on its new date.
+ * Returns the notifications that still apply, by id, without the episodes marked since their
+ * creation. The others are deleted, so that a postponed title is announced on its new date.
  */
-export async function revalidateNotification(
-  platform: Platform,
-  notification: ScheduledNotification,
-  { userId, eventKey }: { userId: string; eventKey: string },
-): Promise<ScheduledNotification | undefined> {
-  const announcements = await listCurrentAnnouncements(platform, userId, notification.title.id);
-  const announcement = announcements.find((candidate) => candidate.eventKey === eventKey);
-  if (announcement) return { ...notification, ...announcement.payload };
+export async function revalidateNotifications(
+  db: Database,
+  rows: AnnouncedRow[],
+): Promise<Map<string, Notification>> {
+  const titles = await readTrackedTitles(db, uniq(compact(rows.map((row) => row.title_key))));
+  const notificationsById = new Map<string, Notification>();
+  for (const title of titles.values()) {
+    const titleRows = rows.filter((row) => row.title_key === title.id);
+    for (const notification of await rebuildTitleNotifications(db, title, titleRows)) {
+      notificationsById.set(notification.id, notification);
+    }
+  }
 
-  await platform.db.deleteFrom('notifications').where('id', '=', notification.id).execute();
-  await raiseInboxVersion(platform.db, [userId]);
-  return undefined;
+  const obsoleteRows = rows.filter((row) => !notificationsById.has(row.notification_id));
+  if (obsoleteRows.length > 0) {
+    const obsoleteIds = obsoleteRows.map((row) => row.notification_id);
+    await db.deleteFrom('notifications').where('id', 'in', obsoleteIds).execute();
+    await raiseInboxVersion(db, uniq(obsoleteRows.map((row) => row.user_id)));
+  }
+  return notificationsById;
 }
