@@ -25,10 +25,12 @@ export interface MatchCandidates {
 export interface ItemMatch {
   titleKey: TitleKey;
   /**
-   * Set when the match rests on this normalised name being unique, which the cache cannot prove:
-   * it may hold only one of two remakes. The match does not count until the name is searched for.
+   * The normalised names for which a catalogue search could still change the result. The cache may
+   * hold only one of two remakes, or only the title that fits the item's second name.
    */
-  unverifiedName: string | null;
+  unsearchedNames: string[];
+  /** Without an equal year, the match does not count until `unsearchedNames` is empty. */
+  isAccepted: boolean;
 }
 
 type MatchableItem = Omit<ServerItem, 'server_item_id' | 'type' | 'tmdb_id'>;
@@ -53,18 +55,20 @@ function matchByName(item: MatchableItem, candidates: MatchCandidates): ItemMatc
     { name: item.normalized_title, year: item.year },
     { name: item.alternative_title, year: item.alternative_year },
   ];
+  const unsearchedNames: string[] = [];
   for (const { name, year } of names) {
     if (name === null) continue;
     const cachedNamesakes = candidates.cachedTitles.filter(
       (title) => title.normalized_title === name || title.normalized_original_title === name,
     );
     const search = candidates.searchedNames.find((row) => row.normalized_title === name);
+    if (!search) unsearchedNames.push(name);
     const namesakes = uniqBy([...cachedNamesakes, ...(search?.namesakes ?? [])], ({ key }) => key);
     const [match, ...otherMatches] = filterByYear(namesakes, year);
     if (!match) continue;
     if (otherMatches.length > 0) return null;
-    const isVerified = search !== undefined || (year !== null && match.year === year);
-    return { titleKey: match.key, unverifiedName: isVerified ? null : name };
+    const isAccepted = unsearchedNames.length === 0 || (year !== null && match.year === year);
+    return { titleKey: match.key, unsearchedNames, isAccepted };
   }
   return null;
 }
@@ -79,7 +83,7 @@ export function matchServerItem(
 ): ItemMatch | null {
   const { cachedTitles } = candidates;
   const titleWithId = cachedTitles.find((title) => compareExternalIds(item, title).includes(true));
-  if (titleWithId) return { titleKey: titleWithId.key, unverifiedName: null };
+  if (titleWithId) return { titleKey: titleWithId.key, unsearchedNames: [], isAccepted: true };
 
   const match = matchByName(item, candidates);
   const hasConflictingId = cachedTitles.some(

@@ -6,6 +6,7 @@ import {
   parseXtreamName,
   type ServerItem,
 } from '@tracker/core/media-servers';
+import { range } from 'es-toolkit';
 import { sql } from 'kysely';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import { SAMPLE_KEYS } from '../../../../dev/sample-catalogue/index.ts';
@@ -134,6 +135,27 @@ test('a name and year that two titles share match neither', async () => {
   expect(await listHeldKeys(member)).toEqual([]);
 });
 
+describe('an uncached title that fits as well', () => {
+  const cases = [
+    ['Noise (2007)', sameYearFilms[0]],
+    ['Death Race 2000', deathRace],
+  ];
+
+  test.each(cases)('keeps %j off the Title Detail of the cached one', async (rawName, titleKey) => {
+    await linkServer(createXtreamItem(rawName));
+    expect(await openTitle(titleKey)).toEqual([]);
+  });
+
+  test.each(cases)(
+    'removes the badge for %j once the title is opened',
+    async (rawName, titleKey) => {
+      await linkServer(createXtreamItem(rawName));
+      await openTitle(titleKey);
+      expect(await listHeldKeys(member)).not.toContain(titleKey);
+    },
+  );
+});
+
 test('a search result, whose IMDb id is not cached yet, matches by name and year', async () => {
   await linkServer(createItem('Dune', { year: 2021, imdb_id: 'tt1160419' }));
   await member.api.callRoute(searchTitlesRoute, { query: { query: 'Dune', type: 'film' } });
@@ -158,12 +180,30 @@ test('a sync makes no catalogue call for titles outside the library', async () =
   expect(server.tmdb.requests).toEqual([]);
 });
 
+test('a sync makes no catalogue call for a library title that matches by name and year', async () => {
+  await cacheTitles(member, [duneFilm]);
+  await editTitle(member, duneFilm, addToLibrary);
+  server.tmdb.reset();
+  await linkServer(createItem('Dune', { year: 2021 }));
+  await server.runJob('search_server_item_names', { user_id: member.id });
+  expect(server.tmdb.requests).toEqual([]);
+});
+
 test('a library title matches an item without a year before it is opened', async () => {
   await cacheTitles(member, [narcos]);
   await editTitle(member, narcos, addToLibrary);
   await linkServer(createItem('Narcos', { type: 'series' }));
   await server.runQueuedJobs();
   expect(await listHeldKeys(member)).toEqual([narcos]);
+});
+
+test('opening a title makes at most three searches, however many names its copies have', async () => {
+  const fields = { alternative_title: 'dune', alternative_year: 2021 };
+  await linkServer(...range(10).map((index) => createItem(`Copy ${index}`, fields)));
+  await cacheTitles(member, [duneFilm]);
+  server.tmdb.reset();
+  await openTitle(duneFilm);
+  expect(server.tmdb.requests).toHaveLength(3);
 });
 
 test('a catalogue outage hides only the match that needs a search', async () => {

@@ -12,15 +12,14 @@ import {
   type LinkedItemMatch,
 } from './item-matches.ts';
 import { listServerLinks } from './links.ts';
-import { listUnverifiedNames, searchName } from './name-searches.ts';
+import { listUnsearchedNames, searchName } from './name-searches.ts';
 
 // A title's key is its type and TMDB id, so an item with that id needs no matcher and no cache.
 
-type ItemLocation = Pick<LinkedItemMatch, 'linkId' | 'serverItemId'>;
+/** Each copy of a title can have a first name of its own. The rest wait for the next request. */
+const MAX_SEARCHES_PER_REQUEST = 3;
 
-function isVerified(match: LinkedItemMatch): boolean {
-  return match.unverifiedName === null;
-}
+type ItemLocation = Pick<LinkedItemMatch, 'linkId' | 'serverItemId'>;
 
 /**
  * The keys of all titles on a member's servers. Makes no catalogue call.
@@ -33,7 +32,8 @@ export async function readHeldTitleKeys(db: Database, userId: string): Promise<S
   `.execute(db);
   const titleKeys = new Set(rows[0]?.title_keys);
   const matches = await matchUnidentifiedItems(db, userId);
-  for (const { titleKey } of matches.filter(isVerified)) titleKeys.add(titleKey);
+  for (const { titleKey } of matches.filter(({ isAccepted }) => isAccepted))
+    titleKeys.add(titleKey);
   return titleKeys;
 }
 
@@ -57,16 +57,16 @@ async function findItemsByMatching(
   titleKey: TitleKey,
 ): Promise<ItemLocation[]> {
   const matches = await matchUnidentifiedItemsToTitle(platform.db, userId, titleKey);
-  if (matches.every(isVerified)) return matches;
+  const names = listUnsearchedNames(matches).slice(0, MAX_SEARCHES_PER_REQUEST);
+  if (names.length === 0) return matches;
   try {
-    for (const name of listUnverifiedNames(matches)) {
-      await searchName(platform, catalogue, name, 'live');
-    }
+    for (const name of names) await searchName(platform, catalogue, name, 'live');
   } catch (error) {
-    // During an outage the unverified matches stay hidden, and the others still show.
+    // During an outage the unaccepted matches stay hidden, and the others still show.
     if (!(error instanceof ApiError && error.code === 'catalogue_unavailable')) throw error;
   }
-  return (await matchUnidentifiedItemsToTitle(platform.db, userId, titleKey)).filter(isVerified);
+  const revisedMatches = await matchUnidentifiedItemsToTitle(platform.db, userId, titleKey);
+  return revisedMatches.filter(({ isAccepted }) => isAccepted);
 }
 
 /** One holding per server, also when it has the title in several qualities or languages. */

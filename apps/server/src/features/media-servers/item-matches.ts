@@ -13,44 +13,58 @@ export interface LinkedItemMatch extends ItemMatch {
   serverItemId: string;
 }
 
-interface CandidateRow extends ServerItem {
+interface CandidateRow extends Omit<ServerItem, 'tmdb_id'> {
   link_id: string;
   cached_titles: MatchCandidates['cachedTitles'];
   searched_names: MatchCandidates['searchedNames'] | null;
 }
 
-/**
- * Runs the matcher on the rows of `itemsQuery` that share an id or a name with a cached title.
- * Each item costs a fixed number of index look-ups.
- */
+/** A cached title is a candidate for an item when any of these pairs of columns is equal. */
+const CANDIDATE_COLUMN_PAIRS = [
+  ['items.imdb_id', 'titles.imdb_id'],
+  ['items.tvdb_id', 'titles.tvdb_id'],
+  ['items.normalized_title', 'titles.normalized_title'],
+  ['items.normalized_title', 'titles.normalized_original_title'],
+  ['items.alternative_title', 'titles.normalized_title'],
+  ['items.alternative_title', 'titles.normalized_original_title'],
+] as const;
+
+// One join per pair can use a hash table or a plain index scan. One join with `or` can use neither.
+const CANDIDATE_JOINS = CANDIDATE_COLUMN_PAIRS.map(
+  ([itemColumn, titleColumn]) => sql`
+    select items.*, json_build_object(
+      'key', titles.key, 'year', titles.year, 'imdb_id', titles.imdb_id, 'tvdb_id', titles.tvdb_id,
+      'normalized_title', titles.normalized_title,
+      'normalized_original_title', titles.normalized_original_title
+    ) as cached_title
+    from items
+    join titles on ${sql.ref(titleColumn)} = ${sql.ref(itemColumn)} and titles.type = items.type
+    where ${sql.ref(itemColumn)} is not null
+  `,
+);
+
+const ITEM_COLUMNS = sql`
+  link_id, type, server_item_id, imdb_id, tvdb_id,
+  normalized_title, year, alternative_title, alternative_year
+`;
+
+/** Runs the matcher on the rows of `itemsQuery` that share an id or a name with a cached title. */
 async function matchItems(
   db: Database,
   itemsQuery: RawBuilder<unknown>,
 ): Promise<LinkedItemMatch[]> {
   const { rows } = await sql<CandidateRow>`
+    with items as materialized (select ${ITEM_COLUMNS} from (${itemsQuery}) as member_items)
     select
-      items.*,
-      candidates.cached_titles,
+      ${ITEM_COLUMNS},
+      json_agg(cached_title) as cached_titles,
       (
         select json_agg(searches) from searched_title_names as searches
-        where searches.type = items.type
-          and searches.normalized_title = any(array[items.normalized_title, items.alternative_title])
+        where searches.type = pairs.type
+          and searches.normalized_title = any(array[pairs.normalized_title, pairs.alternative_title])
       ) as searched_names
-    from (${itemsQuery}) as items
-    cross join lateral (
-      select json_agg(candidate) as cached_titles
-      from (
-        select key, year, imdb_id, tvdb_id, normalized_title, normalized_original_title
-        from titles
-        where type = items.type and (
-          imdb_id = items.imdb_id
-          or tvdb_id = items.tvdb_id
-          or normalized_title = any(array[items.normalized_title, items.alternative_title])
-          or normalized_original_title = any(array[items.normalized_title, items.alternative_title])
-        )
-      ) as candidate
-    ) as candidates
-    where candidates.cached_titles is not null
+    from (${sql.join(CANDIDATE_JOINS, sql` union all `)}) as pairs
+    group by ${ITEM_COLUMNS}
   `.execute(db);
 
   return rows.flatMap((row) => {

@@ -18,15 +18,15 @@ export const searchLibraryNamesJob: JobDefinition<{ user_id: string }> = {
   payloadSchema: z.object({ user_id: z.uuid() }),
 };
 
-export interface UnverifiedName {
-  /** The only cached title that has the name. */
+export interface UnsearchedName {
+  /** The cached title that the item matches so far. */
   titleKey: TitleKey;
   normalizedTitle: string;
 }
 
-export function listUnverifiedNames(matches: LinkedItemMatch[]): UnverifiedName[] {
-  const names = matches.flatMap(({ titleKey, unverifiedName }) =>
-    unverifiedName === null ? [] : [{ titleKey, normalizedTitle: unverifiedName }],
+export function listUnsearchedNames(matches: LinkedItemMatch[]): UnsearchedName[] {
+  const names = matches.flatMap(({ titleKey, unsearchedNames }) =>
+    unsearchedNames.map((normalizedTitle) => ({ titleKey, normalizedTitle })),
   );
   return uniqBy(names, ({ titleKey, normalizedTitle }) => `${titleKey} ${normalizedTitle}`);
 }
@@ -35,7 +35,7 @@ export function listUnverifiedNames(matches: LinkedItemMatch[]): UnverifiedName[
 export async function searchName(
   { db, getNow }: Platform,
   catalogue: Catalogue,
-  { titleKey, normalizedTitle }: UnverifiedName,
+  { titleKey, normalizedTitle }: UnsearchedName,
   priority: RequestPriority,
 ): Promise<void> {
   const title = await db
@@ -66,23 +66,24 @@ export async function searchName(
     .execute();
 }
 
-/** Settles unverified matches of library titles, so that the Library filter needs no title opened. */
+/** Decides the library's unaccepted matches, so that the Library filter needs no title opened. */
 export async function searchLibraryNames(
   platform: Platform,
   catalogue: Catalogue,
   userId: string,
 ): Promise<void> {
-  const names = listUnverifiedNames(await matchUnidentifiedItems(platform.db, userId));
+  const matches = await matchUnidentifiedItems(platform.db, userId);
+  const names = listUnsearchedNames(matches.filter(({ isAccepted }) => !isAccepted));
   const entries = await platform.db
     .selectFrom('entries')
     .select('title_key')
     .where('user_id', '=', userId)
     .where('title_key', '=', sql<string>`any(${names.map(({ titleKey }) => titleKey)})`)
     .where('added_at', 'is not', null)
-    .limit(MAX_SEARCHES_PER_JOB)
     .execute();
   const libraryKeys = new Set(entries.map((entry) => entry.title_key));
-  for (const name of names.filter(({ titleKey }) => libraryKeys.has(titleKey))) {
+  const libraryNames = names.filter(({ titleKey }) => libraryKeys.has(titleKey));
+  for (const name of libraryNames.slice(0, MAX_SEARCHES_PER_JOB)) {
     await searchName(platform, catalogue, name, 'background');
   }
 }
