@@ -50,7 +50,7 @@ test('a notification opens its screen, and is read on return', async ({ page, ba
 
   await openAppAs(page, member, '/notifications');
   await page.getByRole('link', { name: 'Unread: Friend, Accepted your friend request' }).click();
-  await expect(page).toHaveURL(`/member/${friend.handle}`);
+  await expect(page).toHaveURL(`/member/${friend.id}`);
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(page.getByRole('link', { name: /^Friend, Accepted/ })).toBeVisible();
   await expect.poll(() => countUnread(member)).toBe(0);

@@ -1,11 +1,14 @@
 import { z } from 'zod';
-import { publicMemberSchema } from '../account/index.ts';
+import { handleSchema, publicMemberSchema } from '../account/index.ts';
 import { DAY_MS, timestampSchema } from '../common/index.ts';
 
 export const RESEND_DELAY_MS = 7 * DAY_MS;
 
 // PostgreSQL returns uuids in lower case, and ids from requests are compared with those.
 export const memberIdSchema = z.uuid().toLowerCase();
+
+/** The app's own links hold the id, since a handle can change and then be taken by someone else. */
+export const handleOrIdSchema = z.union([handleSchema, memberIdSchema]);
 
 /** The one row that a pair of members has, whoever asked first. */
 export const friendshipSchema = z.object({

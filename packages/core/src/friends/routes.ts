@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { friendSchema, handleSchema, publicMemberSchema } from '../account/index.ts';
+import { friendSchema, publicMemberSchema } from '../account/index.ts';
 import { MAX_SEARCH_LENGTH, MIN_SEARCH_LENGTH } from '../catalogue/index.ts';
 import { createTextSchema, defineRoute, emptyReplySchema } from '../common/index.ts';
-import { friendshipSchema, memberIdSchema, personSchema } from './friendship.ts';
+import { friendshipSchema, handleOrIdSchema, memberIdSchema, personSchema } from './friendship.ts';
 import { reportSchema } from './report.ts';
 
 export const memberParamsSchema = z.object({ member_id: memberIdSchema });
@@ -24,10 +24,10 @@ export const searchPeopleRoute = defineRoute({
 
 export const getPersonRoute = defineRoute({
   method: 'GET',
-  path: '/people/:handle',
+  path: '/people/:handle_or_id',
   summary: "Get a member's handle, avatar and relationship to the caller",
   access: 'member',
-  params: z.object({ handle: handleSchema }),
+  params: z.object({ handle_or_id: handleOrIdSchema }),
   reply: personSchema,
 });
 

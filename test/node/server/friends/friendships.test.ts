@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { basename } from 'node:path/posix';
+import { updateProfileRoute } from '@tracker/core/account';
 import { DAY_MS, MINUTE_MS } from '@tracker/core/common';
 import {
   getPersonRoute,
@@ -31,8 +33,8 @@ beforeEach(async () => {
 });
 
 const listFriends = (member: TestMember) => member.api.callRoute(listFriendsRoute, {});
-const getPerson = (member: TestMember, handle: string) =>
-  member.api.callRoute(getPersonRoute, { params: { handle } });
+const getPerson = (member: TestMember, handleOrId: string) =>
+  member.api.callRoute(getPersonRoute, { params: { handle_or_id: handleOrId } });
 
 async function searchHandles(member: TestMember, query: string) {
   const { people } = await member.api.callRoute(searchPeopleRoute, { query: { query } });
@@ -112,7 +114,16 @@ describe('requests', () => {
 
   test('the invite link is the public address of the profile', async () => {
     const { invite_url } = await listFriends(requester);
-    expect(invite_url).toBe(`https://tracker.example/member/${requester.handle}`);
+    expect(invite_url).toBe(`https://tracker.example/member/${requester.id}`);
+  });
+
+  test('an invite link opens its sender after another member takes their handle', async () => {
+    const { invite_url } = await listFriends(requester);
+    const body = { handle: 'renamed_requester' };
+    await requester.api.callRoute(updateProfileRoute, { body });
+    await server.createMember({ handle: requester.handle });
+    const person = await getPerson(addressee, basename(invite_url));
+    expect(person.id).toBe(requester.id);
   });
 });
 

@@ -153,7 +153,7 @@ describe('suspension', () => {
     expect(await readFriends()).toEqual([]);
     expect(await readFeed()).toEqual([]);
     await expect(
-      reporter.api.callRoute(getPersonRoute, { params: { handle: author.handle } }),
+      reporter.api.callRoute(getPersonRoute, { params: { handle_or_id: author.handle } }),
     ).rejects.toMatchObject({ code: 'not_found' });
   });
 

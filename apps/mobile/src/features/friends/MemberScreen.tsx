@@ -1,6 +1,5 @@
-import { handleSchema } from '@tracker/core/account';
 import { ApiError } from '@tracker/core/common';
-import type { Person } from '@tracker/core/friends';
+import { handleOrIdSchema, type Person } from '@tracker/core/friends';
 import { Redirect } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { Avatar, Column, EmptyState, ErrorState, Notice, Screen, Text } from '../../ui/index.ts';
@@ -35,17 +34,20 @@ function StrangerProfile({ person }: { person: Person }): ReactElement {
 }
 
 interface MemberScreenProps {
-  handle: string;
+  handleOrId: string;
   /** Sections of other features, shown under a friend's Top 10. */
   renderFriendSections?: (friendId: string) => ReactNode;
 }
 
 /** Another member's profile, which is also where their invite link leads. */
-export function MemberScreen({ handle, renderFriendSections }: MemberScreenProps): ReactElement {
-  const { data, error, refetch } = usePerson(handle);
+export function MemberScreen({
+  handleOrId,
+  renderFriendSections,
+}: MemberScreenProps): ReactElement {
+  const { data, error, refetch } = usePerson(handleOrId);
   const refreshFriendData = useRefreshFriendData();
   const isMissing =
-    !handleSchema.safeParse(handle).success ||
+    !handleOrIdSchema.safeParse(handleOrId).success ||
     (error instanceof ApiError && error.code === 'not_found');
   const person = isMissing ? undefined : data;
   if (person?.relationship.kind === 'self') return <Redirect href="/profile" />;
@@ -56,7 +58,7 @@ export function MemberScreen({ handle, renderFriendSections }: MemberScreenProps
         <EmptyState
           icon="user"
           title="Member not found"
-          message="The handle may have changed."
+          message="Check the link, or search for their handle."
           action={{ label: 'Find people', onPress: openPeopleSearch }}
         />
       );

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
-export function openMemberProfile({ handle }: { handle: string }): void {
-  router.push(`/member/${handle}`);
+export function openMemberProfile({ id }: { id: string }): void {
+  router.push(`/member/${id}`);
 }
 
 export function openPeopleSearch(): void {

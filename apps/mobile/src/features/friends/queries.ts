@@ -82,11 +82,11 @@ export function usePeopleSearch(query: string): UseQueryResult<Person[]> {
   });
 }
 
-export function usePerson(handle: string): UseQueryResult<Person> {
+export function usePerson(handleOrId: string): UseQueryResult<Person> {
   const api = useApi();
   return useQuery({
-    queryKey: [FRIEND_DATA_KEY, 'person', handle],
-    queryFn: () => api.callRoute(getPersonRoute, { params: { handle } }),
+    queryKey: [FRIEND_DATA_KEY, 'person', handleOrId],
+    queryFn: () => api.callRoute(getPersonRoute, { params: { handle_or_id: handleOrId } }),
   });
 }
 

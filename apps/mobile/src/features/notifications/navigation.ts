@@ -15,7 +15,7 @@ export function openTarget(target: NotificationTarget): void {
     case 'inbox':
       return openTab(`/friends?section=${target.screen}`);
     case 'member':
-      return openMemberProfile(target);
+      return openMemberProfile({ id: target.member_id });
     case 'title':
       return router.push(getTitleHref(target.title_key));
     case 'episodes':

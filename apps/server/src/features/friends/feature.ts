@@ -33,13 +33,7 @@ import {
   removeFriend,
   sendFriendRequest,
 } from './friend-requests.ts';
-import {
-  getInviteUrl,
-  getPerson,
-  listFriends,
-  listPendingRequests,
-  searchPeople,
-} from './people.ts';
+import { getPerson, listFriends, listPendingRequests, searchPeople } from './people.ts';
 import { createMailReportHandler, createReport } from './reports.ts';
 
 interface FriendsParts {
@@ -63,13 +57,13 @@ function registerRelationshipRoutes(router: Router, platform: Platform, publicUr
     people: await searchPeople(platform, member.id, query.query),
   }));
   router.addRoute(getPersonRoute, ({ member, params }) =>
-    getPerson(platform, member.id, params.handle),
+    getPerson(platform, member.id, params.handle_or_id),
   );
   router.addRoute(listFriendsRoute, async ({ member }) => ({
     friends: await listFriends(db, member.id),
     received_requests: await listPendingRequests(db, member.id, 'received'),
     sent_requests: await listPendingRequests(db, member.id, 'sent'),
-    invite_url: await getInviteUrl(db, member.id, publicUrl),
+    invite_url: `${publicUrl}/member/${member.id}`,
   }));
   router.addRoute(sendFriendRequestRoute, ({ member, params }) =>
     sendFriendRequest(platform, { viewerId: member.id, otherId: params.member_id }),

@@ -1,6 +1,6 @@
 import type { Friend, PublicMember } from '@tracker/core/account';
 import { MINUTE_MS } from '@tracker/core/common';
-import { getRelationship, type Person } from '@tracker/core/friends';
+import { getRelationship, memberIdSchema, type Person } from '@tracker/core/friends';
 import { createNotFoundError, selectFriends, selectVisibleMembers } from '../../platform/access.ts';
 import type { Database } from '../../platform/database/connection.ts';
 import type { Platform } from '../../platform/platform.ts';
@@ -56,14 +56,14 @@ export async function searchPeople(
 export async function getPerson(
   platform: Platform,
   viewerId: string,
-  handle: string,
+  handleOrId: string,
 ): Promise<Person> {
   const { db } = platform;
   await consumeRateLimit(platform, SEARCH_LIMIT, viewerId);
   const members = await db
     .selectFrom(selectVisibleMembers(db, viewerId).as('members'))
     .selectAll()
-    .where('handle', '=', handle)
+    .where(memberIdSchema.safeParse(handleOrId).success ? 'id' : 'handle', '=', handleOrId)
     .execute();
   const [person] = await attachRelationships(platform, viewerId, members);
   if (!person) throw createNotFoundError();
@@ -95,18 +95,4 @@ export function listPendingRequests(
     .where('state', '=', 'pending')
     .orderBy('created_at', 'desc')
     .execute();
-}
-
-/** The web app's address of the member's own profile. */
-export async function getInviteUrl(
-  db: Database,
-  memberId: string,
-  publicUrl: string,
-): Promise<string> {
-  const { handle } = await db
-    .selectFrom('profiles')
-    .select('handle')
-    .where('id', '=', memberId)
-    .executeTakeFirstOrThrow(() => createNotFoundError());
-  return `${publicUrl}/member/${handle}`;
 }

@@ -47,11 +47,13 @@ export const rows = [
     statuses: ANY_MEMBER,
     getInput: ({ owner }) => ({ query: { query: owner.handle } }),
   }),
-  defineAccessRow({
-    route: getPersonRoute,
-    statuses: { ...ANY_MEMBER, blocked: 404 },
-    getInput: ({ owner }) => ({ params: { handle: owner.handle } }),
-  }),
+  ...(['handle', 'id'] as const).map((field) =>
+    defineAccessRow({
+      route: getPersonRoute,
+      statuses: { ...ANY_MEMBER, blocked: 404 },
+      getInput: ({ owner }) => ({ params: { handle_or_id: owner[field] } }),
+    }),
+  ),
   defineAccessRow({
     route: listFriendsRoute,
     statuses: ANY_MEMBER,

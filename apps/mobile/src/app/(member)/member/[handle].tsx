@@ -7,7 +7,7 @@ export default function MemberRoute(): ReactElement {
   const { handle } = useLocalSearchParams<{ handle: string }>();
   return (
     <MemberScreen
-      handle={handle}
+      handleOrId={handle}
       renderFriendSections={(friendId) => <SharedListsSection friendId={friendId} />}
     />
   );
