@@ -50,6 +50,6 @@ export function createLocalPushProvider({
       platform: Platform.OS === 'ios' || Platform.OS === 'android' ? Platform.OS : 'web',
     }),
     addListener,
-    dismissPushes: async () => undefined,
+    stopPushes: async () => undefined,
   };
 }

@@ -73,7 +73,10 @@ export function createExpoPushProvider(projectId: string): PushProvider {
       return { token, platform: Platform.OS === 'ios' ? 'ios' : 'android' };
     },
     addListener,
-    dismissPushes: () => Notifications.dismissAllNotificationsAsync(),
+    async stopPushes() {
+      await Notifications.dismissAllNotificationsAsync();
+      await Notifications.unregisterForNotificationsAsync();
+    },
   };
 }
 

@@ -19,8 +19,8 @@ export interface PushProvider {
   getDeviceToken(): Promise<DeviceToken>;
   /** Returns a function that removes the listener. */
   addListener(listener: PushListener): () => void;
-  /** Removes the app's pushes from the system's notification list. */
-  dismissPushes(): Promise<void>;
+  /** Clears the app's pushes from the system's list, and stops new ones until `getDeviceToken`. */
+  stopPushes(): Promise<void>;
 }
 
 /** For a browser, and for a phone build that cannot receive pushes. */
@@ -30,6 +30,6 @@ export function createUnsupportedPushProvider(): PushProvider {
     requestPermission: async () => 'unsupported',
     getDeviceToken: () => Promise.reject(new Error('This platform has no push service')),
     addListener: () => noop,
-    dismissPushes: asyncNoop,
+    stopPushes: asyncNoop,
   };
 }

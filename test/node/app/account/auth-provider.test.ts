@@ -10,7 +10,7 @@ const server = await startTestServer();
 afterAll(() => server.stop());
 afterEach(() => vi.restoreAllMocks());
 
-async function createSignedInProvider() {
+async function createSignedInProvider(revocationRetryDelayMs?: number) {
   const member = await server.createMember();
   const user = { id: member.id, email: member.email, token: member.token };
   const secrets = new Map([[USER_KEYCHAIN_KEY, JSON.stringify(user)]]);
@@ -22,6 +22,7 @@ async function createSignedInProvider() {
       deleteSecret: async (key) => void secrets.delete(key),
     },
     SignInForm: () => null,
+    revocationRetryDelayMs,
   });
   return { member, user, secrets, provider };
 }
@@ -39,6 +40,14 @@ test('an unreadable keychain value counts as signed out', async () => {
 
 test('signing out revokes the token and empties the keychain', async () => {
   const { provider, member, secrets } = await createSignedInProvider();
+  await provider.signOut();
+  await vi.waitUntil(() => secrets.size === 0, 10_000);
+  await expect(member.api.callRoute(getAccountRoute, {})).rejects.toThrow('Sign in again');
+});
+
+test('a token signed out offline is revoked when the connection returns', async () => {
+  const { provider, member, secrets } = await createSignedInProvider(1);
+  vi.spyOn(globalThis, 'fetch').mockRejectedValueOnce(new TypeError('Offline'));
   await provider.signOut();
   await vi.waitUntil(() => secrets.size === 0, 10_000);
   await expect(member.api.callRoute(getAccountRoute, {})).rejects.toThrow('Sign in again');

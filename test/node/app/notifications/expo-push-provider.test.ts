@@ -14,6 +14,8 @@ const { device, sdk } = vi.hoisted(() => ({
     getExpoPushTokenAsync: vi.fn(async ({ projectId }) => ({
       data: `ExponentPushToken[${projectId}]`,
     })),
+    dismissAllNotificationsAsync: vi.fn(),
+    unregisterForNotificationsAsync: vi.fn(),
     getLastNotificationResponse: vi.fn(),
     clearLastNotificationResponse: vi.fn(),
     addNotificationReceivedListener: vi.fn(),
@@ -66,6 +68,11 @@ test("the token belongs to the build's EAS project", async () => {
     token: 'ExponentPushToken[project]',
     platform: 'android',
   });
+});
+
+test('stopping pushes unregisters the phone from the system push service', async () => {
+  await createDevicePushProvider().stopPushes();
+  expect(sdk.unregisterForNotificationsAsync).toHaveBeenCalledOnce();
 });
 
 describe('the tap that launched the app', () => {

@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit';
+import { debounce, noop } from 'es-toolkit';
 import { createElement, type ComponentType, type ReactElement } from 'react';
 import { z } from 'zod';
 import { create } from 'zustand';
@@ -8,6 +8,7 @@ import { createSignInClient, type SignInClient } from './sign-in-client.ts';
 import { enqueueTokenRevocation, revokeQueuedTokens } from './token-revocation.ts';
 
 export const USER_KEYCHAIN_KEY = 'user';
+const REVOCATION_RETRY_DELAY_MS = 30_000;
 
 const storedUserSchema = z.object({ id: z.string(), email: z.string(), token: z.string() });
 
@@ -22,14 +23,17 @@ interface BackendAuthOptions {
   keychain: Keychain;
   /** Obtains an address and its code, and submits them through `client`. */
   SignInForm: ComponentType<SignInFormProps>;
+  revocationRetryDelayMs?: number;
 }
 
 export function createBackendAuthProvider({
   apiUrl,
   keychain,
   SignInForm,
+  revocationRetryDelayMs = REVOCATION_RETRY_DELAY_MS,
 }: BackendAuthOptions): AuthProvider {
   const client = createSignInClient(apiUrl);
+  const scheduleRevocationRetry = debounce(startTokenRevocation, revocationRetryDelayMs);
   const usePromptStore = create<{ onFinish: SignInFormProps['onFinish'] | null }>(() => ({
     onFinish: null,
   }));
@@ -49,9 +53,14 @@ export function createBackendAuthProvider({
     }
   }
 
-  /** Never delays or fails its caller. The next app start repeats what it leaves queued. */
+  async function revokeTokens(): Promise<void> {
+    const isQueueEmpty = await revokeQueuedTokens(keychain, apiUrl);
+    if (!isQueueEmpty) scheduleRevocationRetry();
+  }
+
+  /** Never delays or fails its caller. */
   function startTokenRevocation(): void {
-    revokeQueuedTokens(keychain, apiUrl).catch(noop);
+    revokeTokens().catch(noop);
   }
 
   return {

@@ -31,11 +31,12 @@ export async function enqueueTokenRevocation(keychain: Keychain, token: string):
   await writeQueue(keychain, [...(await readQueue(keychain)), token]);
 }
 
-/** A token that could not be revoked stays queued for the next call. */
-export async function revokeQueuedTokens(keychain: Keychain, apiUrl: string): Promise<void> {
+/** Resolves to false when a token could not be revoked. It stays queued for the next call. */
+export async function revokeQueuedTokens(keychain: Keychain, apiUrl: string): Promise<boolean> {
   for (const token of await readQueue(keychain)) {
     if (!(await revokeToken(apiUrl, token))) continue;
     const remainingTokens = (await readQueue(keychain)).filter((queued) => queued !== token);
     await writeQueue(keychain, remainingTokens);
   }
+  return (await readQueue(keychain)).length === 0;
 }

@@ -33,9 +33,9 @@ export function PushConnector({ userId }: { userId: string }): null {
   return null;
 }
 
-/** Mount while signed out, so that the last account's pushes leave the system's list. */
-export function PushDismisser(): null {
+/** Mount while signed out. It stops the last account's pushes without the backend. */
+export function PushDisconnector(): null {
   const { pushProvider } = useServices();
-  useEffect(() => void pushProvider.dismissPushes().catch(noop), [pushProvider]);
+  useEffect(() => void pushProvider.stopPushes().catch(noop), [pushProvider]);
   return null;
 }
