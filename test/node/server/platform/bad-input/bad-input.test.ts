@@ -87,12 +87,13 @@ async function expectReadableData({ owner, members }: Scenario) {
   }
 }
 
-const readScenario = await createScenario(server);
+// A route without a body never receives its valid request, so it deletes nothing from this scenario.
+const sharedScenario = await createScenario(server);
 
 test.each(operations)(
   'wrong input to %s %s gives no 500, no hang and no partial write',
   async (method, path, operation) => {
-    const scenario = method === 'GET' ? readScenario : await createScenario(server);
+    const scenario = operation.requestBody ? await createScenario(server) : sharedScenario;
     const { member, input } = await prepareValidRequest(method, path, scenario);
     await takeWrittenTables(server.db);
 

@@ -33,12 +33,17 @@ export interface GeneratedRequest {
   contentType?: string;
 }
 
-const MALFORMED_BODIES = [
+/** Refused even by a route that takes no body. */
+const UNREADABLE_BODIES = [
   { description: 'truncated JSON', payload: '{"a":' },
+  { description: 'an oversized body', payload: OVERSIZED_BODY },
+];
+
+const MALFORMED_BODIES = [
+  ...UNREADABLE_BODIES,
   { description: 'an empty body', payload: '' },
   { description: 'invalid UTF-8', payload: Buffer.from([0xff, 0xfe, 0]) },
   { description: 'a __proto__ key', payload: '{"__proto__":{"a":1}}' },
-  { description: 'an oversized body', payload: OVERSIZED_BODY },
   { description: 'XML', payload: '<a/>', contentType: 'application/xml' },
   { description: 'a malformed content type', payload: '{}', contentType: ';' },
   { description: 'plain text', payload: '{}', contentType: 'text/plain' },
@@ -87,7 +92,7 @@ export function* generateRequests(
     };
   }
 
-  for (const malformedBody of MALFORMED_BODIES) {
+  for (const malformedBody of requestBody ? MALFORMED_BODIES : UNREADABLE_BODIES) {
     yield { ...createRequest(path, validInput), contentType: JSON_TYPE, ...malformedBody };
   }
 }
