@@ -14,7 +14,7 @@ test('a large library stays virtualised and current behind Title Detail', async 
   backend,
 }) => {
   const titles = range(ENTRY_COUNT).map((index) =>
-    createDataSetTitle({ id: `film:${7_100_000 + index}`, title: `Reel ${index}` }),
+    createDataSetTitle({ id: `film:${8_300_000 + index}`, title: `Reel ${index}` }),
   );
   await backend.db
     .insertInto('titles')
