@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
 import { addToLibrary, setPrivacy, type TitleAction } from '@tracker/core/library';
 import { groupItemsByList, saveList, setListPosition } from '@tracker/core/lists';
+import { range } from 'es-toolkit';
 import { SAMPLE_KEYS } from '../../dev/sample-catalogue/index.ts';
 import { createFriendship } from '../support/friends.ts';
-import { editMember, editTitle, pullLibrary } from '../support/library.ts';
+import { editMember, editTitle, editTitles, pullLibrary } from '../support/library.ts';
 import type { TestMember } from '../support/members.ts';
 import { LIST_IDS } from '../support/record-arbitraries.ts';
 import type { Backend } from './support/backend.ts';
@@ -83,6 +84,23 @@ test('a list is reordered by number, by button and by drag', async ({ page, back
   await getHandle('3. 1917').hover();
   await getHandle('1. Dune').dragTo(getHandle('3. 1917'), { steps: 20 });
   await expect.poll(() => pullListKeys(member)).toEqual([breakingBad, film1917, duneBook]);
+});
+
+test('reordering a long list follows a title across pages', async ({ page, backend }) => {
+  const member = await createListOwner(backend);
+  await editTitles(
+    member,
+    range(23).map((index) => [
+      backend.tmdb.addTitle({ id: `film:${8_400_000 + index}`, title: `Reel ${index}` }),
+      (context) => setListPosition(context, LIST_ID, -1 - index),
+    ]),
+  );
+  await openAppAs(page, member, `/lists/${LIST_ID}`);
+  await page.getByRole('button', { name: 'Reorder' }).click();
+  await page.getByRole('button', { name: 'Next page' }).click();
+  await page.getByRole('button', { name: 'Move Dune up' }).click();
+  await expect(page.getByRole('button', { name: '1–25 of 26' })).toBeVisible();
+  await expect(getRow(page, '25. Dune')).toBeVisible();
 });
 
 test('Spin opens the roulette on the list', async ({ page, backend }) => {

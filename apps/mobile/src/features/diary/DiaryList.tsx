@@ -1,5 +1,12 @@
-import { getDiaryItemKey, type DiaryItem, type DiaryMonth } from '@tracker/core/diary';
-import { useMemo, type ReactElement } from 'react';
+import {
+  getDiaryItemKey,
+  listDiaryMonths,
+  type DiaryItem,
+  type DiaryMonth,
+  type DiaryPeriod,
+} from '@tracker/core/diary';
+import type { LibraryEntry } from '@tracker/core/library';
+import { memo, useMemo, type ReactElement } from 'react';
 import {
   createStylesHook,
   formatCount,
@@ -45,14 +52,20 @@ function MonthHeading({ month, items }: DiaryMonth): ReactElement {
 }
 
 interface DiaryListProps {
-  months: DiaryMonth[];
+  entries: LibraryEntry[];
+  period: DiaryPeriod;
   onEdit: (item: DiaryItem) => void;
 }
 
-export function DiaryList({ months, onEdit }: DiaryListProps): ReactElement {
+export const DiaryList = memo(function DiaryList({
+  entries,
+  period,
+  onEdit,
+}: DiaryListProps): ReactElement {
   const elements = useMemo(
-    () => months.flatMap((month): ListElement[] => [month, ...month.items]),
-    [months],
+    () =>
+      listDiaryMonths(entries, period).flatMap((month): ListElement[] => [month, ...month.items]),
+    [entries, period],
   );
   return (
     <ScreenList
@@ -69,7 +82,7 @@ export function DiaryList({ months, onEdit }: DiaryListProps): ReactElement {
       }}
     />
   );
-}
+});
 
 const useStyles = createStylesHook(({ colors }) => ({
   heading: {

@@ -1,16 +1,12 @@
 import { TITLE_TYPES, type TitleType } from '@tracker/core/catalogue';
-import {
-  listDiaryMonths,
-  listDiaryPeriods,
-  type DiaryItem,
-  type DiaryPeriod,
-} from '@tracker/core/diary';
-import { UNKNOWN_DATE } from '@tracker/core/library';
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { listDiaryPeriods, type DiaryItem, type DiaryPeriod } from '@tracker/core/diary';
+import { UNKNOWN_DATE, type LibraryEntry } from '@tracker/core/library';
+import { startTransition, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import {
   Chip,
   ChipPicker,
   EmptyState,
+  ListSkeleton,
   OptionSheet,
   Screen,
   TITLE_TYPE_DISPLAY,
@@ -34,20 +30,19 @@ function createPeriodOption(period: DiaryPeriod): Option<DiaryPeriod> {
 }
 
 export function DiaryScreen(): ReactElement {
-  // The diary stays mounted under Title Detail, whose taps must not wait for it.
-  const libraryEntries = useDeferredValue(useLibraryEntries());
+  // Null in the first render. Neither the navigation nor a tap on a screen above waits for the rows.
+  const libraryEntries = useDeferredValue<LibraryEntry[] | null>(useLibraryEntries(), null);
   const [type, setType] = useState<TitleType | null>(null);
   const [isChoosingType, setIsChoosingType] = useState(false);
   const [chosenPeriod, setChosenPeriod] = useState<DiaryPeriod>();
   const [editedItem, setEditedItem] = useState<DiaryItem>();
 
   const entries = useMemo(
-    () => libraryEntries.filter(({ title }) => type === null || title.type === type),
+    () => (libraryEntries ?? []).filter(({ title }) => type === null || title.type === type),
     [libraryEntries, type],
   );
   const periods = useMemo(() => listDiaryPeriods(entries), [entries]);
   const period = periods.find((candidate) => candidate === chosenPeriod) ?? periods[0];
-  const months = useMemo(() => (period ? listDiaryMonths(entries, period) : []), [entries, period]);
   const closeEditor = (): void => setEditedItem(undefined);
 
   const typeChip = (
@@ -60,7 +55,8 @@ export function DiaryScreen(): ReactElement {
   );
   return (
     <Screen title="Diary" backHref="/library" isScrollable={false} actions={typeChip}>
-      {period === undefined ? (
+      {libraryEntries === null && <ListSkeleton rowCount={3} />}
+      {libraryEntries !== null && period === undefined && (
         <FirstSyncGate>
           <EmptyState
             icon="notebook-pen"
@@ -71,15 +67,21 @@ export function DiaryScreen(): ReactElement {
             action={SEARCH_ACTION}
           />
         </FirstSyncGate>
-      ) : (
+      )}
+      {period !== undefined && (
         <>
           <ChipPicker
             label="Year"
             options={periods.map(createPeriodOption)}
             value={period}
-            onChange={setChosenPeriod}
+            onChange={(nextPeriod) => startTransition(() => setChosenPeriod(nextPeriod))}
           />
-          <DiaryList key={`${type}/${period}`} months={months} onEdit={setEditedItem} />
+          <DiaryList
+            key={`${type}/${period}`}
+            entries={entries}
+            period={period}
+            onEdit={setEditedItem}
+          />
         </>
       )}
       <OptionSheet

@@ -1,7 +1,6 @@
 import type { TitleKey } from '@tracker/core/catalogue';
-import { range } from 'es-toolkit';
 import { useMemo, useState, type ReactElement } from 'react';
-import { ChipPicker } from '../../ui/index.ts';
+import { Chip, formatNumber, IconButton, NumberSheet, Row } from '../../ui/index.ts';
 import { SortableTitleList } from '../library/index.ts';
 import type { ListContent } from './list-hooks.ts';
 
@@ -12,6 +11,49 @@ function getPageStart(index: number): number {
   return index - (index % PAGE_SIZE);
 }
 
+interface PagerProps {
+  pageStart: number;
+  titleCount: number;
+  onChange: (pageStart: number) => void;
+}
+
+function Pager({ pageStart, titleCount, onChange }: PagerProps): ReactElement {
+  const [isJumping, setIsJumping] = useState(false);
+  const pageEnd = Math.min(pageStart + PAGE_SIZE, titleCount);
+  return (
+    <Row justify="space-between">
+      <IconButton
+        label="Previous page"
+        icon="chevron-left"
+        isDisabled={pageStart === 0}
+        onPress={() => onChange(pageStart - PAGE_SIZE)}
+      />
+      <Chip
+        label={`${formatNumber(pageStart + 1)}–${formatNumber(pageEnd)} of ${formatNumber(titleCount)}`}
+        trailingIcon="chevron-down"
+        onPress={() => setIsJumping(true)}
+      />
+      <IconButton
+        label="Next page"
+        icon="chevron-right"
+        isDisabled={pageEnd === titleCount}
+        onPress={() => onChange(pageEnd)}
+      />
+      {isJumping && (
+        <NumberSheet
+          title="Go to a number"
+          label="Number in the list"
+          submitLabel="Go"
+          initialValue={null}
+          maxValue={titleCount}
+          onSubmit={(rank) => onChange(getPageStart(rank - 1))}
+          onClose={() => setIsJumping(false)}
+        />
+      )}
+    </Row>
+  );
+}
+
 export function ListOrderEditor({ content }: { content: ListContent }): ReactElement {
   const { titles, moveTitle, removeTitle } = content;
   const [chosenPageStart, setChosenPageStart] = useState(0);
@@ -20,10 +62,6 @@ export function ListOrderEditor({ content }: { content: ListContent }): ReactEle
     () => titles.slice(pageStart, pageStart + PAGE_SIZE),
     [titles, pageStart],
   );
-  const pageOptions = range(0, titles.length, PAGE_SIZE).map((start) => ({
-    value: start,
-    label: `${start + 1}–${Math.min(start + PAGE_SIZE, titles.length)}`,
-  }));
 
   function moveAndFollowTitle(titleKey: TitleKey, targetIndex: number): void {
     moveTitle(titleKey, targetIndex);
@@ -32,13 +70,8 @@ export function ListOrderEditor({ content }: { content: ListContent }): ReactEle
 
   return (
     <>
-      {pageOptions.length > 1 && (
-        <ChipPicker
-          label="Titles shown"
-          options={pageOptions}
-          value={pageStart}
-          onChange={setChosenPageStart}
-        />
+      {titles.length > PAGE_SIZE && (
+        <Pager pageStart={pageStart} titleCount={titles.length} onChange={setChosenPageStart} />
       )}
       <SortableTitleList
         key={pageStart}

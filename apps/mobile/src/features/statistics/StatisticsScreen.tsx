@@ -51,7 +51,7 @@ function StatisticsContent(): ReactElement {
 export function StatisticsScreen(): ReactElement {
   return (
     <Screen title="Statistics" backHref="/profile">
-      <FirstSyncGate>
+      <FirstSyncGate needsWholeLibrary>
         <StatisticsContent />
       </FirstSyncGate>
     </Screen>
