@@ -6,7 +6,7 @@ import { DarkTheme, DefaultTheme, ThemeProvider, type Theme as NavigationTheme }
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { enableScreens } from 'react-native-screens';
 import { ThemeContext, useDeviceTheme, type Theme } from './theme.ts';
@@ -63,8 +63,23 @@ export function AppShell({ children }: { children: ReactNode }): ReactElement {
       <GestureHandlerRootView style={{ flex: 1, overflow: 'hidden', backgroundColor }}>
         <StatusBar style={theme.scheme === 'dark' ? 'light' : 'dark'} />
         <ThemeProvider value={navigationTheme}>{areFontsSettled && children}</ThemeProvider>
-        <ToastHost position="bottom" />
+        <View style={styles.toastLayer}>
+          <ToastHost position="bottom" />
+        </View>
       </GestureHandlerRootView>
     </ThemeContext>
   );
 }
+
+const styles = StyleSheet.create({
+  // A hidden toast lies below the window. Unclipped, it makes the root scrollable in a browser.
+  toastLayer: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    left: 0,
+    overflow: 'hidden',
+    pointerEvents: 'box-none',
+  },
+});
