@@ -16,7 +16,7 @@ function TmdbLogo(): ReactElement | null {
   return (
     <Image
       source={TMDB_LOGO_URL}
-      alt="TMDB logo"
+      accessibilityLabel="TMDB logo"
       contentFit="contain"
       onLoad={() => setLoadState('loaded')}
       onError={() => setLoadState('failed')}
