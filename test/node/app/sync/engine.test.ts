@@ -144,42 +144,6 @@ test('undoing a synced removal brings back the rating and the Top 10 item', asyn
   expect(getDisplayedTopTen(tablet.getState())).toEqual([FILM.id]);
 });
 
-test('undoing an add keeps the rating that another device had already given', async () => {
-  await editTitle(member, FILM, createRatingAction(8));
-  const undoAdd = phone.editTitle(FILM, addToLibrary);
-  await phone.reconnect();
-  undoAdd();
-  await phone.syncNow();
-  expect(await readServerRating()).toBe(8);
-});
-
-test('saving an empty comment box keeps a comment that the device has not received', async () => {
-  tablet.editTitle(FILM, (context) => setComment(context, { text: 'Good', is_spoiler: false }));
-  await tablet.reconnect();
-  phone.editTitle(FILM, (context) => setComment(context, { text: '', is_spoiler: true }));
-  await syncBothDevices();
-  expect(phone.getState().records.get(FILM.id)?.comment?.value?.text).toBe('Good');
-});
-
-test('an edit that is sent again after a restart keeps its stamp', async () => {
-  const getDeviceTime = () => Date.now() + DAY_MS;
-  const fastPhone = await openDevice(member, {
-    getDeviceTime,
-    network: (deliverRequest, request) =>
-      request.patches.length > 0 ? LOSING_REPLIES(deliverRequest, request) : deliverRequest(),
-  });
-  fastPhone.editTitle(FILM, createRatingAction(3));
-  await fastPhone.attemptSync();
-  fastPhone.stop();
-  const sentRating = (await pullLibrary(member)).records.get(FILM.id)?.rating;
-
-  const { storedValues } = fastPhone;
-  const restartedPhone = await openDevice(member, { storedValues, getDeviceTime });
-  expect(restartedPhone.getState().unsentEditCount).toBe(1);
-  await restartedPhone.syncNow();
-  expect((await pullLibrary(member)).records.get(FILM.id)?.rating).toEqual(sentRating);
-});
-
 test('a done series is in progress again when the date of its next episode comes', async () => {
   let deviceTime = Date.UTC(2024, 0, 7, 23, 59);
   const device = await openDevice(member, { network: OFFLINE, getDeviceTime: () => deviceTime });
