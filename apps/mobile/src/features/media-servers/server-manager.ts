@@ -9,7 +9,7 @@ import {
 import { difference, isEqual, noop } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { ApiClient } from '../../platform/api-client.ts';
-import { endServerSession, isServerInReach, openServerClient } from './clients/open-client.ts';
+import { endServerSession, isServerReachable, openServerClient } from './clients/open-client.ts';
 import type { ServerConnection } from './clients/server-client.ts';
 import type { CredentialStore } from './credential-store.ts';
 import { syncServer, type SyncProgress } from './server-sync.ts';
@@ -49,7 +49,7 @@ export interface ServerManager {
   syncLink(linkId: string, connection: ServerConnection): Promise<void>;
   cancelSync(linkId: string): Promise<void>;
   cancelAllSyncs(): void;
-  /** Syncs each link that is due and in reach. Any other link is left unchanged. */
+  /** Syncs each link that is due and reachable. Any other link is left unchanged. */
   refreshDueLinks(now: number, signal?: AbortSignal): Promise<void>;
 }
 
@@ -120,7 +120,7 @@ export function createServerManager({
 
   async function refreshLink(link: ServerLink, signal?: AbortSignal): Promise<void> {
     const connection = await credentials.readConnection(link);
-    if (!connection || !(await isServerInReach(connection, signal))) return;
+    if (!connection || !(await isServerReachable(connection, signal))) return;
     if (!runningSyncs.has(link.id)) await syncLink(link.id, connection);
   }
 

@@ -44,7 +44,7 @@ export async function openServerClient(
 }
 
 /** True when the linked server itself answers, whether or not it accepts the credential. */
-export async function isServerInReach(
+export async function isServerReachable(
   connection: ServerConnection,
   signal?: AbortSignal,
 ): Promise<boolean> {
@@ -60,7 +60,7 @@ export async function isServerInReach(
 
 /**
  * Ends a Jellyfin session that the app started. A token that the member entered stays valid.
- * Never rejects: a server that is out of reach keeps the session in its device list.
+ * Never rejects: an unreachable server keeps the session in its device list.
  */
 export async function endServerSession(connection: ServerConnection): Promise<void> {
   const { base_url: baseUrl, credential } = connection;

@@ -23,10 +23,10 @@ export function describeLinkStatus(
   if (syncState?.phase === 'failed') {
     const { message, hint } = describeServerError(syncState.error);
     // The address worked when it was saved, so it is unlikely to be the cause.
-    const isOutOfReach = hasErrorReason(syncState.error, 'unreachable');
+    const isUnreachable = hasErrorReason(syncState.error, 'unreachable');
     return {
       tone: 'danger',
-      message: `Sync failed. ${isOutOfReach ? 'Server out of reach' : message}`,
+      message: `Sync failed. ${isUnreachable ? 'Server out of reach' : message}`,
       hint,
     };
   }
