@@ -51,6 +51,11 @@ export function listDatedEpisodes(schedule: Schedule): DatedEpisode[] {
     );
 }
 
+/** The episodes that a series' `release` notification stands for. */
+export function listPremiereEpisodes(title: TrackedTitle): DatedEpisode[] {
+  return listDatedEpisodes(title.schedule).filter(({ airDate }) => airDate === title.release_date);
+}
+
 /** Whether an entry awaits its title's release, its new episodes, or neither. */
 export function getScheduledKind(title: TrackedTitle, status: Status): ScheduledKind | null {
   if (!FOLLOWING_STATUSES[title.type].includes(status)) return null;

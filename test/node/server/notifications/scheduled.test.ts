@@ -245,6 +245,29 @@ describe('releases', () => {
   });
 });
 
+describe('starting a series after its release was announced', () => {
+  async function startReleasedSeries(intervalDays: number) {
+    const schedule = [createSeason(1, AIR_DATE, 8, { intervalDays })];
+    const key = addTitle('series', { release_date: AIR_DATE, schedule });
+    const member = await createFollower(key, addToLibrary);
+    await announceAt(AIR_DATE);
+    await editTitle(member, key, markFirstEpisode);
+    return member;
+  }
+
+  test('does not announce the same season again', async () => {
+    const member = await startReleasedSeries(0);
+    await announceAt(AIR_DATE, '13:00');
+    expect(await listNotifications(member)).toMatchObject([{ kind: 'release' }]);
+  });
+
+  test('still announces a later episode', async () => {
+    const member = await startReleasedSeries(1);
+    await announceAt(addDays(AIR_DATE, 1));
+    expect(await listNotifications(member)).toMatchObject([{ episodes: [2] }, { kind: 'release' }]);
+  });
+});
+
 describe('the daily refresh', () => {
   async function countRefreshRequests() {
     server.advanceClock(DAY_MS);

@@ -1,7 +1,12 @@
 import type { TrackedTitle } from '@tracker/core/catalogue';
 import type { LocalDate } from '@tracker/core/common';
 import type { EpisodeNumber } from '@tracker/core/library';
-import { FOLLOWING_STATUSES, listDatedEpisodes, type Follower } from '@tracker/core/notifications';
+import {
+  FOLLOWING_STATUSES,
+  listDatedEpisodes,
+  listPremiereEpisodes,
+  type Follower,
+} from '@tracker/core/notifications';
 import { sql, type Expression, type NotNull, type RawBuilder } from 'kysely';
 import type { Database } from '../../../platform/database/connection.ts';
 
@@ -32,6 +37,13 @@ const ANNOUNCED_EPISODES = sql<EpisodeNumber[]>`array(
   from notifications, jsonb_array_elements(payload -> 'episodes') as episode
   where notifications.user_id = entries.user_id
     and notifications.kind = 'new_episode'
+    and notifications.title_key = entries.title_key
+)`;
+
+const IS_RELEASE_ANNOUNCED = sql<boolean>`exists (
+  select from notifications
+  where notifications.user_id = entries.user_id
+    and notifications.kind = 'release'
     and notifications.title_key = entries.title_key
 )`;
 
@@ -75,6 +87,7 @@ export async function listFollowers(
     .select(['user_id', 'status', 'added_at', 'added_at_source', 'entries.inserted_at'])
     .select(['time_zone', 'regional.release_date'])
     .select([selectMarkedEpisodes(recentEpisodes).as('marked'), ANNOUNCED_EPISODES.as('announced')])
+    .select(IS_RELEASE_ANNOUNCED.as('is_release_announced'))
     .where('entries.title_key', '=', title.id)
     .where('status', 'in', FOLLOWING_STATUSES[title.type])
     .where(matchScope(scope))
@@ -83,6 +96,7 @@ export async function listFollowers(
     .$narrowType<{ status: NotNull; added_at: NotNull }>()
     .execute();
 
+  const premiereEpisodes = listPremiereEpisodes(title);
   return rows.map((row) => {
     const isImported = row.added_at_source !== null;
     return {
@@ -94,7 +108,7 @@ export async function listFollowers(
       isImported,
       regionalReleaseDate: row.release_date,
       markedEpisodes: row.marked,
-      announcedEpisodes: row.announced,
+      announcedEpisodes: [...row.announced, ...(row.is_release_announced ? premiereEpisodes : [])],
     };
   });
 }
