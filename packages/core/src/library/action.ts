@@ -36,10 +36,15 @@ export function createTitleEdit({ record }: TitleActionContext, cells: TitleCell
 
 /**
  * An edit that writes `cells` and puts the title in the library. It restamps `added_at`, so the
- * entry survives an earlier removal that this device has not received yet.
+ * entry survives an earlier removal that this device has not received yet. It also restamps privacy
+ * that an import set, so the entry stays private if that import has been undone meanwhile.
  */
 export function createEntryEdit(context: TitleActionContext, cells: TitleCells): Edit {
   const { record, now, stamp } = context;
   const addedAt = record.added_at ? record.added_at.value : now;
-  return createTitleEdit(context, { added_at: { value: addedAt, stamp }, ...cells });
+  const entryCells: TitleCells = { added_at: { value: addedAt, stamp } };
+  if (record.is_private?.value && record.is_private.source !== undefined) {
+    entryCells.is_private = { value: true, stamp };
+  }
+  return createTitleEdit(context, { ...entryCells, ...cells });
 }

@@ -80,12 +80,7 @@ export function importInto(
   return { ...applied, record: mergeTitleRecords(record, applied.titlePatch ?? record) };
 }
 
-/** Applies an action of the member, and returns the merged record. */
-export function editRecord(
-  title: TrackedTitle,
-  action: TitleAction,
-  record: TitleRecord = { title_key: title.id },
-) {
+export function createPatch(title: TrackedTitle, action: TitleAction, record: TitleRecord) {
   const { today } = CONTEXT;
   const { titlePatch } = action({
     title,
@@ -96,5 +91,14 @@ export function editRecord(
     now: Date.parse(today),
     today,
   });
-  return mergeTitleRecords(record, titlePatch ?? record);
+  return titlePatch ?? { title_key: title.id };
+}
+
+/** Applies an action of the member, and returns the merged record. */
+export function editRecord(
+  title: TrackedTitle,
+  action: TitleAction,
+  record: TitleRecord = { title_key: title.id },
+) {
+  return mergeTitleRecords(record, createPatch(title, action, record));
 }

@@ -1,5 +1,7 @@
 import {
   isInLibrary,
+  markEpisode,
+  mergeTitleRecords,
   setRating,
   STATUSES,
   titleRecordSchema,
@@ -11,6 +13,7 @@ import { describe, expect, test } from 'vitest';
 import {
   CONTEXT,
   createItem,
+  createPatch,
   editRecord,
   FILM,
   importInto,
@@ -121,6 +124,33 @@ test('an entry that stays does not lose its privacy', () => {
     editRecord(FILM, (context) => setRating(context, 3), record),
   );
   expect(undone.is_private?.value).toBe(true);
+});
+
+test('an edit that arrives after the undo does not make its private entry visible', () => {
+  const { record } = importInto(FILM, {}, { areNewEntriesPrivate: true });
+  const unsentPatch = createPatch(FILM, (context) => setRating(context, 3), record);
+  expect(mergeTitleRecords(undoFilmImport(1, record), unsentPatch).is_private?.value).toBe(true);
+});
+
+test('a series that another import marked in full keeps its marks after a later edit', () => {
+  const fields = { status: 'paused', rating: 9 } as const;
+  const context = { ...CONTEXT, areRatedSeriesWatched: true };
+  const firstRecord = importInto(SERIES, fields, context).record;
+  const secondRecord = importInto(
+    SERIES,
+    { status: 'watchlist' },
+    { record: firstRecord, source: 2 },
+  ).record;
+  const record = editRecord(
+    SERIES,
+    (action) => markEpisode(action, { season: 1, episode: 3 }),
+    secondRecord,
+  );
+
+  const undone = undoTitleImport(2, { title: SERIES, record, memberRecord: {} }, [
+    { item: createItem(SERIES, fields), context },
+  ]);
+  expect(undone).toEqual(record);
 });
 
 test('an entry with cells of a later import stays until that one is undone too', () => {

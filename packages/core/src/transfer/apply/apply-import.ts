@@ -32,6 +32,8 @@ const combineStatuses: ValueCombiner<NonNullable<TitleValues['status']>> = (stor
 const combineMarks: ValueCombiner<string> = (stored, added) =>
   stored === UNKNOWN_DATE ? added : stored;
 
+const combinePrivacy: ValueCombiner<boolean> = (stored, added) => stored || added;
+
 function fillEntryCells(
   item: ImportItem,
   record: TitleRecord,
@@ -73,7 +75,7 @@ export function applyImportItem(
   const cells: TitleCells = omitBy(
     {
       ...entryCells,
-      is_private: fillCell(record.is_private, isPrivate, source),
+      is_private: fillCell(record.is_private, isPrivate, source, combinePrivacy),
       list_positions: fillCellMap(record.list_positions, listPositions, source),
     },
     isUndefined,

@@ -1,3 +1,4 @@
+import { omit } from 'es-toolkit';
 import {
   combineMemberCells,
   combineTitleCells,
@@ -12,6 +13,7 @@ import {
 import type { ImportItem } from '../import-item.ts';
 import type { MemberValues } from '../library-values.ts';
 import { applyImportItem, applyMemberValues } from './apply-import.ts';
+import { isMemberCell } from './fill-cells.ts';
 import type { ImportContext, ImportTarget } from './import-context.ts';
 import { isNoteMarker } from './item-viewings.ts';
 
@@ -46,6 +48,19 @@ function findEntryCell(record: TitleRecord): Cell<unknown> | undefined {
 }
 
 /**
+ * A status of the member keeps an import from marking a series in full. If the import `source` has
+ * marks in `storedRecord`, that status came later, and must not keep them from being written again.
+ */
+function getRecordForReplay(
+  record: TitleRecord,
+  storedRecord: TitleRecord,
+  source: number,
+): TitleRecord {
+  const hasMarks = Object.values(storedRecord.marks ?? {}).some((cell) => cell.source === source);
+  return hasMarks && isMemberCell(record.status) ? omit(record, ['status']) : record;
+}
+
+/**
  * The record without the import `source`. It replaces the stored record: cells are deleted rather
  * than cleared, so the same file can be imported again.
  *
@@ -69,7 +84,8 @@ export function undoTitleImport(
     record.viewings = { ...record.viewings, ...Object.fromEntries(noteMarkers) };
 
   for (const { item, context } of remainingItems) {
-    const { titlePatch } = applyImportItem(item, { ...target, record }, context);
+    const itemRecord = getRecordForReplay(record, storedRecord, context.source);
+    const { titlePatch } = applyImportItem(item, { ...target, record: itemRecord }, context);
     if (titlePatch) record = mergeTitleRecords(record, titlePatch);
   }
 
