@@ -76,6 +76,7 @@ test.each<[string, Partial<ImportItem>, string]>([
     createBook('The Hobbit (Middle-earth, #0)', 'J.R.R. Tolkien'),
     'book:C',
   ],
+  ['an author with joined initials', createBook('Sapiens', 'YN Harari'), 'book:B'],
   [
     'a book with a descriptive subtitle',
     createBook('Sapiens: A Brief History of Humankind', 'Yuval Noah Harari'),
@@ -95,6 +96,7 @@ test.each<[string, Partial<ImportItem>, string[]]>([
     { title: 'Dune', year: 2021, ids: { imdb: 'tt0000001' } },
     ['film:1'],
   ],
+  ['an author with the same initial', createBook('Mistborn', 'Betty Sanderson'), ['book:A']],
   ["another author's book", createBook('Mistborn', 'Jane Austen'), ['book:A']],
   [
     'a sequel named after its series',
@@ -104,6 +106,19 @@ test.each<[string, Partial<ImportItem>, string[]]>([
   ['an unknown id without a title', { type: 'series', ids: { tvdb: 99 } }, []],
 ])('does not guess at %s', async (_name, fields, candidateKeys) => {
   expect(await matchFields(fields)).toEqual({ kind: 'doubtful', candidateKeys });
+});
+
+test('a rated IMDb row without a type is paused when it matches a series', async () => {
+  const item = createImportItem({
+    type: 'film',
+    title: 'Chernobyl',
+    is_type_uncertain: true,
+    ids: { imdb: 'tt7366338' },
+    status: 'done',
+    rating: 9,
+  });
+  const result = await matchItem(createCatalogue(), item, { titleKey: 'series:2' });
+  expect(result).toMatchObject({ kind: 'matched', item: { status: 'paused' } });
 });
 
 describe('an IMDb episode', () => {

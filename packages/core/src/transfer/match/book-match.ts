@@ -2,7 +2,6 @@ import { normalizeText } from '../../common/index.ts';
 import type { ImportItem } from '../import-item.ts';
 import { foldName, type MatchCandidate } from './screen-match.ts';
 
-/** Goodreads appends the series: "The Subtle Knife (His Dark Materials, #2)". */
 const SERIES_SUFFIX = / \([^()]*#[^()]*\)$/;
 const NAME_SUFFIX = / (?:jr|sr|ii|iii|iv|phd|md)$/;
 const DESCRIPTIVE_SUBTITLE = /^(?:a|an|how|why|what|or) /;
@@ -15,8 +14,13 @@ interface BookTitle {
   subtitle: string;
 }
 
+/** Goodreads appends the series: "The Subtle Knife (His Dark Materials, #2)". */
+export function removeSeriesSuffix(title: string): string {
+  return title.trim().replace(SERIES_SUFFIX, '').trim();
+}
+
 export function parseBookTitle(title: string): BookTitle {
-  const fullTitle = title.trim().replace(SERIES_SUFFIX, '').trim();
+  const fullTitle = removeSeriesSuffix(title);
   const [mainTitle = '', ...subtitleParts] = fullTitle.split(': ');
   return { fullTitle, mainTitle, subtitle: subtitleParts.join(': ') };
 }
@@ -25,9 +29,18 @@ export function getSurname(author: string): string {
   return normalizeText(author).replace(NAME_SUFFIX, '').split(' ').at(-1) ?? '';
 }
 
-/** The first initial and the surname, so "J.R.R. Tolkien" equals "John Ronald Reuel Tolkien". */
-function getAuthorKey(author: string): string {
-  return `${normalizeText(author).charAt(0)} ${getSurname(author)}`;
+/** Joined initials, as in "TJ Klune", give their first letter. */
+function getFirstName(author: string): string {
+  const [firstName = ''] = normalizeText(author).split(' ');
+  return /^[A-Z]{2,3} /.test(author) ? firstName.charAt(0) : firstName;
+}
+
+/** "J.R.R. Tolkien" is "John Ronald Reuel Tolkien", but "Jane Smith" is not "John Smith". */
+function isSameAuthor(left: string, right: string): boolean {
+  const leftName = getFirstName(left);
+  const rightName = getFirstName(right);
+  const isAbbreviation = leftName.startsWith(rightName) || rightName.startsWith(leftName);
+  return isAbbreviation && getSurname(left) === getSurname(right);
 }
 
 /**
@@ -53,9 +66,8 @@ export function findBookMatch(
   item: ImportItem,
   candidates: MatchCandidate[],
 ): MatchCandidate | undefined {
-  const authorKeys = new Set(item.authors.map(getAuthorKey));
   const authorBooks = candidates.filter(({ authors }) =>
-    authors.some((author) => authorKeys.has(getAuthorKey(author))),
+    authors.some((author) => item.authors.some((itemAuthor) => isSameAuthor(author, itemAuthor))),
   );
   const foldTitle = ({ title }: { title: string }): string =>
     foldName(parseBookTitle(title).fullTitle);

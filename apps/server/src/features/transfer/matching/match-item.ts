@@ -69,6 +69,15 @@ async function hasConflictingId(
   return idPairs.some(([itemId, titleId]) => itemId && titleId && itemId !== titleId);
 }
 
+/**
+ * An IMDb row without a type was read as a rated film, which is done. A rated series is paused,
+ * since done would mark all its episodes.
+ */
+function convertToSeriesItem(item: ImportItem): ImportItem {
+  if (!item.is_type_uncertain || !item.ids.imdb) return item;
+  return { ...item, type: 'series', status: item.status === 'done' ? 'paused' : item.status };
+}
+
 async function createMatch(
   catalogue: MatchCatalogue,
   item: ImportItem,
@@ -77,7 +86,7 @@ async function createMatch(
   // A source that has TMDB's id of the series also uses TMDB's numbering.
   if (title.type !== 'series' || item.ids.tmdb) return { kind: 'matched', title, item };
   const episodes = await renumberEpisodes(catalogue, title, item.episodes);
-  return { kind: 'matched', title, item: { ...item, episodes } };
+  return { kind: 'matched', title, item: { ...convertToSeriesItem(item), episodes } };
 }
 
 async function matchEpisodeItem(catalogue: MatchCatalogue, item: ImportItem): Promise<MatchResult> {
