@@ -9,8 +9,9 @@ export function truncateText(text: string, maxLength: number): string {
     .trimEnd()}…`;
 }
 
-// The decoder's replacement character, NUL, and UTF-8 that was saved again as Windows-1252.
-const GARBLED_TEXT = /[\0\ufffd]|[ÂÃ][\u0080-\u00bf]|â€/;
+// The decoder's replacement character, NUL, and UTF-8 that was read as Windows-1252: accented
+// letters, punctuation, emoji, Cyrillic and Greek, kana.
+const GARBLED_TEXT = /[\0\ufffd]|[ÂÃ][\u0080-\u00bf‰‡œŸ]|â€|ðŸ|[ÎÐ][°-¿][ÎÏÐÑ]|ã[\u0081‚ƒ]/;
 
 export function isGarbled(text: string): boolean {
   return GARBLED_TEXT.test(text);

@@ -41,6 +41,13 @@ export function createCsv(header: keyof typeof HEADERS, rows: Row[]): string {
   return Papa.unparse([columns, ...rows.map((row) => columns.map((column) => row[column]))]);
 }
 
+export function deleteColumn(csv: string, column: string): string {
+  const rows = Papa.parse<string[]>(csv).data;
+  const columnIndex = rows[0].indexOf(column);
+  if (columnIndex < 0) throw new Error(`The CSV has no column ${column}`);
+  return Papa.unparse(rows.map((cells) => cells.filter((_cell, index) => index !== columnIndex)));
+}
+
 function encodeContent(content: string | Uint8Array): Uint8Array {
   return typeof content === 'string' ? strToU8(content) : content;
 }

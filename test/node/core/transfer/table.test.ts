@@ -14,6 +14,8 @@ test.each([
   '2026/4/18',
   '2026-04-18T23:30:00-05:00',
   '20260418',
+  '46130',
+  '46130,75',
   '4/18/2026',
   '4/18/26 11:30 PM',
   '18.04.2026',
@@ -44,6 +46,7 @@ test.each([
 test.each([
   [{ 'Watched Date': '2026-02-30' }, 'Watched Date "2026-02-30" is not a date such as 2024-12-31'],
   [{ Rating: 7 }, 'Rating "7" is not a rating from 0 to 5'],
+  [{ Rewatch: 'evet', 'Watched Date': '2024-01-31' }, 'Rewatch "evet" is not true or false'],
   [{ Year: 'soon' }, 'Year "soon" is not a whole number'],
   [{ Year: 19955 }, 'The value for year is too long or out of range'],
 ])('a row with %j is skipped', async (cells, reason) => {
@@ -57,11 +60,19 @@ test.each([
   });
 });
 
-test.each(['Am\ufffdlie', 'AmÃ©lie'])(
+test.each(['Am\ufffdlie', 'AmÃ©lie', 'Ã‰lite', 'Ð‘Ñ€Ð°Ñ‚', 'Heat ðŸŽ¬'])(
   'the garbled title %s is skipped when it has no id',
   async (title) => {
     const { skipped_rows } = await readRows('letterboxdDiary', [{ Name: 'Heat' }, { Name: title }]);
     expect(skipped_rows).toMatchObject([{ line: 3, reason: expect.stringContaining('UTF-8') }]);
+  },
+);
+
+test.each(['“IRMÃ”', 'SÃO PAULO', 'Îles', 'Брат', 'Það'])(
+  'the title %s is not garbled',
+  async (title) => {
+    const { items } = await readRows('letterboxdDiary', [{ Name: title }]);
+    expect(items).toMatchObject([{ title }]);
   },
 );
 

@@ -92,6 +92,11 @@ test('a list takes its name from lists-lists.json and is not the watchlist', asy
   ]);
 });
 
+test('a renamed watchlist gives a warning that names the fix', async () => {
+  const { warnings } = await readJson({ 'export.json': [{ rank: 1, listed_at: TIME, movie }] });
+  expect(warnings).toMatchObject([{ message: expect.stringContaining('watchlist.json') }]);
+});
+
 test('a comment becomes a review with its spoiler flag', async () => {
   const { items } = await readJson({
     'comments-movies.json': [
@@ -103,6 +108,7 @@ test('a comment becomes a review with its spoiler flag', async () => {
 
 test.each([
   ['a collected film', { collected_at: TIME, movie }, 'not a viewing'],
+  ['a hidden series in another file', { hidden_at: TIME, show }, 'hidden-dropped.json'],
   ['a rating out of range', { rated_at: TIME, rating: 11, movie }, 'rating'],
   ['a value that is not an object', 7, 'not a Trakt record'],
 ])('%s is skipped', async (_name, row, reason) => {

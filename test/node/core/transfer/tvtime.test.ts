@@ -148,3 +148,20 @@ test('the file of login tokens is never inflated', async () => {
   archive[localHeaderLength + tokenPath.length] = 0xff;
   expect(await readFiles({ 'data.zip': archive })).toMatchObject({ row_count: 1, warnings: [] });
 });
+
+test.each([
+  ['WAHR', 'FALSCH'],
+  ['VRAI', 'FAUX'],
+])(
+  'a followed series is not dropped when a spreadsheet writes %s and %s',
+  async (trueText, falseText) => {
+    const row = { key: 'user-series-1', s_id: 1, is_followed: trueText, is_archived: falseText };
+    expect(await readItem('tvTimeSeries', row)).toMatchObject({ status: 'watchlist' });
+  },
+);
+
+test('the fraction of a serial date is a UTC time', async () => {
+  const row = { key: 'watch-episode-1', s_id: 1, ep_id: 2, created_at: '46130.05' };
+  const { items } = await readRows('tvTimeSeries', [row], 'America/Denver');
+  expect(items[0].episodes).toMatchObject([{ watched_on: '2026-04-17' }]);
+});

@@ -1,4 +1,4 @@
-import type { LocalDate } from '../../common/index.ts';
+import { addDays, DAY_MS, MINUTE_MS, type LocalDate } from '../../common/index.ts';
 
 export type DayMonthOrder = 'day_first' | 'month_first';
 
@@ -22,6 +22,11 @@ const MONTH_NAMES = [
 const MAX_DATE_TEXT_LENGTH = 64;
 // POSIX reads two-digit years from 69 as 19xx.
 const TWO_DIGIT_YEAR_PIVOT = 69;
+
+// A spreadsheet cell without a date format shows days since this date. Five digits start in 1927.
+const SERIAL_EPOCH = '1899-12-30';
+const SERIAL_DATE = /^(\d{5})(?:[.,](\d+))?$/;
+const MAX_SERIAL_DATE = '2099-12-31';
 
 const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*,? /;
 const TIME =
@@ -48,6 +53,11 @@ function createSingleReading(date: LocalDate | null): DateReadings {
 /** Reads the date as it is written, and ignores any weekday and time of day. */
 export function parseDateText(text: string): DateReadings {
   if (text.length > MAX_DATE_TEXT_LENGTH) return createSingleReading(null);
+  const [, serialDayCount] = SERIAL_DATE.exec(text) ?? [];
+  if (serialDayCount) {
+    const date = addDays(SERIAL_EPOCH, Number(serialDayCount));
+    return createSingleReading(date <= MAX_SERIAL_DATE ? date : null);
+  }
   const [first, second, third, ...extraParts] = text
     .toLowerCase()
     .replace(WEEKDAY, '')
@@ -85,6 +95,8 @@ export function inferDayMonthOrder(dateTexts: string[]): DayMonthOrder | null {
 
 /** The time in `text`, as minutes after 00:00 UTC of its date. Null when it has no time. */
 export function parseUtcMinutes(text: string): number | null {
+  const [, , dayFraction] = SERIAL_DATE.exec(text) ?? [];
+  if (dayFraction) return Math.floor((Number(`0.${dayFraction}`) * DAY_MS) / MINUTE_MS);
   const match = TIME.exec(text.toLowerCase());
   if (!match) return null;
   const [, hourText, minuteText, meridiem, offsetHours = '+00', offsetMinutes = '00'] = match;

@@ -10,6 +10,11 @@ export type Signature = string[];
 // What people and spreadsheets write in a number or date column that has no value.
 const MISSING_VALUE = /^(?:|-|#?n\/?a|null|none|nan)$/i;
 const YEAR_OR_MONTH_ONLY = /^\d{4}(?:[/-]\d{1,2})?$/;
+// A spreadsheet writes true and false in the language of its locale.
+const TRUE_VALUE =
+  /^(?:true|yes|y|1|wahr|vrai|verdadero|verdadeiro|vero|waar|prawda|pravda|sant|sand|sann|tosi|истина)$/i;
+const FALSE_VALUE =
+  /^(?:false|no|n|0|falsch|faux|falso|onwaar|fałsz|nepravda|falskt|falsk|usann|epätosi|ложь)$/i;
 
 function normalizeColumnName(name: string): string {
   return name.toLowerCase().replace(/[^a-z\d]/g, '');
@@ -78,7 +83,10 @@ export class TableRow implements CsvRow {
   }
 
   getBoolean(column: string): boolean {
-    return /^(?:true|yes|y|1)$/i.test(this.getText(column));
+    const text = this.getText(column);
+    if (TRUE_VALUE.test(text)) return true;
+    if (FALSE_VALUE.test(text) || MISSING_VALUE.test(text)) return false;
+    throw this.createValueError(column, 'true or false');
   }
 
   /** Accepts a decimal comma. */

@@ -97,6 +97,12 @@ export class ItemCollector {
     this.warningCounts.set(message, (this.warningCounts.get(message) ?? 0) + 1);
   }
 
+  /** `consequence` tells the member how the rows are read without `column`. */
+  warnIfColumnMissing(table: Table, column: string, consequence: string): void {
+    if (!table.hasColumns(column))
+      this.addWarning(`${table.path} has no ${column} column, so ${consequence}.`);
+  }
+
   /** `readRow` returns the item that the row counts towards, or throws a `SkipRowError`. */
   async readTable(
     table: Table,

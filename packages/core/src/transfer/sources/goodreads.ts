@@ -1,6 +1,7 @@
 import { compact } from 'es-toolkit';
 import type { TableRow } from '../files/table.ts';
 import type { ImportItem } from '../import-item.ts';
+import { removeSeriesSuffix } from '../match/book-match.ts';
 import { convertHtmlToText, splitCommaList } from '../text.ts';
 import { getShelfStatus, isStandardShelf, parseIsbn } from './books.ts';
 import type { ItemCollector } from './collector.ts';
@@ -15,11 +16,10 @@ import {
 } from './item-fields.ts';
 import type { TableSource } from './table-source.ts';
 
-/** "The Subtle Knife (His Dark Materials, #2)" becomes "The Subtle Knife". */
-function removeSeriesSuffix(title: string): string {
-  const suffixIndex = title.lastIndexOf(' (');
-  const hasSuffix = suffixIndex > 0 && title.endsWith(')') && /#\d/.test(title.slice(suffixIndex));
-  return hasSuffix ? title.slice(0, suffixIndex) : title;
+/** Goodreads' import format calls the column Shelves. Bookshelves repeats every shelf but "read". */
+function readExclusiveShelf(row: TableRow): string {
+  const repeatedShelf = splitCommaList(row.getText('Bookshelves')).find(isStandardShelf) ?? '';
+  return row.getText('Exclusive Shelf') || row.getText('Shelves') || repeatedShelf;
 }
 
 /** Custom shelves become lists. A shelf without a position, "sci-fi (#3)", follows the rows. */
@@ -43,10 +43,9 @@ function readBookRow(row: TableRow, rowIndex: number, collector: ItemCollector):
   const rating = readRating(row, 'My Rating', 5);
   const readOn = row.getDate('Date Read');
   const addedOn = row.getDate('Date Added');
+  const review = createReview(row.getMultilineText('My Review'), readOn, row.getBoolean('Spoiler'));
   const readCount = row.getInteger('Read Count') ?? 0;
-  // Goodreads' import format calls the column Shelves.
-  const shelf = row.getText('Exclusive Shelf') || row.getText('Shelves');
-  const status = getShelfStatus(shelf, Boolean(rating ?? readOn));
+  const status = getShelfStatus(readExclusiveShelf(row), Boolean(rating ?? readOn ?? readCount));
 
   // The title is part of the key because a spreadsheet can round different ids to one number.
   const book = collector.ensureItem(`${row.getText('Book Id')}|${fullTitle}|${author}`, {
@@ -61,11 +60,7 @@ function readBookRow(row: TableRow, rowIndex: number, collector: ItemCollector):
   raiseStatus(book, status);
   lowerAddedDate(book, addedOn);
   book.rating ??= rating;
-  book.review ??= createReview(
-    row.getMultilineText('My Review'),
-    readOn,
-    row.getBoolean('Spoiler'),
-  );
+  book.review ??= review;
   book.private_notes ??= convertHtmlToText(row.getMultilineText('Private Notes')) || null;
   if (readOn && status !== 'dropped') ensureViewing(book, readOn);
   if (status === 'done') padViewings(book, readCount);

@@ -53,20 +53,23 @@ function readIdentity(row: TableRow, imdbId: string): ImportItemFields {
 }
 
 function readTitleRow(row: TableRow, collector: ItemCollector): ImportItem {
-  const imdbId = row.getText('Const').toLowerCase();
+  const urlId = /\/title\/(tt\d+)/.exec(row.getText('URL'))?.[1] ?? '';
+  const imdbId = row.getText('Const').toLowerCase() || urlId;
   if (!importedImdbIdSchema.safeParse(imdbId).success) {
     throw row.createValueError('Const', 'an IMDb title id such as tt0073195');
   }
   const identity = readIdentity(row, imdbId);
   const rating = readRating(row, 'Your Rating', 10) ?? readRating(row, 'You rated', 10);
   // The day of rating is not the day of viewing, which stays unknown.
-  const addedOn = getEarlierDate(row.getDate('Created'), row.getDate('Date Rated'));
+  const ratedOn = row.getDate('Date Rated');
+  const addedOn = getEarlierDate(row.getDate('Created'), ratedOn);
 
   const item = collector.ensureItem(imdbId, identity);
   item.rating ??= rating;
   item.private_notes ??= row.getMultilineText('Description') || null;
   lowerAddedDate(item, addedOn);
-  if (rating === null) {
+  // Without the rating column, Date Rated still shows that the title was seen.
+  if (rating === null && ratedOn === null) {
     raiseStatus(item, 'watchlist');
   } else if (item.is_episode) {
     raiseStatus(item, 'in_progress');
@@ -83,9 +86,15 @@ export const imdbSource: TableSource = {
     ['Const', 'Title'],
     ['Const', 'Your Rating'],
     ['Const', 'Title Type'],
+    ['URL', 'Title Type'],
   ],
   async readTables(tables, collector) {
     for (const table of tables) {
+      collector.warnIfColumnMissing(
+        table,
+        'Title Type',
+        'rated series come in paused, and single episodes are not marked as watched',
+      );
       await collector.readTable(table, (row) => readTitleRow(row, collector));
     }
   },

@@ -92,6 +92,11 @@ class LetterboxdReader {
   private ensureFilm(row: TableRow, filmUri: string): ImportItem {
     const title = readTitle(row, 'Name');
     const year = row.getInteger('Year');
+    this.collector.warnIfColumnMissing(
+      row.table,
+      'Year',
+      'its films need your review, and films with the same name may count as one',
+    );
     const nameAndYear = `${title.toLowerCase()}|${year}`;
     const knownFilm = filmUri
       ? this.collector.findItem(nameAndYear)
@@ -122,13 +127,14 @@ class LetterboxdReader {
     const loggedOn = row.getDate('Date');
     const watchedOn = row.getDate('Watched Date');
     const rating = readRating(row, 'Rating', 5);
+    const isRewatch = row.getBoolean('Rewatch');
     const review = createReview(row.getMultilineText('Review'), watchedOn);
     // Here the URI names the log entry, not the film.
     const film = this.ensureFilm(row, '');
     if (watchedOn) {
       const viewing = ensureViewing(film, watchedOn);
       viewing.rating = rating ?? viewing.rating;
-      if (row.getBoolean('Rewatch')) {
+      if (isRewatch) {
         const rewatchDates = this.rewatchDatesByFilm.get(film) ?? new Set();
         this.rewatchDatesByFilm.set(film, rewatchDates.add(watchedOn));
       }

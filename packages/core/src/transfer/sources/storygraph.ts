@@ -42,9 +42,11 @@ function readBookRow(row: TableRow, rowIndex: number, collector: ItemCollector):
   const lastReadOn = row.getDate('Last Date Read');
   const finishDates = compact([...readFinishDates(row), lastReadOn]);
   const readCount = row.getInteger('Read Count') ?? 0;
-  const status = getShelfStatus(row.getText('Read Status'), Boolean(rating ?? finishDates[0]));
+  const hasBeenRead = Boolean(rating ?? finishDates[0] ?? readCount);
+  const status = getShelfStatus(row.getText('Read Status'), hasBeenRead);
 
-  const book = collector.ensureItem(`${title}|${authors.join()}`.toLowerCase(), {
+  const bookKey = `${title}|${authors.join() || row.getText('ISBN/UID')}`.toLowerCase();
+  const book = collector.ensureItem(bookKey, {
     type: 'book',
     title,
     authors,
@@ -74,6 +76,11 @@ export const storygraphSource: TableSource = {
   ],
   async readTables(tables, collector) {
     for (const table of tables) {
+      collector.warnIfColumnMissing(
+        table,
+        'Read Status',
+        'books that you are reading or did not finish come in as read or as for later',
+      );
       await collector.readTable(table, (row, index) => readBookRow(row, index, collector));
     }
   },

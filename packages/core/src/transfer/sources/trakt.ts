@@ -64,11 +64,7 @@ class TraktReader {
       throw new SkipRowError('Only viewings are kept for single episodes and seasons');
     if (row.listed_at !== undefined) return this.readListEntry(row, index, fileName);
     if (row.comment && !row.comment.parent_id) return this.readComment(row, row.comment);
-    if (row.hidden_at !== undefined && fileName.includes('dropped')) {
-      const item = this.ensureItem(row, row.hidden_at);
-      raiseStatus(item, 'dropped');
-      return item;
-    }
+    if (row.hidden_at !== undefined) return this.readHiddenTitle(row, fileName);
     throw new SkipRowError('The row is not a viewing, rating, review or list entry');
   }
 
@@ -173,6 +169,17 @@ class TraktReader {
     return item;
   }
 
+  /** Dropped titles have the same fields as those hidden from Trakt's calendar or suggestions. */
+  private readHiddenTitle(row: TraktRow, fileName: string): ImportItem {
+    if (!fileName.includes('dropped'))
+      throw new SkipRowError(
+        'Hidden titles are imported only from a file named hidden-dropped.json',
+      );
+    const item = this.ensureItem(row, row.hidden_at);
+    raiseStatus(item, 'dropped');
+    return item;
+  }
+
   /** Watchlist rows and list rows have the same fields, so the file name decides. */
   private readListEntry(row: TraktRow, index: number, fileName: string): ImportItem {
     const item = this.ensureItem(row, row.listed_at);
@@ -181,6 +188,11 @@ class TraktReader {
       raiseStatus(item, 'watchlist');
       item.private_notes ??= row.notes?.trim() || null;
     } else {
+      if (!traktId && !fileName.includes('favorites')) {
+        this.collector.addWarning(
+          `${fileName} is imported as a list. If it is your watchlist, rename it to watchlist.json.`,
+        );
+      }
       const nameFromFile = (slug ?? fileName.replace(/^lists-|\.json$/g, '')).replace(/-/g, ' ');
       const listId = this.collector.ensureList(
         this.listNamesById.get(Number(traktId)) ?? nameFromFile,
