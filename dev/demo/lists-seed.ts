@@ -8,9 +8,11 @@ interface DemoList extends List {
   titles: [type: TitleType, name: string][];
 }
 
+export const SHARED_LIST_ID = '00000000-0000-4000-8000-000000000001';
+
 const LISTS: DemoList[] = [
   {
-    id: '00000000-0000-4000-8000-000000000001',
+    id: SHARED_LIST_ID,
     name: 'Science fiction to start with',
     is_shared: true,
     titles: [

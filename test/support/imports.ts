@@ -16,7 +16,7 @@ export const NO_MEMBER_VALUES = { top_ten: [], lists: {}, reading_goals: {} };
 
 /** Uploads and starts an import with the app's own code. Resolves to its id. */
 export async function startImport(
-  { api }: TestMember,
+  { api }: Pick<TestMember, 'api'>,
   content: Content,
   options?: Partial<ImportOptions>,
 ) {
@@ -27,7 +27,7 @@ export async function startImport(
   });
 }
 
-export function fetchReport({ api }: TestMember, id: number) {
+export function fetchReport({ api }: Pick<TestMember, 'api'>, id: number) {
   return api.callRoute(getImportRoute, { params: { id } });
 }
 

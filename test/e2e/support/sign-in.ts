@@ -29,7 +29,7 @@ export async function signInWithEmail(page: Page, backend: Backend, email: strin
 }
 
 /** Opens `path` as `member`. The session is stored once, so a later sign-out survives a reload. */
-export async function openAppAs(page: Page, member: TestMember, path = '/') {
+export async function openAppAs(page: Page, member: Omit<TestMember, 'handle'>, path = '/') {
   const { id, email, token } = member;
   const { profile } = await member.api.callRoute(getAccountRoute, {});
   const markerKey = `test.session_stored.${randomBytes(4).toString('hex')}`;
