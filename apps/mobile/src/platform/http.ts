@@ -9,7 +9,7 @@ export class NetworkError extends Error {
 
 export interface HttpRequest extends Pick<
   FetchOptions,
-  'method' | 'headers' | 'query' | 'body' | 'redirect' | 'cache'
+  'method' | 'headers' | 'query' | 'body' | 'redirect' | 'cache' | 'credentials'
 > {
   signal?: AbortSignal;
   timeoutMs?: number;
@@ -37,6 +37,8 @@ export async function sendHttpRequest(url: string, request: HttpRequest = {}): P
       retry: false,
       ignoreResponseError: true,
     });
+    // On Android, a request that is aborted during its body resolves with the part received.
+    if (controller.signal.aborted) throw new NetworkError('The body is incomplete');
     return { status: response.status, body: response._data };
   } catch {
     if (signal?.aborted) throw new NetworkError('The request was cancelled');

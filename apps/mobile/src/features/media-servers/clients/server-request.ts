@@ -13,7 +13,7 @@ export type QueryParameters = Record<string, string | number | boolean>;
 
 export interface ServerRequest extends Omit<
   HttpRequest,
-  'query' | 'headers' | 'redirect' | 'cache'
+  'query' | 'headers' | 'redirect' | 'cache' | 'credentials'
 > {
   headers?: Record<string, string>;
   query?: QueryParameters;
@@ -38,6 +38,7 @@ function parseJsonText(body: unknown): unknown {
 /**
  * Never follows a redirect, which would resend the credential to a host that was not checked.
  * Bypasses the HTTP cache, which would write it to disk and could answer for another server.
+ * Refuses cookies, since a phone would keep a sign-in's session cookie outside the keychain.
  */
 export async function sendServerRequest(url: string, request: ServerRequest): Promise<HttpReply> {
   const { query, ...options } = request;
@@ -48,6 +49,7 @@ export async function sendServerRequest(url: string, request: ServerRequest): Pr
       headers: { ...options.headers, ...NO_STORE_HEADERS },
       redirect: 'manual',
       cache: 'no-store',
+      credentials: 'omit',
     });
     return { status, body: parseJsonText(body) };
   } catch {
