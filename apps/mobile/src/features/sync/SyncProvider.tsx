@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { syncRoute } from '@tracker/core/sync';
+import { isTimeZone } from '@tracker/core/common';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useApi } from '../../platform/api-context.ts';
 import { openSyncEngine, type SyncEngine } from '../../sync/engine.ts';
@@ -33,7 +34,8 @@ export function SyncProvider({
       userId,
       storage: AsyncStorage,
       getDeviceTime: () => Date.now(),
-      getTimeZone: () => timeZoneRef.current,
+      // Until the profile is refreshed it holds another device's zone, which this one may not know.
+      getTimeZone: () => (isTimeZone(timeZoneRef.current) ? timeZoneRef.current : 'UTC'),
       sendRequest: (body) => api.callRoute(syncRoute, { body }),
       onRefusal: () => showErrorToast('Not allowed'),
     }).then((openedEngine) => {
