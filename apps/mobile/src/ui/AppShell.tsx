@@ -13,8 +13,9 @@ import { ThemeContext, useDeviceTheme, type Theme } from './theme.ts';
 import { ToastHost } from './ToastHost.tsx';
 import { FONT_NAMES } from './typography.ts';
 
-// The default on phones. In a browser it takes inactive tabs out of the keyboard's focus order.
-enableScreens();
+// Takes inactive tabs out of the keyboard's focus order. On a phone it is already the default, and
+// the call would query the legacy view registry.
+if (Platform.OS === 'web') enableScreens();
 
 // A browser swaps a late font in. A phone does not, but reads the fonts from its own bundle.
 const FONT_TIMEOUT_MS = Platform.OS === 'web' ? 500 : 3_000;

@@ -1,7 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
+import { use, type ReactElement, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { Button } from './Button.tsx';
 import { Column } from './Flex.tsx';
+import { IsInsideModalContext, useModalDismissal } from './modal-dismissal.ts';
 import { Overlay } from './Overlay.tsx';
 import { Text } from './Text.tsx';
 import { createStylesHook } from './theme.ts';
@@ -36,8 +37,18 @@ export function Dialog({
   children,
 }: DialogProps): ReactElement {
   const styles = useStyles();
+  const isAboveSheet = use(IsInsideModalContext);
+  const { isDismissing, runAfterDismissal, onDismiss } = useModalDismissal();
+  // `onConfirm` may close the sheet below.
+  const confirmAction = isAboveSheet ? () => runAfterDismissal(onConfirm) : onConfirm;
   return (
-    <Overlay label={title} isOpen={isOpen} onClose={onCancel} placement="center">
+    <Overlay
+      label={title}
+      isOpen={isOpen && !isDismissing}
+      onClose={onCancel}
+      onDismiss={onDismiss}
+      placement="center"
+    >
       <ScrollView
         keyboardShouldPersistTaps="handled"
         bounces={false}
@@ -57,7 +68,7 @@ export function Dialog({
             variant={isDestructive ? 'danger' : 'primary'}
             isBusy={isBusy}
             isDisabled={isConfirmDisabled}
-            onPress={onConfirm}
+            onPress={confirmAction}
           />
           <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
         </Column>

@@ -1,8 +1,9 @@
-import { useState, type ReactElement } from 'react';
-import { Platform, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import type { IconName } from './icon-set.ts';
 import { Icon } from './Icon.tsx';
 import { RowContent } from './ListRow.tsx';
+import { useModalDismissal } from './modal-dismissal.ts';
 import type { Option } from './SegmentedControl.tsx';
 import { Sheet, type SheetProps } from './Sheet.tsx';
 import { Touchable } from './Touchable.tsx';
@@ -25,23 +26,17 @@ export function MenuSheet({
   onClose,
   items,
 }: BaseProps & { items: MenuItem[] }): ReactElement {
-  const [pendingItem, setPendingItem] = useState<MenuItem>();
+  const { isDismissing, runAfterDismissal, onDismiss } = useModalDismissal();
 
-  function runItem(item: MenuItem): void {
-    setPendingItem(undefined);
-    onClose();
-    item.onPress();
+  function chooseItem(item: MenuItem): void {
+    runAfterDismissal(() => {
+      onClose();
+      item.onPress();
+    });
   }
-  // iOS cannot present a dialog or a picker until this modal has been dismissed.
-  const chooseItem = Platform.OS === 'ios' ? setPendingItem : runItem;
 
   return (
-    <Sheet
-      title={title}
-      isOpen={isOpen && !pendingItem}
-      onClose={onClose}
-      onDismiss={() => pendingItem && runItem(pendingItem)}
-    >
+    <Sheet title={title} isOpen={isOpen && !isDismissing} onClose={onClose} onDismiss={onDismiss}>
       <View>
         {items.map((item) => (
           <Touchable

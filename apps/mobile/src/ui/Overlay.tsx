@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IsInsideModalContext } from './modal-dismissal.ts';
 import { useTheme } from './theme.ts';
 import { ToastHost } from './ToastHost.tsx';
 import { spacing } from './tokens.ts';
@@ -58,7 +59,7 @@ export function Overlay({
               { justifyContent: placement, paddingTop: insets.top + spacing.xl },
             ]}
           >
-            {children}
+            <IsInsideModalContext value>{children}</IsInsideModalContext>
           </View>
         </KeyboardAvoidingView>
         {isOpen && <ToastHost position="top" />}

@@ -5,12 +5,13 @@ import {
   KeyboardAvoidingView,
   Platform,
   RefreshControl,
-  ScrollView,
   useWindowDimensions,
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAndroidBackButton } from './back-button.ts';
 import { IconButton } from './Button.tsx';
+import { FormScrollView } from './FormScrollView.tsx';
 import { goBack } from './navigation.ts';
 import { ScreenBannerContext, ScreenLayoutContext } from './screen-context.ts';
 import { ScreenHeader } from './ScreenHeader.tsx';
@@ -24,7 +25,7 @@ interface ScreenProps {
   variant?: 'tab' | 'stack' | 'modal' | 'bare';
   /** Where Back leads when there is no history. Defaults to Home. */
   backHref?: Href;
-  /** Replaces the navigation of the Back or Close button. */
+  /** Replaces the navigation of the Back or Close button, and of Android's back button. */
   onBack?: () => void;
   actions?: ReactNode;
   /** Set to false when the content scrolls itself, as ScreenList and PosterGrid do. */
@@ -49,7 +50,7 @@ export function Screen({
   title,
   variant = 'stack',
   backHref,
-  onBack = () => goBack(backHref),
+  onBack,
   actions,
   isScrollable = true,
   isWide = variant === 'tab',
@@ -65,6 +66,7 @@ export function Screen({
   const banner = use(ScreenBannerContext);
   const [isRefreshing, setIsRefreshing] = useState(false);
   const [isScrolled, setIsScrolled] = useState(false);
+  useAndroidBackButton(onBack);
 
   function refreshContent(): void {
     setIsRefreshing(true);
@@ -116,7 +118,7 @@ export function Screen({
             title={title}
             isHeading={!hasBackdrop}
             isOverBackdrop={isOverBackdrop}
-            onBack={onBack}
+            onBack={onBack ?? (() => goBack(backHref))}
             actions={
               <>
                 {onRefresh && (
@@ -137,11 +139,9 @@ export function Screen({
       </View>
       <ScreenLayoutContext value={{ contentWidth, contentPadding, refreshControl }}>
         {isScrollable ? (
-          <ScrollView
+          <FormScrollView
             automaticallyAdjustKeyboardInsets={hasNativeKeyboardInsets}
-            keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
-            scrollEventThrottle={32}
             onScroll={
               hasBackdrop
                 ? (event) => setIsScrolled(event.nativeEvent.contentOffset.y > sizes.header)
@@ -151,7 +151,7 @@ export function Screen({
           >
             {hasBackdrop && <View style={styles.backdrop}>{backdrop}</View>}
             {children}
-          </ScrollView>
+          </FormScrollView>
         ) : (
           <View style={[styles.fixedContent, { paddingHorizontal }]}>{children}</View>
         )}

@@ -41,6 +41,7 @@ export function ScreenList<Item>({
       <Activity mode={isHidden ? 'hidden' : 'visible'}>
         <FlashList
           keyboardShouldPersistTaps="handled"
+          keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
           maintainVisibleContentPosition={{ disabled: true }}
           refreshControl={refreshControl}
           contentContainerStyle={{

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { getErrorMessage } from '../platform/error-message.ts';
+import { useAnnouncement } from './announcement.ts';
 import { Button } from './Button.tsx';
 import type { IconName } from './icon-set.ts';
 import { Icon } from './Icon.tsx';
@@ -61,6 +62,7 @@ export function Notice({
 }: NoticeProps): ReactElement {
   const styles = useStyles();
   const isDanger = tone === 'danger';
+  useAnnouncement(isDanger ? message : undefined);
   return (
     <View role={isDanger ? 'alert' : 'status'} style={styles.notice}>
       <Icon name={icon} size={18} color={isDanger ? 'danger' : 'textMuted'} />
@@ -83,6 +85,7 @@ interface ErrorStateProps {
 export function ErrorState({ error, onRetry, isCompact }: ErrorStateProps): ReactElement {
   const message = typeof error === 'string' ? error : getErrorMessage(error);
   const action = { label: 'Retry', onPress: onRetry };
+  useAnnouncement(isCompact ? undefined : message);
   if (isCompact)
     return <Notice tone="danger" icon="circle-alert" message={message} action={action} />;
   return (

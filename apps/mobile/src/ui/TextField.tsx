@@ -1,5 +1,13 @@
-import { useState, type ReactElement, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import {
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
+import { useAnnouncement } from './announcement.ts';
 import { IconButton } from './Button.tsx';
 import { Column, Row } from './Flex.tsx';
 import { formatNumber } from './format.ts';
@@ -14,12 +22,33 @@ interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
-function Input({ label, style, onFocus, onBlur, ...inputProps }: InputProps): ReactElement {
+// Android opens no keyboard for a field that is focused before its modal's window is.
+const IS_AUTO_FOCUS_DELAYED = Platform.OS === 'android';
+const AUTO_FOCUS_DELAY_MS = 200;
+
+function Input({
+  label,
+  ref,
+  autoFocus,
+  style,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: InputProps): ReactElement {
   const styles = useStyles();
   const { colors, scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle<TextInput | null, TextInput | null>(ref, () => inputRef.current, []);
+  useEffect(() => {
+    if (!autoFocus || !IS_AUTO_FOCUS_DELAYED) return;
+    const timer = setTimeout(() => inputRef.current?.focus(), AUTO_FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [autoFocus]);
   return (
     <TextInput
+      ref={inputRef}
+      autoFocus={autoFocus && !IS_AUTO_FOCUS_DELAYED}
       aria-label={label}
       placeholderTextColor={colors.textMuted}
       cursorColor={colors.accentGraphic}
@@ -56,6 +85,7 @@ export function TextField({
   const styles = useStyles();
   const { label, value = '', maxLength, multiline } = inputProps;
   const message = error || hint;
+  useAnnouncement(error);
   return (
     <Column gap="sm">
       <Text aria-hidden variant="label" color="textMuted">
@@ -64,6 +94,7 @@ export function TextField({
       <Input
         {...inputProps}
         aria-invalid={Boolean(error)}
+        accessibilityHint={message}
         style={[multiline && styles.multilineInput, Boolean(error) && styles.invalidInput, style]}
       />
       {message || hasCounter ? (

@@ -1,5 +1,5 @@
-import { useEffect, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { Keyboard, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { Button } from './Button.tsx';
@@ -36,17 +36,35 @@ const TOAST_CONFIG: ToastConfig = {
     isVisible && <ToastCard {...props} />,
 };
 
+/** Zero on iOS, where the toast library avoids the keyboard itself. Excludes the bottom inset. */
+function useAndroidKeyboardHeight(): number {
+  const [height, setHeight] = useState(0);
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const subscriptions = [
+      Keyboard.addListener('keyboardDidShow', (event) => setHeight(event.endCoordinates.height)),
+      Keyboard.addListener('keyboardDidHide', () => setHeight(0)),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
+  }, []);
+  return height;
+}
+
 /** The root has one host and each modal has its own, since a modal covers the root's. */
 export function ToastHost({ position }: { position: 'top' | 'bottom' }): ReactElement {
   const insets = useSafeAreaInsets();
+  // An edge-to-edge window does not shrink for the keyboard.
+  const coveredHeight = Math.max(sizes.tabBar, useAndroidKeyboardHeight());
   // A toast raised just before its modal closes moves to the host below.
   useEffect(() => presentActiveToast, []);
   return (
     <Toast
       config={TOAST_CONFIG}
+      // The default type keeps an empty button off screen, which screen readers stop at.
+      type={TOAST_TYPE}
       position={position}
       topOffset={insets.top + spacing.lg}
-      bottomOffset={insets.bottom + sizes.tabBar + spacing.xl}
+      bottomOffset={insets.bottom + coveredHeight + spacing.xl}
     />
   );
 }

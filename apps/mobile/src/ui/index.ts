@@ -1,4 +1,5 @@
 export { useReducedMotion } from 'react-native-reanimated';
+export { useAnnouncement } from './announcement.ts';
 export { AppShell } from './AppShell.tsx';
 export { Avatar } from './Avatar.tsx';
 export { Badge, CountBadge, type BadgeTone } from './Badge.tsx';

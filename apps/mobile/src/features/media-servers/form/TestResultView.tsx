@@ -1,8 +1,13 @@
 import type { ReactElement } from 'react';
-import { Button, Column, HorizontalScroller, Text } from '../../../ui/index.ts';
+import { Button, Column, HorizontalScroller, Text, useAnnouncement } from '../../../ui/index.ts';
 import { describeServerError } from '../error-description.ts';
-import { StatusMessage } from '../StatusMessage.tsx';
+import { StatusMessage, type StatusMessageProps } from '../StatusMessage.tsx';
 import type { ConnectionTest } from './connection-test-hook.ts';
+
+function AnnouncedResult(props: StatusMessageProps): ReactElement {
+  useAnnouncement(props.message);
+  return <StatusMessage {...props} />;
+}
 
 export function TestResultView({
   connectionTest,
@@ -11,8 +16,8 @@ export function TestResultView({
 }): ReactElement | null {
   const { connection, error, plexServers } = connectionTest.result;
   if (connection)
-    return <StatusMessage tone="success" message="Connected" hint={connection.base_url} />;
-  if (error) return <StatusMessage tone="danger" {...describeServerError(error)} />;
+    return <AnnouncedResult tone="success" message="Connected" hint={connection.base_url} />;
+  if (error) return <AnnouncedResult tone="danger" {...describeServerError(error)} />;
   if (!plexServers) return null;
   return (
     <Column gap="sm">
