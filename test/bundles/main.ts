@@ -5,8 +5,9 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 const EXPORT_DIRECTORY = 'dist/inspected';
-const STAND_IN_SOURCE =
-  /^(?:\/|(?:\.\.\/)+)(?:dev|test|bench)\/|node_modules\/(?:msw|smtp-server)\//;
+// Metro writes `/packages/…` and esbuild `../../../packages/…`.
+const ROOT_PREFIX = /^(?:\/|(?:\.\.\/)+)/;
+const STAND_IN_SOURCE = /^(?:dev|test|bench)\/|node_modules\/(?:msw|smtp-server)\//;
 
 function exportBundles(workspace: string, platform: string) {
   const options = ['--platform', platform, '--source-maps', '--output-dir', EXPORT_DIRECTORY];
@@ -25,14 +26,24 @@ function listFiles(directory: string, suffix: string) {
 }
 
 function listStandInSources(directory: string) {
-  return listFiles(directory, '.map')
+  const sources = listFiles(directory, '.map')
     .flatMap((path): string[] => JSON.parse(readFileSync(path, 'utf8')).sources)
-    .filter((source) => STAND_IN_SOURCE.test(source));
+    .map((source) => source.replace(ROOT_PREFIX, ''));
+  assert.ok(
+    sources.some((source) => source.startsWith('packages/core/')),
+    `The source paths in ${directory} are not relative to the repository root`,
+  );
+  return sources.filter((source) => STAND_IN_SOURCE.test(source));
 }
 
 // The development bundle is the positive control: the check must find its stand-ins.
 const developmentBundles = exportBundles('dev/mobile', 'web');
-assert.notEqual(listStandInSources(join(developmentBundles, 'web')).length, 0);
+assert.ok(
+  listStandInSources(join(developmentBundles, 'web')).some((source) =>
+    source.startsWith('dev/mobile-stand-ins/'),
+  ),
+  'The check found no stand-in in the development bundle',
+);
 console.log('development web bundle: stand-ins detected, as expected');
 
 execFileSync('npm', ['run', 'build', '--workspace', 'apps/server'], { stdio: 'ignore' });
