@@ -26,7 +26,9 @@ async function startJob(run: () => Promise<unknown>, maxAttempts?: number) {
   const name = `job_${randomUUID()}`;
   const logLines: string[] = [];
   const logger = createLogger('warn', { write: (line) => logLines.push(line) });
-  await enqueueJob(server.db, { name, payloadSchema: z.object({}) }, {}, { maxAttempts });
+  const enqueueCopy = () =>
+    enqueueJob(server.db, { name, payloadSchema: z.object({}) }, {}, { maxAttempts });
+  await enqueueCopy();
   const pool = createPool(proxy.url, logger);
   const handler = { name, run: async () => void (await run()) };
   const worker = startWorker(pool, [handler], logger, LOCK_TIMEOUT_MS);
@@ -36,7 +38,11 @@ async function startJob(run: () => Promise<unknown>, maxAttempts?: number) {
     const query = sql`select from graphile_worker.jobs where task_identifier = ${name} and ${condition}`;
     return (await query.execute(server.db)).rows.length > 0;
   }
-  return { logLines, isQueued };
+  const waitForResultFailure = () =>
+    waitUntil('recording a result fails', () =>
+      logLines.join().includes('Failed to complete jobs'),
+    );
+  return { logLines, isQueued, enqueueCopy, waitForResultFailure };
 }
 
 async function runFailingJob() {
@@ -48,13 +54,26 @@ async function runFailingJob() {
 test('a job that ends during a database outage is finished afterwards', async () => {
   const run = vi.fn().mockImplementationOnce(async () => proxy.setMode('reset'));
   const job = await startJob(run);
-  await waitUntil('recording the result fails', () =>
-    job.logLines.some((line) => line.includes('Failed to complete jobs')),
-  );
+  await job.waitForResultFailure();
 
   proxy.setMode('forward');
   await waitUntil('the job is finished', async () => !(await job.isQueued()));
   expect(run).toHaveBeenCalledTimes(2);
+});
+
+test('jobs resume after one ends during an outage and a concurrent one ends after it', async () => {
+  const run = vi
+    .fn()
+    .mockImplementationOnce(async () => {
+      await job.enqueueCopy();
+      await job.waitForResultFailure();
+      proxy.setMode('forward');
+    })
+    .mockImplementationOnce(async () => proxy.setMode('reset'));
+  const job = await startJob(run);
+
+  await waitUntil('both jobs are finished', async () => !(await job.isQueued()));
+  expect(run.mock.calls.length).toBeGreaterThan(2);
 });
 
 test('a job that runs longer than the lock timeout keeps its lock', async () => {

@@ -1,6 +1,6 @@
 import { EventEmitter } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { noop } from 'es-toolkit';
+import { noop, withTimeout } from 'es-toolkit';
 import { run, type WorkerEvents } from 'graphile-worker';
 import type pg from 'pg';
 import { createDatabase } from '../database/connection.ts';
@@ -11,6 +11,11 @@ import { startHeartbeat } from './heartbeat.ts';
 import { createRunnerOptions } from './runner-options.ts';
 
 const RESTART_DELAY_MS = 2_000;
+/**
+ * How long a stopping runner gets to record the results of its last jobs. graphile-worker 0.17
+ * never finishes stopping if it records another result after one has failed.
+ */
+const RESULT_TIMEOUT_MS = 2_000;
 
 export interface Worker {
   /** Takes no further job, and resolves when the running ones have ended. */
@@ -33,17 +38,22 @@ export function startWorker(
     const runnerId = new Promise<string>((resolve) => {
       events.once('pool:create', ({ workerPool }) => resolve(workerPool.id));
     });
+    const workerExits: Promise<void>[] = [];
+    events.on('worker:create', ({ worker }) => workerExits.push(worker.promise));
     const interruption = new Promise((resolve) => {
       signal.onabort = resolve;
+      events.once('pool:gracefulShutdown', resolve);
       // The failed query may have locked a job, which stays locked while this runner lives.
       events.once('worker:getJob:error', resolve);
     });
 
     const runner = await run({ ...createRunnerOptions(pool, handlers, logger), events });
     const stopHeartbeat = startHeartbeat(db, logger, await runnerId, lockTimeoutMs);
-    await Promise.race([runner.promise, interruption]);
+    await interruption;
     // stop() rejects if the runner has already stopped itself.
-    await Promise.allSettled([runner.stop(), runner.promise]);
+    const runnerExit = Promise.allSettled([runner.stop(), runner.promise]);
+    await Promise.allSettled(workerExits);
+    await withTimeout(() => runnerExit, RESULT_TIMEOUT_MS).catch(noop);
     await stopHeartbeat();
   }
 
