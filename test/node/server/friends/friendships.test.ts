@@ -121,7 +121,8 @@ describe('requests', () => {
     const { invite_url } = await listFriends(requester);
     const body = { handle: 'renamed_requester' };
     await requester.api.callRoute(updateProfileRoute, { body });
-    await server.createMember({ handle: requester.handle });
+    const otherMember = await server.createMember();
+    await otherMember.api.callRoute(updateProfileRoute, { body: { handle: requester.handle } });
     const person = await getPerson(addressee, basename(invite_url));
     expect(person.id).toBe(requester.id);
   });

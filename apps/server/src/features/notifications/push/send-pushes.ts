@@ -13,7 +13,7 @@ import {
   sendPushesJob,
   type Delivery,
 } from './outbox.ts';
-import { MAX_MESSAGES_PER_REQUEST, type PushMessage, type PushSender } from './push-sender.ts';
+import { MAX_MESSAGES_PER_REQUEST, type PushSender } from './push-sender.ts';
 import { storeTickets, type SentTicket } from './receipts.ts';
 
 /** Bounds a run, so that a backlog does not delay a shutdown. */
