@@ -12,7 +12,6 @@ import {
 } from '@tracker/core/library';
 import { applyImportItem, applyMemberValues } from '@tracker/core/transfer';
 import { describe, expect, test } from 'vitest';
-import { getTitleValues } from '../../../../packages/core/src/transfer/library-values.ts';
 import {
   CONTEXT,
   createItem,
@@ -294,11 +293,4 @@ describe('privacy', () => {
 test('a title that is only in a list stays out of the library', () => {
   const { record } = importInto(FILM, { status: null, lists: [{ list_id: LIST_ID, position: 4 }] });
   expect([isInLibrary(record), record.list_positions?.[LIST_ID].value]).toEqual([false, 4]);
-});
-
-test('an entry that a later export holds as private becomes private', () => {
-  const values = getTitleValues(importInto(FILM, {}).record);
-  const { record } = importInto(FILM, { exported_values: { ...values, is_private: false } });
-  const laterFields = { exported_values: { ...values, is_private: true } };
-  expect(importInto(FILM, laterFields, { record, source: 2 }).record.is_private?.value).toBe(true);
 });

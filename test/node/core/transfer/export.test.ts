@@ -21,6 +21,7 @@ import fc from 'fast-check';
 import { strFromU8, unzipSync } from 'fflate';
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';
+import { getTitleValues } from '../../../../packages/core/src/transfer/library-values.ts';
 import { readFiles } from './fixtures.ts';
 import { CONTEXT, createViewing, FILM, importInto, LIST_ID, SERIES } from './library-fixtures.ts';
 
@@ -55,8 +56,8 @@ function createDocument(records: TitleRecord[], memberRecord: MemberRecord = {})
   });
 }
 
-function exportFiles(records: TitleRecord[], memberRecord?: MemberRecord) {
-  const { bytes } = createExportArchive(createDocument(records, memberRecord));
+async function exportFiles(records: TitleRecord[], memberRecord?: MemberRecord) {
+  const { bytes } = await createExportArchive(createDocument(records, memberRecord));
   return mapValues(unzipSync(bytes), (fileBytes) => strFromU8(fileBytes));
 }
 
@@ -68,8 +69,8 @@ function createReview(text: string) {
   return { text, is_spoiler: true, viewed_on: null };
 }
 
-test('the JSON follows its schema and leaves out removed titles', () => {
-  const files = exportFiles([
+test('the JSON follows its schema and leaves out removed titles', async () => {
+  const files = await exportFiles([
     importInto(FILM, {}).record,
     { title_key: BOOK.id, removed_at: MIN_MEMBER_STAMP },
   ]);
@@ -83,9 +84,9 @@ test('the JSON follows its schema and leaves out removed titles', () => {
 
 test.each(['=1+1', '+1', '-1', '@SUM(A1)', ' =1', '=A1\nmore'])(
   'the text %j is not a formula in any CSV',
-  (text) => {
+  async (text) => {
     const review = { ...createReview(text), is_spoiler: false };
-    const files = exportFiles(
+    const files = await exportFiles(
       [FILM, BOOK].map((title) => importInto(title, { review, private_notes: text }).record),
     );
     const cells = Object.keys(files)
@@ -96,12 +97,12 @@ test.each(['=1+1', '+1', '-1', '@SUM(A1)', ' =1', '=A1\nmore'])(
   },
 );
 
-test('the spreadsheets hold episodes and lists', () => {
+test('the spreadsheets hold episodes and lists', async () => {
   const { record } = importInto(SERIES, {
     episodes: [{ season: 1, episode: 2, watched_on: null }],
     lists: [{ list_id: LIST_ID, position: 40 }],
   });
-  const files = exportFiles([record], {
+  const files = await exportFiles([record], {
     lists: { [LIST_ID]: { value: { name: 'Best', is_shared: false }, stamp: 1 } },
   });
   expect(parseRows(files['spreadsheets/episodes.csv'])).toMatchObject([
@@ -112,14 +113,14 @@ test('the spreadsheets hold episodes and lists', () => {
   ]);
 });
 
-test('the Letterboxd file has a row per viewing, and no diary note', () => {
+test('the Letterboxd file has a row per viewing, and no diary note', async () => {
   const { record } = importInto(FILM, {
     rating: 7.5,
     review: createReview('A & B'),
     private_notes: 'Secret',
     viewings: ['2021-01-01', '2020-01-01'].map(createViewing),
   });
-  expect(exportFiles([record])['letterboxd/watched.csv'].split('\r\n')).toEqual([
+  expect((await exportFiles([record]))['letterboxd/watched.csv'].split('\r\n')).toEqual([
     'tmdbID,imdbID,Title,Year,Rating10,WatchedDate,Rewatch,Review',
     '949,,Heat,1995,,2020-01-01,false,',
     '949,,Heat,1995,8,2021-01-01,true,A &amp; B',
@@ -127,22 +128,24 @@ test('the Letterboxd file has a row per viewing, and no diary note', () => {
   ]);
 });
 
-test('Letterboxd files are split at 1 MB', () => {
+test('Letterboxd files are split at 1 MB', async () => {
   const { record } = importInto(FILM, { review: createReview('é'.repeat(2_000)) });
-  const files = exportFiles(range(1, 301).map((id) => ({ ...record, title_key: `film:${id}` })));
+  const files = await exportFiles(
+    range(1, 301).map((id) => ({ ...record, title_key: `film:${id}` })),
+  );
   const parts = [files['letterboxd/watched.csv'], files['letterboxd/watched-2.csv']];
   expect(Buffer.byteLength(parts[0])).toBeLessThanOrEqual(1_000_000);
   expect(parts.flatMap(parseRows)).toHaveLength(300);
 });
 
-test('the Goodreads file has stars, a shelf and a spoiler tag, and no diary note', () => {
+test('the Goodreads file has stars, a shelf and a spoiler tag, and no diary note', async () => {
   const { record } = importInto(BOOK, {
     rating: 8,
     review: createReview('One\nTwo'),
     private_notes: 'Secret',
     viewings: [createViewing('2020-01-01')],
   });
-  expect(exportFiles([record])['goodreads/books.csv'].split('\r\n')).toEqual([
+  expect((await exportFiles([record]))['goodreads/books.csv'].split('\r\n')).toEqual([
     'Title,Author,ISBN,My Rating,Original Publication Year,Date Read,Date Added,Shelves,Bookshelves,My Review',
     'Dune,Frank Herbert,9780441013593,4,1995,2020-01-01,,read,,<spoiler>One<br/>Two</spoiler>',
     '',
@@ -240,7 +243,7 @@ function getVisibleLibrary(records: TitleRecord[], memberRecord: MemberRecord) {
 test('export, then import into an empty library, gives the same library', async () => {
   await fc.assert(
     fc.asyncProperty(createLibraryArbitrary(), async ({ records, memberRecord }) => {
-      const { name, bytes } = createExportArchive(createDocument(records, memberRecord));
+      const { name, bytes } = await createExportArchive(createDocument(records, memberRecord));
       const { items, member_values } = await readFiles({ [name]: bytes });
 
       const importedMemberRecord = applyMemberValues(
@@ -263,4 +266,11 @@ test('export, then import into an empty library, gives the same library', async 
       );
     }),
   );
+});
+
+test('an entry that a later export holds as private becomes private', () => {
+  const values = getTitleValues(importInto(FILM, {}).record);
+  const { record } = importInto(FILM, { exported_values: { ...values, is_private: false } });
+  const laterFields = { exported_values: { ...values, is_private: true } };
+  expect(importInto(FILM, laterFields, { record, source: 2 }).record.is_private?.value).toBe(true);
 });

@@ -3,8 +3,14 @@ import {
   listReceivedRecommendationsRoute,
   setRecommendationDismissedRoute,
 } from '@tracker/core/recommendations';
-import { createExportArchive, createExportRoute, readImportFiles } from '@tracker/core/transfer';
+import {
+  createExportArchive,
+  createExportRoute,
+  createImportItem,
+  readImportFiles,
+} from '@tracker/core/transfer';
 import fc from 'fast-check';
+import { strFromU8, unzipSync } from 'fflate';
 import { afterAll, expect, test } from 'vitest';
 import { SAMPLE_KEYS } from '../../../../dev/sample-catalogue/index.ts';
 import {
@@ -59,7 +65,9 @@ test('export, then import into a new account, gives the same library', async () 
         { member: memberRecord },
         ...records.map((title) => ({ title })),
       ]);
-      const archive = createExportArchive(await exporter.api.callRoute(createExportRoute, {}));
+      const archive = await createExportArchive(
+        await exporter.api.callRoute(createExportRoute, {}),
+      );
       const content = await readImportFiles([archive], 'UTC');
       await runImport(server, importer, content, { is_list_sharing_restored: true });
       expect(await pullValues(importer)).toEqual(await pullValues(exporter));
@@ -99,4 +107,27 @@ test("the export does not show that a friend dismissed the member's recommendati
   });
   expect(exportedBeforeDismissal).toHaveLength(1);
   expect(await exportSentRecommendations()).toEqual(exportedBeforeDismissal);
+});
+
+test("an imported book's ISBN reaches the Goodreads file, also from a second account", async () => {
+  const [firstMember, secondMember] = [await server.createMember(), await server.createMember()];
+  const fetchArchive = async ({ api }: TestMember) =>
+    createExportArchive(await api.callRoute(createExportRoute, {}));
+  const isbn = '9780441013593';
+  const book = createImportItem({
+    type: 'book',
+    title: 'Dune',
+    authors: ['Frank Herbert'],
+    ids: { isbns: [isbn] },
+    status: 'done',
+  });
+  await runImport(server, firstMember, { items: [book] });
+  await runImport(
+    server,
+    secondMember,
+    await readImportFiles([await fetchArchive(firstMember)], 'UTC'),
+  );
+
+  const files = unzipSync((await fetchArchive(secondMember)).bytes);
+  expect(strFromU8(files['goodreads/books.csv'])).toContain(`Dune,Frank Herbert,${isbn},`);
 });

@@ -18,7 +18,8 @@ function ExportRow(): ReactElement {
       // Unsent edits belong in the export, so a failed sync fails it too.
       await syncNow();
       const document = await api.callRoute(createExportRoute, {}, LONG_REQUEST_OPTIONS);
-      await fileSharer.shareFile({ ...createExportArchive(document), mimeType: 'application/zip' });
+      const archive = await createExportArchive(document);
+      await fileSharer.shareFile({ ...archive, mimeType: 'application/zip' });
     },
     onError: showErrorToast,
   });

@@ -1,12 +1,14 @@
-import { groupBy, mapValues, sortBy } from 'es-toolkit';
+import { chunk, groupBy, sortBy } from 'es-toolkit';
 import { getTitleType } from '../../catalogue/index.ts';
 import { compareEpisodes, parseEpisodeKey, UNKNOWN_DATE } from '../../library/index.ts';
+import { yieldToEventLoop } from '../files/event-loop.ts';
 import type { ExportDocument, ExportedTitle } from './export-document.ts';
 import { getMemberDate, listSortedViewings } from './exported-title.ts';
 import { writeCsv, type CsvValue } from './write-csv.ts';
 
 // Excel reads a CSV file as UTF-8 only when it starts with this.
 const BYTE_ORDER_MARK = '\ufeff';
+const ROWS_PER_CHUNK = 1_000;
 const TITLE_COLUMNS = ['Type', 'Title', 'Year', 'Key'];
 
 function getTitleCells({ title_key, title, year }: ExportedTitle): CsvValue[] {
@@ -84,13 +86,24 @@ function createListRows({ titles, member_values }: ExportDocument): CsvValue[][]
   return [['List', 'Position', ...TITLE_COLUMNS], ...rows];
 }
 
-/** File contents by path. */
-export function createSpreadsheetFiles(document: ExportDocument): Record<string, string> {
-  const rowsByPath = {
-    'spreadsheets/library.csv': createLibraryRows(document),
-    'spreadsheets/diary.csv': createDiaryRows(document),
-    'spreadsheets/episodes.csv': createEpisodeRows(document),
-    'spreadsheets/lists.csv': createListRows(document),
+/** File contents by path. These are the largest CSV files, so they are written in chunks. */
+export async function createSpreadsheetFiles(
+  document: ExportDocument,
+): Promise<Record<string, string>> {
+  const rowFactoriesByPath = {
+    'spreadsheets/library.csv': createLibraryRows,
+    'spreadsheets/diary.csv': createDiaryRows,
+    'spreadsheets/episodes.csv': createEpisodeRows,
+    'spreadsheets/lists.csv': createListRows,
   };
-  return mapValues(rowsByPath, (rows) => BYTE_ORDER_MARK + writeCsv(rows));
+  const textsByPath: Record<string, string> = {};
+  for (const [path, createRows] of Object.entries(rowFactoriesByPath)) {
+    let text = BYTE_ORDER_MARK;
+    for (const rows of chunk(createRows(document), ROWS_PER_CHUNK)) {
+      await yieldToEventLoop();
+      text += writeCsv(rows);
+    }
+    textsByPath[path] = text;
+  }
+  return textsByPath;
 }

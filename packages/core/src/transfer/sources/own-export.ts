@@ -10,6 +10,7 @@ import {
 import { ImportError, SkipRowError } from '../files/import-error.ts';
 import { MAX_NAME_LENGTH, type ImportItem } from '../import-item.ts';
 import { truncateText } from '../text.ts';
+import { parseIsbn } from './books.ts';
 import type { ItemCollector } from './collector.ts';
 
 // Titles are validated one by one, so that a damaged one does not stop the others.
@@ -30,12 +31,13 @@ function readExportedTitle(element: unknown, collector: ItemCollector): ImportIt
   if (!result.success)
     throw new SkipRowError(`The value of ${getInvalidField(result.error)} is not valid`);
   const { title_key, title, year, authors, values } = result.data;
+  const isbn = parseIsbn(result.data.isbn ?? '');
   return collector.ensureItem(title_key, {
     type: getTitleType(title_key),
     title: truncateText(title, MAX_NAME_LENGTH),
     year,
     authors: authors.map((author) => truncateText(author, MAX_NAME_LENGTH)),
-    ids: { title_key },
+    ids: isbn ? { title_key, isbns: [isbn] } : { title_key },
     status: values.is_in_library ? (values.status?.choice ?? 'watchlist') : null,
     rating: values.rating,
     exported_values: values,
