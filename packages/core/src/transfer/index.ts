@@ -1,5 +1,6 @@
 export { applyImportItem, applyMemberValues, type AppliedItem } from './apply/apply-import.ts';
 export type { ImportContext, ImportTarget } from './apply/import-context.ts';
+export { listPatchSources, undoPatchImport } from './apply/patch-sources.ts';
 export {
   undoMemberImport,
   undoTitleImport,

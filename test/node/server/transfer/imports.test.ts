@@ -18,7 +18,7 @@ import {
   runImport,
   startImport,
 } from '../../../support/imports.ts';
-import { editTitle, pullLibrary } from '../../../support/library.ts';
+import { editTitle, pullLibrary, pushPatches } from '../../../support/library.ts';
 import type { TestMember } from '../../../support/members.ts';
 import { LIST_IDS } from '../../../support/record-arbitraries.ts';
 import { startTestServer } from '../../../support/test-server.ts';
@@ -180,6 +180,29 @@ describe('undo', () => {
     await runImport(server, member, { items: [createFilmItem('Dune', 2021, { rating: 5 })] });
     await undoImport(id);
     expect((await pullRecord(SAMPLE_KEYS.duneFilm))?.rating?.value).toBe(5);
+  });
+
+  test('removes more titles than one batch holds', async () => {
+    const { id } = await runImport(server, member, { items: [DUNE] });
+    const cell = { value: 7, stamp: 1, source: id };
+    await pushPatches(
+      member,
+      range(1, 301).map((filmId) => ({ title: { title_key: `film:${filmId}`, rating: cell } })),
+    );
+    await undoImport(id);
+    const { records } = await pullLibrary(member);
+    expect([...records.values()].filter((record) => record.rating)).toEqual([]);
+  });
+
+  test('holds when a device sends its older records again', async () => {
+    const { id } = await runImport(server, member, { items: [DUNE, SERIES] });
+    const { records } = await pullLibrary(member);
+    await undoImport(id);
+    await pushPatches(
+      member,
+      [...records.values()].map((title) => ({ title })),
+    );
+    expect(await pullLibraryKeys()).toEqual([]);
   });
 
   test('leaves the file importable', async () => {

@@ -15,6 +15,7 @@ import type { Platform } from '../../platform/platform.ts';
 import { readTrackedTitles } from '../catalogue/index.ts';
 import { writeParsedPatches } from './patches.ts';
 import { PAGE_SIZE, readHead, readPage, type LibraryHead } from './queries.ts';
+import { omitUndoneImports } from './undone-imports.ts';
 
 type Page = Omit<SyncReply, 'refusals' | 'server_time'>;
 
@@ -61,10 +62,9 @@ export async function syncLibrary(
 ): Promise<SyncReply> {
   const { db, getNow } = platform;
   const cursor = request.cursor ?? INITIAL_CURSOR;
+  const patches = await omitUndoneImports(db, userId, request.patches);
   const write =
-    request.patches.length > 0
-      ? await writeParsedPatches(platform, userId, request.patches)
-      : undefined;
+    patches.length > 0 ? await writeParsedPatches(platform, userId, patches) : undefined;
   const head = write?.head ?? (await readHead(db, userId));
 
   // A device that had everything before its own patches gets the same records by merging them.

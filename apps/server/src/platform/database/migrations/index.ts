@@ -10,6 +10,7 @@ import * as mediaServers from './008-media-servers.ts';
 import * as discover from './009-discover.ts';
 import * as transfer from './010-transfer.ts';
 import * as calendar from './011-calendar.ts';
+import * as undoneImports from './012-undone-imports.ts';
 
 /** Applied in name order. A released migration never changes: add a new one. */
 export const migrations: Record<string, Migration> = {
@@ -24,4 +25,5 @@ export const migrations: Record<string, Migration> = {
   '009-discover': discover,
   '010-transfer': transfer,
   '011-calendar': calendar,
+  '012-undone-imports': undoneImports,
 };

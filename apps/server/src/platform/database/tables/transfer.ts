@@ -27,6 +27,7 @@ export interface TransferTables {
     failure_count: Generated<number>;
     created_at: Date;
   };
+  undone_imports: { user_id: string; import_id: number };
   import_items: {
     id: Generated<number>;
     import_id: number;
