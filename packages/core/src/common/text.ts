@@ -23,17 +23,14 @@ const SEPARATORS = /[\s!-/:-@[-`{-~\u00a1-\u00bf\u2000-\u206f\u3001-\u3003\u3008
 
 const NON_ASCII_CHARACTER = /[\u0080-\uffff]/;
 
-function removeAccents(text: string): string {
-  // deburr takes most of the time of sorting a large library by title.
-  return NON_ASCII_CHARACTER.test(text) ? deburr(text.normalize('NFKD')) : text;
+function foldCaseAndPunctuation(text: string): string {
+  return text.toLowerCase().replace(/&/g, ' and ').replace(SEPARATORS, ' ').trim();
 }
 
 /** Folds case, accents and punctuation for searching and matching. Non-Latin letters are kept. */
 export function normalizeText(text: string): string {
-  return removeAccents(text.replace(APOSTROPHES, ''))
-    .toLowerCase()
-    .replace(/&/g, ' and ')
-    .replace(SEPARATORS, ' ')
-    .trim()
-    .normalize('NFC');
+  const joinedText = text.replace(APOSTROPHES, '');
+  // Removing accents would take most of the time of sorting a large library by title.
+  if (!NON_ASCII_CHARACTER.test(joinedText)) return foldCaseAndPunctuation(joinedText);
+  return foldCaseAndPunctuation(deburr(joinedText.normalize('NFKD'))).normalize('NFC');
 }

@@ -24,7 +24,7 @@ import {
   raiseInboxVersion,
   readLibrary,
 } from '../../../../apps/server/src/features/library/index.ts';
-import { PAGE_SIZE } from '../../../../apps/server/src/features/library/queries.ts';
+import { PAGE_SIZE } from '../../../../apps/server/src/features/library/page-queries.ts';
 import { SAMPLE_KEYS } from '../../../../dev/sample-catalogue/index.ts';
 import { editTitle, pullLibrary, pushPatches } from '../../../support/library.ts';
 import type { TestMember } from '../../../support/members.ts';

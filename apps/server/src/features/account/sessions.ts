@@ -3,21 +3,24 @@ import { ApiError, DAY_MS } from '@tracker/core/common';
 import type { Database } from '../../platform/database/connection.ts';
 import { executePrepared } from '../../platform/database/prepared.ts';
 import { computeSha256 } from '../../platform/hash.ts';
-import type { Session } from '../../platform/http/router.ts';
+import type { LibraryVersions, Session } from '../../platform/http/router.ts';
 import type { Platform } from '../../platform/platform.ts';
 
 const SESSION_LIFETIME_MS = 180 * DAY_MS;
 const RENEWAL_INTERVAL_MS = DAY_MS;
 
 const FIND_SESSION_SQL = `
-  select user_id, expires_at, suspended_at, region, time_zone
+  select user_id, expires_at, suspended_at, region, time_zone,
+    coalesce(version, 0) as version, coalesce(token, '') as token,
+    coalesce(inbox_version, 0) as inbox_version
   from sessions
+  left join libraries using (user_id)
   join accounts on accounts.id = sessions.user_id
   left join profiles on profiles.id = sessions.user_id
   where token_hash = $1
 `;
 
-interface SessionRow {
+interface SessionRow extends LibraryVersions {
   user_id: string;
   expires_at: Date;
   suspended_at: Date | null;
@@ -73,7 +76,8 @@ export async function authenticateToken({ db, getNow }: Platform, token: string)
 
   const { user_id: userId, region, time_zone: timeZone } = row;
   const member = region && timeZone ? { id: userId, region, timeZone } : null;
-  return { userId, tokenHash, member };
+  const library = { version: row.version, token: row.token, inbox_version: row.inbox_version };
+  return { userId, tokenHash, member, library };
 }
 
 export async function deleteSession(db: Database, tokenHash: Buffer): Promise<void> {

@@ -4,12 +4,12 @@ import {
   type CalendarEvent,
   type DateRange,
 } from '@tracker/core/calendar';
-import type { TitleKey } from '@tracker/core/catalogue';
+import type { EpisodeDetails, TitleKey } from '@tracker/core/catalogue';
 import { addDays, getLocalDate } from '@tracker/core/common';
-import type { EpisodeNumber } from '@tracker/core/library';
-import { uniq, withTimeout } from 'es-toolkit';
+import { memoize, uniq, withTimeout } from 'es-toolkit';
 import type { NotNull } from 'kysely';
 import type { Database } from '../../platform/database/connection.ts';
+import { readRowsAsJson } from '../../platform/database/json-rows.ts';
 import type { Platform } from '../../platform/platform.ts';
 import { TRACKED_TITLE_COLUMNS, type Catalogue } from '../catalogue/index.ts';
 import { readLibrary } from '../library/index.ts';
@@ -30,7 +30,7 @@ async function readCalendarEvents(
   userId: string,
   dateRange: DateRange,
 ): Promise<CalendarEvent[]> {
-  const rows = await db
+  const query = db
     .selectFrom('entries')
     .innerJoin('titles', 'titles.key', 'entries.title_key')
     .select([...TRACKED_TITLE_COLUMNS, 'entries.status'])
@@ -39,23 +39,22 @@ async function readCalendarEvents(
     .where((where) =>
       where('titles.type', '=', 'series').or('titles.release_date', '>=', dateRange.start),
     )
-    .$narrowType<{ status: NotNull }>()
-    .execute();
+    .$narrowType<{ status: NotNull }>();
+  const rows = await readRowsAsJson(db, query);
   const entries = rows.map(({ status, ...title }) => ({ status, title }));
   return listCalendarEvents(entries, dateRange);
 }
 
-/** Undefined when the catalogue fails or is slow, since the feed is useful without names. */
-async function findEpisodeName(
+/** Null when the catalogue fails or is slow, since the feed is useful without names. */
+function findSeason(
   catalogue: Catalogue,
   titleKey: TitleKey,
-  { season, episode }: EpisodeNumber,
-): Promise<string | undefined> {
-  const episodes = await withTimeout(
+  season: number,
+): Promise<EpisodeDetails[] | null> {
+  return withTimeout(
     () => catalogue.getSeason(titleKey, season, 'background'),
     NAME_TIMEOUT_MS,
   ).catch(() => null);
-  return episodes?.find(({ episode_number }) => episode_number === episode)?.name;
 }
 
 export async function readFeedEvents(
@@ -74,12 +73,19 @@ export async function readFeedEvents(
   const titleKeys = uniq(namedEvents.map(({ title }) => title.id));
   const { records, memberRecord } = await readLibrary(db, owner.id, titleKeys);
 
+  const findSeasonOnce = memoize(
+    ([titleKey, season]: [TitleKey, number]) => findSeason(catalogue, titleKey, season),
+    { getCacheKey: String },
+  );
+
   async function addEpisodeName(event: CalendarEvent): Promise<FeedEvent> {
     if (!namedEvents.includes(event)) return event;
     const record = records.find(({ title_key }) => title_key === event.title.id);
     const episode = record && getNamedEpisode(event, record, memberRecord);
     if (!episode) return event;
-    return { ...event, episodeName: await findEpisodeName(catalogue, event.title.id, episode) };
+    const season = await findSeasonOnce([event.title.id, episode.season]);
+    const details = season?.find(({ episode_number }) => episode_number === episode.episode);
+    return { ...event, episodeName: details?.name };
   }
 
   return Promise.all(events.map(addEpisodeName));

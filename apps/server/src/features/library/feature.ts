@@ -6,7 +6,7 @@ import { syncLibrary } from './sync.ts';
 export function createLibraryFeature(platform: Platform): Feature {
   return {
     registerRoutes(router) {
-      router.addRoute(syncRoute, ({ member, body }) => syncLibrary(platform, member.id, body));
+      router.addRoute(syncRoute, ({ session, body }) => syncLibrary(platform, session, body));
     },
     jobHandlers: createLibraryJobHandlers(platform),
   };

@@ -1,18 +1,11 @@
 import type { Schedule, TitleKey } from '@tracker/core/catalogue';
 import { ApiError } from '@tracker/core/common';
 import type { MemberRecord, TitleRecord } from '@tracker/core/library';
-import {
-  unpackRecord,
-  type Cursor,
-  type PackedRecord,
-  type RecordColumns,
-} from '@tracker/core/sync';
+import { unpackRecord, type PackedRecord } from '@tracker/core/sync';
 import { sql } from 'kysely';
 import type { Database } from '../../platform/database/connection.ts';
 import { executePrepared } from '../../platform/database/prepared.ts';
-import { MEMBER_RECORD_SQL, RECORD_COLUMNS_SQL, TITLE_RECORD_SQL } from './record-sql.ts';
-
-export const PAGE_SIZE = 1_000;
+import { MEMBER_RECORD_SQL, TITLE_RECORD_SQL } from './record-sql.ts';
 
 /** The member's `libraries` row, which the first write creates. */
 export interface LibraryHead {
@@ -23,7 +16,7 @@ export interface LibraryHead {
   inbox_version: number;
 }
 
-const INITIAL_HEAD: LibraryHead = {
+export const INITIAL_HEAD: LibraryHead = {
   version: 0,
   token: '',
   member_record_version: 0,
@@ -33,11 +26,6 @@ const INITIAL_HEAD: LibraryHead = {
 
 const HEAD_SQL = `select version, token, member_record_version, record_count, inbox_version
   from libraries where user_id = $1`;
-
-export async function readHead(db: Database, userId: string): Promise<LibraryHead> {
-  const [head] = await executePrepared<LibraryHead>(db, { sql: HEAD_SQL, parameters: [userId] });
-  return head ?? INITIAL_HEAD;
-}
 
 /** The part of a library that one update reads. */
 export type Scope = 'whole_library' | { titleKeys: TitleKey[]; includesMemberRecord: boolean };
@@ -121,51 +109,12 @@ export async function readSnapshot(db: Database, userId: string, scope: Scope): 
   };
 }
 
-interface PageRow extends LibraryHead {
-  is_checkpoint_known: boolean;
-  member_record: PackedRecord<MemberRecord> | null;
-  records: RecordColumns | null;
-  /** The version of the page's last record. */
-  last_version: number;
-  /** Those of the page's titles that the device needs and lacks. */
-  outdated_title_keys: TitleKey[];
-}
-
 // Without OFFSET, the planner may hash the list items of every member.
-const IS_ENTRY_TRACKED_SQL = `(added_at is not null or exists (
+export const IS_ENTRY_TRACKED_SQL = `(added_at is not null or exists (
   select from list_items
   where user_id = entries.user_id and title_key = entries.title_key and position is not null
   offset 0
 ))`;
-
-const PAGE_SQL = `with page as materialized (
-    select *, row_number() over (order by version) - 1 as record_index
-    from entries where user_id = $1 and version > $4 order by version limit ${PAGE_SIZE}
-  )
-  select
-  head.*,
-  $2::bigint = 0 or (version, token) = ($2, $3) or exists (
-    select from library_checkpoints where (user_id, version, token) = ($1, $2, $3)
-  ) as is_checkpoint_known,
-  case when member_record_version > $4 then ${MEMBER_RECORD_SQL} end as member_record,
-  ${RECORD_COLUMNS_SQL} as records,
-  (select coalesce(max(version), 0) from page) as last_version,
-  to_json(array(
-    select title_key from page as entries where title_version > $5 and ${IS_ENTRY_TRACKED_SQL}
-  )) as outdated_title_keys
-  from (${HEAD_SQL}) as head`;
-
-const EMPTY_PAGE = { member_record: null, records: null, last_version: 0, outdated_title_keys: [] };
-
-/** The first PAGE_SIZE records past `cursor` in version order, consistent with the head. */
-export async function readPage(db: Database, userId: string, cursor: Cursor): Promise<PageRow> {
-  const { version, token } = cursor.checkpoint;
-  const [row] = await executePrepared<PageRow>(db, {
-    sql: PAGE_SQL,
-    parameters: [userId, version, token, cursor.record_version, cursor.title_version],
-  });
-  return row ?? { ...INITIAL_HEAD, ...EMPTY_PAGE, is_checkpoint_known: version === 0 };
-}
 
 /** A condition on `entries` that holds for the rows whose title devices display. */
 export const IS_ENTRY_TRACKED = sql.raw<boolean>(IS_ENTRY_TRACKED_SQL);

@@ -17,7 +17,7 @@ const STATUS = `case when status_choice is not null then
   json_build_object('choice', status_choice, 'finished_at', ${selectMilliseconds('finished_at')}) end`;
 const COMMENT = `case when comment is not null
   then json_build_object('text', comment, 'is_spoiler', is_spoiler) end`;
-const MARK = `case when is_watched then coalesce(to_json(watched_on), '"unknown"') end`;
+const MARK = `case when is_watched then coalesce(watched_on::text, 'unknown') end`;
 const VIEWING = `case when not is_deleted
   then json_build_object('viewed_on', viewed_on, 'rating', rating, 'note', note) end`;
 const LIST = `case when name is not null

@@ -10,18 +10,24 @@ import {
   type SyncReply,
 } from '@tracker/core/sync';
 import { isEqual } from 'es-toolkit';
+import pLimit from 'p-limit';
 import type { Database } from '../../platform/database/connection.ts';
+import type { LibraryVersions, Session } from '../../platform/http/router.ts';
 import type { Platform } from '../../platform/platform.ts';
-import { readTrackedTitles } from '../catalogue/index.ts';
+import { PAGE_SIZE, readRecordPage, readTitlePage } from './page-queries.ts';
 import { writeParsedPatches } from './patches.ts';
-import { PAGE_SIZE, readHead, readPage, type LibraryHead } from './queries.ts';
+import { INITIAL_HEAD } from './queries.ts';
 import { omitUndoneImports } from './undone-imports.ts';
 
 type Page = Omit<SyncReply, 'refusals' | 'server_time'>;
 
-const INITIAL_CURSOR = createStartCursor({ version: 0, token: '' });
+const INITIAL_CURSOR = createStartCursor(INITIAL_HEAD);
+/** A device that is this many versions behind probably pulls a large page. */
+const LARGE_PULL_VERSION_COUNT = 100;
+/** Bounds the memory and the connections that first syncs take from other requests. */
+const limitLargePulls = pLimit(2);
 
-function createEmptyPage(head: LibraryHead): Page {
+function createEmptyPage(head: LibraryVersions): Page {
   return {
     cursor: createEndCursor(head),
     is_restored: false,
@@ -33,12 +39,32 @@ function createEmptyPage(head: LibraryHead): Page {
   };
 }
 
+function createRestoredPage(head: LibraryVersions): Page {
+  return {
+    ...createEmptyPage(head),
+    cursor: createStartCursor(head),
+    is_restored: true,
+    has_more: true,
+  };
+}
+
 async function pullPage(db: Database, userId: string, cursor: Cursor): Promise<Page> {
-  const row = await readPage(db, userId, cursor);
-  const page = createEmptyPage(row);
-  if (!row.is_checkpoint_known) {
-    return { ...page, cursor: createStartCursor(row), is_restored: true, has_more: true };
-  }
+  // The titles arrive first, and are packed while the database is still reading the records.
+  const [row, { token, titles }] = await Promise.all([
+    readRecordPage(db, userId, cursor),
+    readTitlePage(db, userId, cursor).then((titlePage) => ({
+      token: titlePage?.token,
+      titles: titlePage?.titles ? packTitleColumns(titlePage.titles) : null,
+    })),
+  ]);
+  const hasWriteIntervened = token !== row?.token;
+  if (hasWriteIntervened) return pullPage(db, userId, cursor);
+
+  const head = row ?? INITIAL_HEAD;
+  const isCheckpointKnown = row?.is_checkpoint_known ?? cursor.checkpoint.version === 0;
+  if (!isCheckpointKnown) return createRestoredPage(head);
+  const page = createEmptyPage(head);
+  if (!row) return page;
 
   if (row.records?.title_key.length === PAGE_SIZE) {
     page.has_more = true;
@@ -48,16 +74,25 @@ async function pullPage(db: Database, userId: string, cursor: Cursor): Promise<P
       title_version: cursor.title_version,
     };
   }
-  const titlesByKey = await readTrackedTitles(db, row.outdated_title_keys);
-  if (titlesByKey.size > 0) page.titles = packTitleColumns([...titlesByKey.values()]);
+  page.titles = titles;
   page.records = row.records && packRecordColumns(row.records);
   page.member_record = row.member_record && unpackRecord<MemberRecord>(row.member_record);
   return page;
 }
 
+function schedulePull(
+  db: Database,
+  userId: string,
+  cursor: Cursor,
+  head: LibraryVersions,
+): Promise<Page> {
+  const isLarge = head.version - cursor.record_version >= LARGE_PULL_VERSION_COUNT;
+  return isLarge ? limitLargePulls(pullPage, db, userId, cursor) : pullPage(db, userId, cursor);
+}
+
 export async function syncLibrary(
   platform: Platform,
-  userId: string,
+  { userId, library }: Session,
   request: { cursor: Cursor | null; patches: (Patch | null)[] },
 ): Promise<SyncReply> {
   const { db, getNow } = platform;
@@ -65,12 +100,14 @@ export async function syncLibrary(
   const patches = await omitUndoneImports(db, userId, request.patches);
   const write =
     patches.length > 0 ? await writeParsedPatches(platform, userId, patches) : undefined;
-  const head = write?.head ?? (await readHead(db, userId));
+  const head = write?.head ?? library;
 
   // A device that had everything before its own patches gets the same records by merging them.
   const isDeviceCurrent =
     isEqual(cursor, createEndCursor(write?.previousHead ?? head)) &&
     !write?.outdatedTitleKeys.length;
-  const page = isDeviceCurrent ? createEmptyPage(head) : await pullPage(db, userId, cursor);
-  return { ...page, refusals: write?.update.refusals ?? [], server_time: getNow() };
+  const page = isDeviceCurrent
+    ? createEmptyPage(head)
+    : await schedulePull(db, userId, cursor, head);
+  return { refusals: write?.update.refusals ?? [], server_time: getNow(), ...page };
 }

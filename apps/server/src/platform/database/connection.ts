@@ -35,6 +35,8 @@ export function createPool(
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: size,
+    // The planner overestimates reads of a large library, and compiling them takes longer than running them.
+    options: '-c jit=off',
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     idleTimeoutMillis: IDLE_TIMEOUT_MS,
     keepAlive: true,

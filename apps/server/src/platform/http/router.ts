@@ -10,11 +10,20 @@ export interface Member {
   timeZone: string;
 }
 
+/** The part of the member's `libraries` row that tells a device whether anything has changed. */
+export interface LibraryVersions {
+  version: number;
+  token: string;
+  inbox_version: number;
+}
+
 export interface Session {
   userId: string;
   tokenHash: Buffer;
   /** Null until Profile Setup is complete. */
   member: Member | null;
+  /** Read with the session, so that a poll that finds nothing new costs one statement. */
+  library: LibraryVersions;
 }
 
 /** Rejects with an ApiError when the token opens no session. */

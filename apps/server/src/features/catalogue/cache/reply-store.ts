@@ -1,5 +1,6 @@
 import { DAY_MS, HOUR_MS } from '@tracker/core/common';
 import { sql } from 'kysely';
+import { executePrepared } from '../../../platform/database/prepared.ts';
 import { computeSha256 } from '../../../platform/hash.ts';
 import type { Platform } from '../../../platform/platform.ts';
 import type { CachedValue } from './read-through.ts';
@@ -32,11 +33,11 @@ export async function readReplies<Value>(
   { db, getNow }: Platform,
   replyKeys: ReplyKey[],
 ): Promise<(CachedValue<Value> | undefined)[]> {
-  const rows = await db
+  const query = db
     .selectFrom('catalogue_replies')
     .select(['key_hash', 'value', 'fetched_at'])
-    .where(sql<boolean>`key_hash = any(${replyKeys.map(hashReplyKey)})`)
-    .execute();
+    .where(sql<boolean>`key_hash = any(${replyKeys.map(hashReplyKey)})`);
+  const rows = await executePrepared(db, query.compile());
   const rowsByHash = new Map(rows.map((row) => [row.key_hash.toString('hex'), row]));
   return replyKeys.map((replyKey) => {
     const row = rowsByHash.get(hashReplyKey(replyKey).toString('hex'));

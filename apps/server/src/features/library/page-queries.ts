@@ -1,0 +1,77 @@
+import type { TrackedTitle } from '@tracker/core/catalogue';
+import type { MemberRecord } from '@tracker/core/library';
+import type { Cursor, PackedRecord, RecordColumns } from '@tracker/core/sync';
+import type { Database } from '../../platform/database/connection.ts';
+import { executePrepared } from '../../platform/database/prepared.ts';
+import type { LibraryVersions } from '../../platform/http/router.ts';
+import { TRACKED_TITLE_COLUMNS } from '../catalogue/index.ts';
+import { IS_ENTRY_TRACKED_SQL } from './queries.ts';
+import { MEMBER_RECORD_SQL, RECORD_COLUMNS_SQL } from './record-sql.ts';
+
+export const PAGE_SIZE = 1_000;
+
+export interface RecordPage extends LibraryVersions {
+  is_checkpoint_known: boolean;
+  member_record: PackedRecord<MemberRecord> | null;
+  records: RecordColumns | null;
+  /** The highest version in `records`. */
+  last_version: number;
+}
+
+export interface TitlePage extends Pick<LibraryVersions, 'token'> {
+  titles: TrackedTitle[] | null;
+}
+
+// The first PAGE_SIZE entries of member $1 past version $2. The page's end comes from the index
+// alone: with a plain LIMIT, the planner sorts the whole rest of the library for every page.
+const PAGE_ENTRIES_SQL = `select * from entries
+  where user_id = $1 and version > $2 and version <= (
+    select max(version) from (
+      select version from entries
+      where user_id = $1 and version > $2 order by version limit ${PAGE_SIZE}
+    ) as versions
+  )
+  order by title_key`;
+
+const RECORD_PAGE_SQL = `with page as materialized (
+    select *, row_number() over () - 1 as record_index from (${PAGE_ENTRIES_SQL}) as entries
+  )
+  select version, token, inbox_version,
+    $3::bigint = 0 or (version, token) = ($3, $4) or exists (
+      select from library_checkpoints where (user_id, version, token) = ($1, $3, $4)
+    ) as is_checkpoint_known,
+    case when member_record_version > $2 then ${MEMBER_RECORD_SQL} end as member_record,
+    ${RECORD_COLUMNS_SQL} as records,
+    (select coalesce(max(version), 0) from page) as last_version
+  from libraries where user_id = $1`;
+
+const TITLE_PAGE_SQL = `select token, (
+    select json_agg(tracked_title) from (
+      select ${TRACKED_TITLE_COLUMNS.join()}
+      from (${PAGE_ENTRIES_SQL}) as entries join titles on titles.key = entries.title_key
+      where title_version > $3 and ${IS_ENTRY_TRACKED_SQL}
+    ) as tracked_title
+  ) as titles
+  from libraries where user_id = $1`;
+
+/** Undefined before the member's first write. */
+export async function readRecordPage(
+  db: Database,
+  userId: string,
+  { record_version, checkpoint }: Cursor,
+): Promise<RecordPage | undefined> {
+  const parameters = [userId, record_version, checkpoint.version, checkpoint.token];
+  const [page] = await executePrepared<RecordPage>(db, { sql: RECORD_PAGE_SQL, parameters });
+  return page;
+}
+
+/** The titles that the device lacks for the page of records that has the same `token`. */
+export async function readTitlePage(
+  db: Database,
+  userId: string,
+  { record_version, title_version }: Cursor,
+): Promise<TitlePage | undefined> {
+  const parameters = [userId, record_version, title_version];
+  const [page] = await executePrepared<TitlePage>(db, { sql: TITLE_PAGE_SQL, parameters });
+  return page;
+}
