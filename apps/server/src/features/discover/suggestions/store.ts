@@ -4,6 +4,7 @@ import { groupBy, uniq } from 'es-toolkit';
 import { sql } from 'kysely';
 import { selectSuggestionFriends } from '../../../platform/access.ts';
 import type { Database } from '../../../platform/database/connection.ts';
+import { readRowsAsJson } from '../../../platform/database/json-rows.ts';
 import { executePrepared } from '../../../platform/database/prepared.ts';
 import type { Tables } from '../../../platform/database/tables/index.ts';
 import type { Platform } from '../../../platform/platform.ts';
@@ -39,7 +40,7 @@ export async function readSuggestions(db: Database, userId: string): Promise<Sug
     .orderBy('rating', 'desc')
     .orderBy('display_name');
   const [rows, friendRows] = await Promise.all([
-    executePrepared(db, suggestionsQuery.compile()),
+    readRowsAsJson(db, suggestionsQuery),
     executePrepared(db, friendsQuery.compile()),
   ]);
   const friendsByKey = groupBy(friendRows, (row) => row.title_key);
@@ -55,11 +56,8 @@ export async function readTitleKeys(
   table: 'suggestions' | 'dismissed_suggestions',
   userId: string,
 ): Promise<TitleKey[]> {
-  const rows = await db
-    .selectFrom(table)
-    .select('title_key')
-    .where('user_id', '=', userId)
-    .execute();
+  const query = db.selectFrom(table).select('title_key').where('user_id', '=', userId);
+  const rows = await executePrepared(db, query.compile());
   return rows.map((row) => row.title_key);
 }
 

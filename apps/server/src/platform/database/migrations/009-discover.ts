@@ -11,6 +11,10 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       computed_at timestamptz not null
     );
 
+    -- Friends' ratings are read from this index alone, since their entries are scattered on disk.
+    create index entries_by_rating on entries (user_id, rating) include (title_key, is_private)
+      where rating is not null and added_at is not null;
+
     create table suggestions (
       user_id uuid not null references profiles on delete cascade,
       title_key text collate "C" not null,
