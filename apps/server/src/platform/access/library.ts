@@ -50,8 +50,14 @@ export function selectFriendActivities(
     .selectFrom(selectFriendIds(db, viewerId).as('friends'))
     .crossJoinLateral(({ selectFrom }) =>
       selectFrom('activities')
-        .innerJoin(selectSharedEntries(db).as('entries'), (join) =>
-          join.on(isEntryOf('activities')),
+        .crossJoinLateral(
+          db
+            .selectFrom(selectSharedEntries(db).as('entries'))
+            .select(['comment', 'is_spoiler'])
+            .where(isEntryOf('activities'))
+            // Keeps this one index look-up per row. A plain join sorts the friend's whole history.
+            .limit(sql.lit(1))
+            .as('entry'),
         )
         .select(['activities.title_key', 'local_date', 'occurred_at', 'kind'])
         .select(['activities.rating', 'has_comment', 'comment', 'is_spoiler'])
