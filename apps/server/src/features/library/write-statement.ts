@@ -50,7 +50,7 @@ const GUARD_SQL = `guard as (
   on conflict (user_id) do update
   set version = $2, token = $3, member_record_version = $4, record_count = $5
   where libraries.token = $6
-  returning true as is_written
+  returning user_id
 )`;
 
 function createChangeSql({ operation, table, row }: RowChange, parameterIndex: number): string {
@@ -58,7 +58,12 @@ function createChangeSql({ operation, table, row }: RowChange, parameterIndex: n
   const source = `guard, json_populate_recordset(null::${table}, $${parameterIndex}) as change`;
   if (operation === 'delete') {
     const conditions = columns.map((column) => `and ${table}.${column} = change.${column}`);
-    return `delete from ${table} using ${source} where ${table}.user_id = $1 ${conditions.join(' ')}`;
+    // OFFSET keeps this one index look-up per change. As a join it scans all of the member's rows.
+    return `delete from ${table} where ctid = any(array(
+      select matched.ctid from ${source}, lateral (
+        select ctid from ${table} where ${table}.user_id = guard.user_id ${conditions.join(' ')} offset 0
+      ) as matched
+    ))`;
   }
   const assignments = columns.map((column) => `${column} = excluded.${column}`);
   return `insert into ${table} (user_id, ${columns.join()}) select $1, ${columns.join()} from ${source}
@@ -101,10 +106,7 @@ export async function writeChanges(
     );
   }
 
-  const query = CompiledQuery.raw(
-    `with ${clauses.join()} select is_written from guard`,
-    parameters,
-  );
+  const query = CompiledQuery.raw(`with ${clauses.join()} select user_id from guard`, parameters);
   const rows =
     groups.length <= MAX_PREPARED_GROUP_COUNT
       ? await executePrepared(db, query)
