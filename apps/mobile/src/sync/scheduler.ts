@@ -1,14 +1,12 @@
-import { ApiError, HTTP_STATUS_BY_ERROR_CODE } from '@tracker/core/common';
+import { getBackoffDelayMs, isSessionEndedError, type Backoff } from '@tracker/core/common';
 import { noop } from 'es-toolkit';
 
 export const POLL_INTERVAL_MS = 15_000;
-const FIRST_RETRY_DELAY_MS = 1_000;
-const MAX_RETRY_DELAY_MS = 30_000;
+const RETRY_BACKOFF: Backoff = { firstDelayMs: 1_000, maxDelayMs: 30_000 };
 
 /** Exponential, with jitter so that devices do not return together. `random` is in [0, 1). */
 export function getRetryDelay(failureCount: number, random: number): number {
-  const maxDelayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);
-  return (maxDelayMs * (1 + random)) / 2;
+  return (getBackoffDelayMs(RETRY_BACKOFF, failureCount) * (1 + random)) / 2;
 }
 
 export interface Scheduler {
@@ -38,7 +36,7 @@ export function createScheduler(syncLibrary: () => Promise<void>): Scheduler {
   }
 
   function handleFailure(error: unknown): void {
-    isSignedOut = error instanceof ApiError && HTTP_STATUS_BY_ERROR_CODE[error.code] === 401;
+    isSignedOut = isSessionEndedError(error);
     failureCount += 1;
     scheduleSync(getRetryDelay(failureCount, Math.random()));
   }

@@ -1,3 +1,4 @@
+import { MAX_RATING, MIN_RATING } from '@tracker/core/library';
 import { clamp, range } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
@@ -8,8 +9,6 @@ import { Text } from './Text.tsx';
 import { useTheme } from './theme.ts';
 import { sizes, spacing } from './tokens.ts';
 
-const MIN_RATING = 1;
-const MAX_RATING = 10;
 const POINTS_PER_STAR = 2;
 const STAR_INDEXES = range(MAX_RATING / POINTS_PER_STAR);
 const RATINGS = range(MIN_RATING, MAX_RATING + 1);

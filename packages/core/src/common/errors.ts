@@ -41,3 +41,8 @@ export class ApiError extends Error {
     this.name = 'ApiError';
   }
 }
+
+/** Whether the server no longer accepts the token of the request that threw `error`. */
+export function isSessionEndedError(error: unknown): boolean {
+  return error instanceof ApiError && HTTP_STATUS_BY_ERROR_CODE[error.code] === 401;
+}

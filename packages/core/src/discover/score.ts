@@ -1,5 +1,6 @@
 import type { Genre, TitleSummary } from '../catalogue/index.ts';
 import { countDaysBetween, type LocalDate } from '../common/index.ts';
+import { MAX_RATING } from '../library/index.ts';
 import type { SuggestionReason } from './reasons.ts';
 import { computeGenreOverlap, rankGenres, type Taste } from './taste.ts';
 import { isUpcoming, RELEASE_WINDOW_DAYS } from './upcoming.ts';
@@ -7,7 +8,6 @@ import { isUpcoming, RELEASE_WINDOW_DAYS } from './upcoming.ts';
 export const GENRE_WEIGHT = 0.5;
 const FRIEND_WEIGHT = 0.4;
 const RELEASE_WEIGHT = 0.1;
-const MAX_RATING = 10;
 
 export interface ScoreContext {
   taste: Taste;

@@ -6,6 +6,8 @@ import { combineCellMaps, createCellSchema, type CellCombiner } from './cell.ts'
 import { episodeKeySchema } from './episode.ts';
 import { listIdSchema } from './member-record.ts';
 
+export const MIN_RATING = 1;
+export const MAX_RATING = 10;
 export const MAX_COMMENT_LENGTH = 2_000;
 export const MAX_VIEWING_NOTE_LENGTH = 20_000;
 export const MAX_PAGE_COUNT = 100_000;
@@ -16,8 +18,8 @@ export type Status = z.infer<typeof statusSchema>;
 
 export const ratingSchema = z
   .number()
-  .min(1)
-  .max(10)
+  .min(MIN_RATING)
+  .max(MAX_RATING)
   .refine((rating) => Number(rating.toFixed(1)) === rating, 'Use at most one decimal place');
 
 /** The value of a mark whose episode was watched on an unknown date. */

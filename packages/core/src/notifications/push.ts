@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { DAY_MS, MINUTE_MS } from '../common/index.ts';
+import { DAY_MS, getBackoffDelayMs, MINUTE_MS, type Backoff } from '../common/index.ts';
 import { describeNotification, type NotificationText } from './notification-text.ts';
 import { notificationKindSchema, type Notification } from './notification.ts';
 import { getNotificationTarget, notificationTargetSchema } from './target.ts';
@@ -11,8 +11,7 @@ export const PUSH_LIFETIME_MS = DAY_MS;
 const MAX_TITLE_CODE_POINTS = 120;
 const MAX_BODY_CODE_POINTS = 300;
 
-const FIRST_RETRY_DELAY_MS = 5_000;
-const MAX_RETRY_DELAY_MS = 30 * MINUTE_MS;
+const RETRY_BACKOFF: Backoff = { firstDelayMs: 5_000, maxDelayMs: 30 * MINUTE_MS };
 
 export const deviceTokenSchema = z.object({
   token: z
@@ -58,5 +57,5 @@ export function createPushContent(notification: Notification, userId: string): P
 
 /** Exponential backoff. `attemptCount` includes the attempt that has just failed. */
 export function getPushRetryDelayMs(attemptCount: number): number {
-  return Math.min(FIRST_RETRY_DELAY_MS * 2 ** (attemptCount - 1), MAX_RETRY_DELAY_MS);
+  return getBackoffDelayMs(RETRY_BACKOFF, attemptCount);
 }

@@ -1,11 +1,10 @@
 import { mean, orderBy, range } from 'es-toolkit';
 import type { Genre, TitleType } from '../catalogue/index.ts';
-import type { LibraryEntry } from '../library/index.ts';
+import { MAX_RATING, type LibraryEntry } from '../library/index.ts';
 import { getPageCount } from '../reading/index.ts';
 import { listHistoryDates } from './history-dates.ts';
 
 const MONTH_COUNT = 12;
-const MAX_RATING = 10;
 
 /** Rewatches and rereads count again. */
 export interface Totals {

@@ -1,5 +1,5 @@
 import { deleteSessionRoute } from '@tracker/core/account';
-import { ApiError, HTTP_STATUS_BY_ERROR_CODE } from '@tracker/core/common';
+import { isSessionEndedError } from '@tracker/core/common';
 import { createApiClient } from '../../../platform/api-client.ts';
 import type { Keychain } from '../../../platform/keychain.ts';
 
@@ -22,7 +22,7 @@ async function revokeToken(apiUrl: string, token: string): Promise<boolean> {
     await createApiClient({ baseUrl: apiUrl, token }).callRoute(deleteSessionRoute, {});
     return true;
   } catch (error) {
-    return error instanceof ApiError && HTTP_STATUS_BY_ERROR_CODE[error.code] === 401;
+    return isSessionEndedError(error);
   }
 }
 

@@ -1,4 +1,4 @@
-import { DAY_MS, MINUTE_MS } from '@tracker/core/common';
+import { DAY_MS, getBackoffDelayMs, MINUTE_MS, type Backoff } from '@tracker/core/common';
 import { z } from 'zod';
 import type { Database } from '../../../platform/database/connection.ts';
 import { enqueueJob, type JobDefinition, type JobHandler } from '../../../platform/jobs.ts';
@@ -7,9 +7,8 @@ import { updateImportRow } from '../import-rows.ts';
 
 /** Behind jobs with the default priority of 0, such as push delivery. */
 const BATCH_JOB_PRIORITY = 5;
-const FIRST_RETRY_DELAY_MS = 5_000;
-const MAX_RETRY_DELAY_MS = 5 * MINUTE_MS;
-/** A batch that is overdue by this long is taken to have died with its server. */
+const RETRY_BACKOFF: Backoff = { firstDelayMs: 5_000, maxDelayMs: 5 * MINUTE_MS };
+/** A batch that is overdue by this long is assumed to have stopped with its process. */
 const BATCH_TIMEOUT_MS = 30_000;
 const UPLOAD_TIMEOUT_MS = DAY_MS;
 
@@ -30,7 +29,7 @@ export async function scheduleBatch(
   importId: number,
   failureCount = 0,
 ): Promise<void> {
-  const retryDelayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);
+  const retryDelayMs = getBackoffDelayMs(RETRY_BACKOFF, failureCount);
   const retryAt = failureCount > 0 ? new Date(getNow() + retryDelayMs) : undefined;
   await updateImportRow(db, importId, {
     state: 'matching',
@@ -41,8 +40,8 @@ export async function scheduleBatch(
 }
 
 /**
- * The queue keeps a killed worker's job locked for four hours. A new job under the same key takes
- * its place at once, and is harmless if the old one is still running.
+ * The queue keeps a killed worker's job locked for four hours. A new job under the same key
+ * replaces it at once, and is harmless if the old one is still running.
  */
 async function resumeOverdueImports({ db, getNow }: Platform): Promise<void> {
   const overdueImports = await db
