@@ -134,3 +134,13 @@ export async function deleteServerLink(
     .where('user_id', '=', userId)
     .execute();
 }
+
+export async function requireServerLink(
+  platform: Platform,
+  userId: string,
+  linkId: string,
+): Promise<ServerLink> {
+  const link = (await listServerLinks(platform, userId)).find(({ id }) => id === linkId);
+  if (!link) throw createLinkNotFoundError();
+  return link;
+}

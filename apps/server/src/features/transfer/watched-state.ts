@@ -1,5 +1,4 @@
 import { ApiError, getLocalDate } from '@tracker/core/common';
-import type { ServerLink } from '@tracker/core/media-servers';
 import {
   DEFAULT_IMPORT_OPTIONS,
   getWatchedItemKey,
@@ -12,7 +11,7 @@ import { isEqual } from 'es-toolkit';
 import type { Database } from '../../platform/database/connection.ts';
 import type { Member } from '../../platform/http/router.ts';
 import type { Platform } from '../../platform/platform.ts';
-import { listServerLinks } from '../media-servers/index.ts';
+import { requireServerLink } from '../media-servers/index.ts';
 import {
   addStoredBytes,
   countJsonBytes,
@@ -27,16 +26,6 @@ import { scheduleBatch } from './job/scheduling.ts';
 
 const NO_MEMBER_VALUES: MemberValues = { top_ten: [], lists: {}, reading_goals: {} };
 
-async function requireLink(
-  platform: Platform,
-  userId: string,
-  linkId: string,
-): Promise<ServerLink> {
-  const link = (await listServerLinks(platform, userId)).find(({ id }) => id === linkId);
-  if (!link) throw new ApiError('not_found', 'This server is no longer linked');
-  return link;
-}
-
 function findLinkImport(db: Database, linkId: string): Promise<ImportRow | undefined> {
   return db.selectFrom('imports').selectAll().where('link_id', '=', linkId).executeTakeFirst();
 }
@@ -46,7 +35,7 @@ export async function getWatchedState(
   member: Member,
   linkId: string,
 ): Promise<WatchedStateSettings & { import_id: number | null; time_zone: string }> {
-  await requireLink(platform, member.id, linkId);
+  await requireServerLink(platform, member.id, linkId);
   const importRow = await findLinkImport(platform.db, linkId);
   return {
     is_enabled: importRow?.is_link_enabled ?? false,
@@ -65,7 +54,7 @@ export function setWatchedState(
 ): Promise<void> {
   return runWithImportLock(platform, member.id, async (lockedPlatform) => {
     const { db } = lockedPlatform;
-    const { kind } = await requireLink(lockedPlatform, member.id, linkId);
+    const { kind } = await requireServerLink(lockedPlatform, member.id, linkId);
     if (kind === 'xtream')
       throw new ApiError('invalid_input', 'Xtream servers do not record what you watch');
     const options = { ...DEFAULT_IMPORT_OPTIONS, are_new_entries_private: settings.is_private };
@@ -121,7 +110,7 @@ export function addWatchedItems(
 ): Promise<void> {
   return runWithImportLock(platform, userId, async (lockedPlatform) => {
     const { db } = lockedPlatform;
-    await requireLink(lockedPlatform, userId, linkId);
+    await requireServerLink(lockedPlatform, userId, linkId);
     const importRow = await findLinkImport(db, linkId);
     if (!importRow?.is_link_enabled)
       throw new ApiError('conflict', 'Watched titles are not imported from this server');
