@@ -9,7 +9,7 @@ import {
 import type { Database } from '../../platform/database/connection.ts';
 import { isBeforeCursor } from '../../platform/database/page-cursor.ts';
 import { convertToReview } from './friend-entries.ts';
-import { attachFriends, attachTitles } from './list-queries.ts';
+import { attachFriends, attachTitles } from './attach-details.ts';
 
 const PAGE_SIZE = 20;
 const SAMPLE_SIZE = 2 * PAGE_SIZE;

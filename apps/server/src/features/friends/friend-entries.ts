@@ -12,7 +12,7 @@ import { sql, type NotNull } from 'kysely';
 import { selectFriendEntries, type SharedEntry } from '../../platform/access.ts';
 import type { Database } from '../../platform/database/connection.ts';
 import { isBeforeCursor } from '../../platform/database/page-cursor.ts';
-import { attachFriends, attachTitles } from './list-queries.ts';
+import { attachFriends, attachTitles } from './attach-details.ts';
 
 const RATINGS_PAGE_SIZE = 30;
 

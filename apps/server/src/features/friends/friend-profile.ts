@@ -7,7 +7,7 @@ import {
   selectFriendTopTenItems,
 } from '../../platform/access.ts';
 import type { Database } from '../../platform/database/connection.ts';
-import { attachTitles } from './list-queries.ts';
+import { attachTitles } from './attach-details.ts';
 
 const MAX_COMMON_ITEM_COUNT = 20;
 

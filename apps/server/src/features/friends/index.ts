@@ -1,5 +1,5 @@
 export { createFriendsFeature } from './feature.ts';
-export { attachFriends, attachTitles } from './list-queries.ts';
+export { attachFriends, attachTitles } from './attach-details.ts';
 export { OperatorInputError, runOperatorCommand } from './operator-commands.ts';
 export { lockMembers } from './pair.ts';
 export { listPendingRequests } from './people.ts';
