@@ -19,7 +19,7 @@ const SOLID_ICONS: IconName[] = ['star', 'bookmark', 'play', 'pause', 'heart'];
 const MAX_DISPLAYED_COUNT = 99;
 
 export function Badge({ label, icon, tone = 'accent', isSticker }: BadgeProps): ReactElement {
-  const { fill, ink } = stickerColors[tone];
+  const { fill, foreground } = stickerColors[tone];
   const Glyph = icon && ICONS[icon];
   return (
     <View
@@ -34,15 +34,15 @@ export function Badge({ label, icon, tone = 'accent', isSticker }: BadgeProps): 
         <Glyph
           aria-hidden
           size={12}
-          color={ink}
+          color={foreground}
           strokeWidth={3}
-          fill={SOLID_ICONS.includes(icon) ? ink : 'none'}
+          fill={SOLID_ICONS.includes(icon) ? foreground : 'none'}
         />
       )}
       {label !== undefined && (
         <Text
           maxFontSizeMultiplier={isSticker ? 1.3 : undefined}
-          style={[styles.label, { color: ink }]}
+          style={[styles.label, { color: foreground }]}
         >
           {label}
         </Text>
@@ -87,6 +87,6 @@ const styles = StyleSheet.create({
     fontFamily: fonts.heavy,
     fontSize: 11,
     lineHeight: 18,
-    color: stickerColors.danger.ink,
+    color: stickerColors.danger.foreground,
   },
 });

@@ -10,11 +10,11 @@ import { Touchable } from './Touchable.tsx';
 
 type ButtonVariant = 'primary' | 'secondary' | 'ghost' | 'danger';
 
-const VARIANT_COLORS: Record<ButtonVariant, { fill?: ColorName; ink: ColorName }> = {
-  primary: { fill: 'accent', ink: 'onAccent' },
-  secondary: { fill: 'surfaceRaised', ink: 'text' },
-  ghost: { ink: 'accentText' },
-  danger: { fill: 'danger', ink: 'onDanger' },
+const VARIANT_COLORS: Record<ButtonVariant, { fill?: ColorName; foreground: ColorName }> = {
+  primary: { fill: 'accent', foreground: 'onAccent' },
+  secondary: { fill: 'surfaceRaised', foreground: 'text' },
+  ghost: { foreground: 'accentText' },
+  danger: { fill: 'danger', foreground: 'onDanger' },
 };
 
 interface BaseButtonProps {
@@ -46,7 +46,7 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
-  const { fill, ink } = VARIANT_COLORS[variant];
+  const { fill, foreground } = VARIANT_COLORS[variant];
   return (
     <Touchable
       role="button"
@@ -56,11 +56,11 @@ export function Button({
       onPress={onPress}
       style={[styles.button, styles[size], fill && { backgroundColor: colors[fill] }, style]}
     >
-      {isBusy && <ActivityIndicator aria-hidden color={colors[ink]} />}
-      {icon && !isBusy && <Icon name={icon} size={18} color={ink} />}
+      {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
+      {icon && !isBusy && <Icon name={icon} size={18} color={foreground} />}
       <Text
         variant={size === 'small' ? 'label' : 'strong'}
-        color={ink}
+        color={foreground}
         align="center"
         style={styles.label}
       >
@@ -88,7 +88,7 @@ export function IconButton({
 }: IconButtonProps): ReactElement {
   const { colors } = useTheme();
   const { fill } = VARIANT_COLORS[variant];
-  const ink = variant === 'ghost' ? 'text' : VARIANT_COLORS[variant].ink;
+  const foreground = variant === 'ghost' ? 'text' : VARIANT_COLORS[variant].foreground;
   return (
     <Touchable
       role="button"
@@ -99,9 +99,9 @@ export function IconButton({
       style={[styles.iconButton, fill && { backgroundColor: colors[fill] }, style]}
     >
       {isBusy ? (
-        <ActivityIndicator aria-hidden color={colors[ink]} />
+        <ActivityIndicator aria-hidden color={colors[foreground]} />
       ) : (
-        <Icon name={icon} size={22} color={ink} />
+        <Icon name={icon} size={22} color={foreground} />
       )}
       {badgeCount > 0 && (
         <View style={styles.badge}>

@@ -31,14 +31,14 @@ export function Chip({
   accessibilityLabel,
 }: ChipProps): ReactElement {
   const styles = useStyles();
-  const ink = isSelected ? 'onAccent' : 'text';
+  const foreground = isSelected ? 'onAccent' : 'text';
   const pill = (
     <View style={[styles.pill, onPress && styles.pressablePill, isSelected && styles.selectedPill]}>
-      {icon && <Icon name={icon} size={16} color={ink} />}
-      <Text variant={onPress ? 'label' : 'caption'} color={ink} style={styles.label}>
+      {icon && <Icon name={icon} size={16} color={foreground} />}
+      <Text variant={onPress ? 'label' : 'caption'} color={foreground} style={styles.label}>
         {label}
       </Text>
-      {trailingIcon && <Icon name={trailingIcon} size={16} color={ink} />}
+      {trailingIcon && <Icon name={trailingIcon} size={16} color={foreground} />}
     </View>
   );
   if (!onPress) return pill;

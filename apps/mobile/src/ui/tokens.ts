@@ -51,12 +51,12 @@ export const palettes = { dark: darkColors, light: lightColors };
 
 /** Stickers and covers belong to the artwork, so they are the same in both themes. */
 export const stickerColors = {
-  accent: { fill: '#FFB627', ink: '#211500' },
-  neutral: { fill: '#F1E3C6', ink: '#211A12' },
-  success: { fill: '#9BE5B6', ink: '#08291A' },
-  info: { fill: '#9FE0EE', ink: '#06262E' },
-  danger: { fill: '#FFB3A8', ink: '#2B0803' },
-  muted: { fill: '#4A4035', ink: '#F8F1E6' },
+  accent: { fill: '#FFB627', foreground: '#211500' },
+  neutral: { fill: '#F1E3C6', foreground: '#211A12' },
+  success: { fill: '#9BE5B6', foreground: '#08291A' },
+  info: { fill: '#9FE0EE', foreground: '#06262E' },
+  danger: { fill: '#FFB3A8', foreground: '#2B0803' },
+  muted: { fill: '#4A4035', foreground: '#F8F1E6' },
 };
 
 /** Keeps the status bar legible over a bright backdrop. */

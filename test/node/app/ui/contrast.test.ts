@@ -60,8 +60,8 @@ describe.each(Object.entries(palettes))('%s theme', (_scheme, colors) => {
 
 test.each(Object.entries(stickerColors))(
   'text on the %s sticker meets AA',
-  (_tone, { ink, fill }) => {
-    expect(getContrast(ink, fill)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
+  (_tone, { foreground, fill }) => {
+    expect(getContrast(foreground, fill)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
   },
 );
 

@@ -32,7 +32,7 @@ export function StatusControl({ title }: { title: TrackedTitle }): ReactElement 
 
   function renderStatusButton(status: Status): ReactElement {
     const isSelected = status === entry?.status;
-    const ink = isSelected ? 'onAccent' : 'text';
+    const foreground = isSelected ? 'onAccent' : 'text';
     const label = getStatusLabel(status, title.type);
     return (
       <Touchable
@@ -43,8 +43,8 @@ export function StatusControl({ title }: { title: TrackedTitle }): ReactElement 
         onPress={() => chooseStatus(title, entry, status)}
         style={[styles.button, isSelected && styles.selectedButton]}
       >
-        <Icon name={STATUS_DISPLAY[status].icon} color={ink} />
-        <Text variant="label" color={ink}>
+        <Icon name={STATUS_DISPLAY[status].icon} color={foreground} />
+        <Text variant="label" color={foreground}>
           {label}
         </Text>
       </Touchable>
