@@ -10,14 +10,9 @@ import { SAMPLE_KEYS } from '../../dev/sample-catalogue/index.ts';
 import { cacheTitles } from '../support/friends.ts';
 import { editTitle } from '../support/library.ts';
 import { listLinks } from '../support/media-servers.ts';
+import { pressButton } from './support/controls.ts';
 import { expect } from './support/fixtures.ts';
-import {
-  fillFields,
-  linkServer,
-  openServerForm,
-  pressButton,
-  test,
-} from './support/media-servers.ts';
+import { fillFields, linkServer, openServerForm, test } from './support/media-servers.ts';
 import { openAppAs } from './support/sign-in.ts';
 
 // The production build signs in at the real plex.tv, so only the Node tests cover that sign-in.

@@ -2,8 +2,7 @@ import { AVATAR_MESSAGES } from '@tracker/core/account';
 import { getTitleDetailsRoute } from '@tracker/core/catalogue';
 import { addToTopTen, setRating } from '@tracker/core/library';
 import { createImage } from '../support/images.ts';
-import { editTitles, pullLibrary } from '../support/library.ts';
-import type { TestMember } from '../support/members.ts';
+import { editTitles, pullTopTen } from '../support/library.ts';
 import type { Backend } from './support/backend.ts';
 import { expect, test } from './support/fixtures.ts';
 import { choosePhoto } from './support/photo.ts';
@@ -27,10 +26,6 @@ async function createMemberWithTopTen(backend: Backend, titleCount: number) {
     titleKeys.map((titleKey) => [titleKey, (context) => setRating(context, 8), addToTopTen]),
   );
   return { member, titleKeys };
-}
-
-async function pullTopTen(member: TestMember) {
-  return (await pullLibrary(member)).memberRecord.top_ten?.value;
 }
 
 test('check 5: an eleventh title replaces the chosen position of the Top 10', async ({

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { deleteAllSessionsRoute, getAccountRoute } from '@tracker/core/account';
 import { addToTopTen } from '@tracker/core/library';
 import { SAMPLE_KEYS } from '../../dev/sample-catalogue/index.ts';
-import { editTitle, pullLibrary } from '../support/library.ts';
+import { editTitle, pullTopTen } from '../support/library.ts';
 import type { TestMember } from '../support/members.ts';
 import { expect, test } from './support/fixtures.ts';
 import { completeSetup, openAppAs, signInWithEmail } from './support/sign-in.ts';
@@ -25,10 +25,6 @@ async function queueOfflineEdit(page: Page, member: TestMember) {
   await page.context().setOffline(true);
   await page.getByRole('button', { name: /^Remove .* from Top 10/ }).click();
   await page.getByRole('button', { name: 'Back' }).click();
-}
-
-async function pullTopTen(member: TestMember) {
-  return (await pullLibrary(member)).memberRecord.top_ten?.value;
 }
 
 test('check 12: deleting the account empties the server and every device', async ({

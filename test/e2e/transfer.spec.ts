@@ -4,6 +4,7 @@ import { setRating } from '@tracker/core/library';
 import { readImportFiles } from '@tracker/core/transfer';
 import { SAMPLE_KEYS } from '../../dev/sample-catalogue/index.ts';
 import { createCsv, createZip } from '../node/core/transfer/fixtures.ts';
+import { pressButton } from './support/controls.ts';
 import { expect, test } from './support/fixtures.ts';
 import { createMemberWithLibrary } from './support/member-library.ts';
 import { openAppAs } from './support/sign-in.ts';
@@ -29,10 +30,6 @@ const LETTERBOXD_ZIP = createZip({
     },
   ]),
 });
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 async function chooseFile(page: Page, name: string, content: Uint8Array | string) {
   const fileChooser = page.waitForEvent('filechooser');

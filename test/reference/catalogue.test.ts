@@ -1,20 +1,13 @@
-import { readFileSync } from 'node:fs';
 import { countBy } from 'es-toolkit';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import { convertTmdbGenres } from '../../apps/server/src/features/catalogue/sources/tmdb-genres.ts';
 import { startCatalogueAdapters } from '../support/catalogue-adapters.ts';
-import { getReferencePath } from './reference-path.ts';
+import { readRecording } from './reference-path.ts';
 
 const source = await startCatalogueAdapters();
 const { tmdb, openLibrary } = source;
 afterAll(() => source.stop());
 beforeEach(() => source.reset());
-
-function readRecording(name: string) {
-  return JSON.parse(
-    readFileSync(getReferencePath('services', 'responses', `${name}.json`), 'utf8'),
-  );
-}
 
 function serveRecording(path: string, name: string, status = 200) {
   source.setReply(path, { status, body: readRecording(name) });

@@ -1,4 +1,3 @@
-import { readFileSync } from 'node:fs';
 import { createServerItem } from '@tracker/core/media-servers';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { createJellyfinClient } from '../../apps/mobile/src/features/media-servers/clients/jellyfin-client.ts';
@@ -11,13 +10,7 @@ import { fetchPlexAccountServers } from '../../apps/mobile/src/features/media-se
 import { createXtreamClient } from '../../apps/mobile/src/features/media-servers/clients/xtream-client.ts';
 import { startLocalServer, type LocalRequest } from '../../dev/local-server.ts';
 import { readAllTitles } from '../support/media-servers.ts';
-import { getReferencePath } from './reference-path.ts';
-
-function readRecording(name: string) {
-  return JSON.parse(
-    readFileSync(getReferencePath('services', 'responses', `${name}.json`), 'utf8'),
-  );
-}
+import { readRecording } from './reference-path.ts';
 
 async function serveReplies(getBody: (request: LocalRequest) => unknown) {
   const server = await startLocalServer((request) => ({ body: getBody(request) }));

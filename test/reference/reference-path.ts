@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 /** A path inside the directory passed to `npm run test:reference`. */
@@ -6,4 +7,11 @@ export function getReferencePath(...segments: string[]) {
   if (!directory)
     throw new Error('REFERENCE_DIRECTORY is unset: use npm run test:reference -- DIR');
   return join(directory, ...segments);
+}
+
+/** The parsed body of a recorded reply. `name` is its path without the suffix. */
+export function readRecording(name: string) {
+  return JSON.parse(
+    readFileSync(getReferencePath('services', 'responses', `${name}.json`), 'utf8'),
+  );
 }

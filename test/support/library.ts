@@ -43,6 +43,10 @@ export async function pullLibrary({ api }: Member) {
   return { records, titles, memberRecord, cursor, serverTime: reply.server_time };
 }
 
+export async function pullTopTen(member: Member) {
+  return (await pullLibrary(member)).memberRecord.top_ten?.value;
+}
+
 /** Throws if the server refuses any patch. */
 export async function pushPatches({ api }: Member, patches: Patch[]) {
   let cursor: Cursor | null = null;

@@ -6,6 +6,7 @@ import {
   XTREAM_CREDENTIALS,
 } from '../../../dev/media-servers/index.ts';
 import { startMediaServers, type MediaServers } from '../../support/media-servers.ts';
+import { pressButton } from './controls.ts';
 import { expect, test as appTest } from './fixtures.ts';
 
 /** Each server holds Dune (2021) and Breaking Bad, described as is usual for its kind. */
@@ -28,10 +29,6 @@ export const test = appTest.extend<{ servers: MediaServers }>({
     await servers.stop();
   },
 });
-
-export function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 export async function fillFields(page: Page, valuesByLabel: Record<string, string>) {
   for (const [label, value] of Object.entries(valuesByLabel)) {

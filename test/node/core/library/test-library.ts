@@ -1,4 +1,4 @@
-import { getTitleType, type Schedule, type TrackedTitle } from '@tracker/core/catalogue';
+import type { Schedule, TrackedTitle } from '@tracker/core/catalogue';
 import { getLocalDate } from '@tracker/core/common';
 import {
   createLibraryEntry,
@@ -12,6 +12,7 @@ import {
   type TitleActionContext,
   type TitleRecord,
 } from '@tracker/core/library';
+import { createUnknownTitle } from '@tracker/core/sync';
 
 export const NOW = Date.parse('2026-03-10T10:30:00Z');
 export const YESTERDAY = '2026-03-09';
@@ -20,20 +21,7 @@ export const TOMORROW = '2026-03-11';
 export const AIRED = '2020-01-01';
 
 export function createTitle(id: string, overrides: Partial<TrackedTitle> = {}): TrackedTitle {
-  return {
-    id,
-    type: getTitleType(id),
-    title: id,
-    year: null,
-    poster_url: null,
-    genres: [],
-    authors: [],
-    runtime_min: null,
-    page_count: null,
-    release_date: null,
-    schedule: [],
-    ...overrides,
-  };
+  return { ...createUnknownTitle(id), title: id, ...overrides };
 }
 
 /** Episodes are numbered from 1 within each season. */

@@ -5,6 +5,7 @@ import {
   type TitleAction,
   type TitleRecord,
 } from '@tracker/core/library';
+import { createUnknownTitle } from '@tracker/core/sync';
 import {
   applyImportItem,
   createImportItem,
@@ -23,19 +24,7 @@ export const CONTEXT: ImportContext = {
   isListSharingRestored: false,
 };
 
-export const FILM: TrackedTitle = {
-  id: 'film:949',
-  type: 'film',
-  title: 'Heat',
-  year: 1995,
-  poster_url: null,
-  genres: [],
-  authors: [],
-  runtime_min: null,
-  page_count: null,
-  release_date: null,
-  schedule: [],
-};
+export const FILM: TrackedTitle = { ...createUnknownTitle('film:949'), title: 'Heat', year: 1995 };
 
 /** Two of its three episodes have aired on `CONTEXT.today`. */
 export const SERIES: TrackedTitle = {
