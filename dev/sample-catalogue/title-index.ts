@@ -2,7 +2,7 @@ import type { TitleKey, TitleType } from '@tracker/core/catalogue';
 import { normalizeText } from '@tracker/core/common';
 import type { DataSetTitle } from './data-set.ts';
 
-/** Keeps a request cheap in a data set of thousands of titles. */
+/** Bounds the cost of a request in a data set of thousands of titles. */
 const MAX_SIMILAR_CANDIDATE_COUNT = 500;
 
 export type ExternalIdSource = 'imdb_id' | 'tvdb_id' | 'isbn';

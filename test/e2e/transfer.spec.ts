@@ -38,7 +38,7 @@ async function chooseFile(page: Page, name: string, content: Uint8Array | string
   await (await fileChooser).setFiles(file);
 }
 
-test('a member imports a file, resolves its doubtful rows and undoes the import', async ({
+test('a member imports a file, resolves its ambiguous rows and undoes the import', async ({
   page,
   backend,
 }) => {

@@ -75,7 +75,7 @@ function isSetByMember<Value>(cell?: Cell<Value>): cell is Cell<Value> & { value
   );
 }
 
-/** Undoing a removal stamps old cells anew. Unlike adding again, it keeps the old `added_at`. */
+/** Undoing a removal restamps old cells. Unlike adding again, it keeps the old `added_at`. */
 function isUndoOfRemoval({ removed_at, added_at }: TitleRecord, stamp: number): boolean {
   if (!removed_at || stamp > removed_at + MINUTE_MS) return false;
   return (added_at?.value ?? 0) < removed_at - MINUTE_MS;

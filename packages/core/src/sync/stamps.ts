@@ -30,7 +30,7 @@ export function getHighestStamp(patch: Patch): number {
   return highestStamp;
 }
 
-/** The stamp of an edit made at `now`. It beats every cell of `records`, whatever the clock says. */
+/** The stamp of an edit made at `now`. For any `now`, it is above every stamp in `records`. */
 export function createStamp(now: number, records: Patch): number {
   return Math.max(now, getHighestStamp(records) + 1, MIN_MEMBER_STAMP);
 }

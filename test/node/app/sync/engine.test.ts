@@ -155,7 +155,7 @@ test('a done series is in progress again when the date of its next episode comes
   expect(device.getState().entries.get(SERIES.id)?.status).toBe('in_progress');
 });
 
-test('a retry from a device with a fast clock does not beat a later edit', async () => {
+test('a retry from a device with a fast clock does not overwrite a later edit', async () => {
   const fastPhone = await openDevice(member, {
     network: OFFLINE,
     getDeviceTime: () => Date.now() + DAY_MS,

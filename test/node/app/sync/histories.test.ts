@@ -65,7 +65,7 @@ function runTap(simulation: Simulation, phone: Phone, { title, action, amount }:
   }
 }
 
-/** `getNetwork` chooses the fate of each request by its index. */
+/** `getNetwork` chooses the network behaviour of each request by its index. */
 async function runSync(
   simulation: Simulation,
   phone: Phone,

@@ -117,7 +117,7 @@ test('an edit that could not be saved is saved once storage recovers, while stil
   expect((await openSameStorage()).getState().unsentEditCount).toBe(1);
 });
 
-test('full storage gives up cached records to save an edit', async () => {
+test('full storage evicts cached records to save an edit', async () => {
   device.editTitle(BOOK, addToLibrary);
   await device.reconnect();
   const maxValueCount = device.storedValues.size;

@@ -18,7 +18,7 @@ afterAll(() => server.stop());
 const cases = ACCESS_ROWS.map((row) => [`${row.route.method} ${row.route.path}`, row] as const);
 const readCases = cases.filter(([, row]) => row.route.method === 'GET');
 
-// Another member's request or recommendation rightly adds a notification and raises the inbox version.
+// Another member's request or recommendation may add a notification and raise the inbox version.
 const TABLES_WRITTEN_BY_OTHERS = ['notifications', 'libraries'];
 const ownedTables = (await server.db.introspection.getTables())
   .filter(({ columns }) => columns.some(({ name }) => name === 'user_id'))

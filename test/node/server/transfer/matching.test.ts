@@ -105,7 +105,7 @@ test.each<[string, Partial<ImportItem>, string[]]>([
   ],
   ['an unknown id without a title', { type: 'series', ids: { tvdb: 99 } }, []],
 ])('does not guess at %s', async (_name, fields, candidateKeys) => {
-  expect(await matchFields(fields)).toEqual({ kind: 'doubtful', candidateKeys });
+  expect(await matchFields(fields)).toEqual({ kind: 'ambiguous', candidateKeys });
 });
 
 test('a rated IMDb row without a type is paused when it matches a series', async () => {

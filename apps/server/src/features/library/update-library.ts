@@ -89,7 +89,7 @@ async function attemptUpdate<Extended extends Update>(
   const plan = planWrite(snapshot, update, getNow());
   if (plan.changes.length === 0) return { ...plan, update };
 
-  // Enqueued first: after a crash between the two statements, a spare job does no harm.
+  // Enqueued first: after a crash between the two statements, a redundant job has no effect on the library.
   const uncachedKeys = plan.outdatedTitleKeys.filter((key) => !snapshot.titles.get(key)?.schedule);
   for (const titleKeys of chunk(uncachedKeys, TITLES_PER_FETCH_JOB)) {
     await enqueueJob(db, fetchTitleDetailsJob, { title_keys: titleKeys });

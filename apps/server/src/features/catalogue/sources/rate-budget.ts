@@ -10,7 +10,7 @@ const LIVE_MAX_WAIT_MS = 3000;
 /** A background request takes only an imminent slot, so it never builds a queue ahead of live ones. */
 const BACKGROUND_MAX_WAIT_MS = 50;
 const BACKGROUND_TIMEOUT_MS = 60_000;
-/** Spaces requests a little further apart than the limit, since network jitter bunches them up. */
+/** Lengthens the interval between requests, since network jitter can shorten it on arrival. */
 const INTERVAL_MARGIN = 1.05;
 
 export interface RateBudget {

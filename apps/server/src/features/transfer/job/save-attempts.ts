@@ -85,7 +85,7 @@ export async function saveAttempts(
       unmatchedRows.push({ ...row, outcome, attempt_count: attemptCount });
     } else if (result.kind === 'matched') {
       matches.push({ ...result, row });
-    } else if (result.kind === 'doubtful') {
+    } else if (result.kind === 'ambiguous') {
       const { candidateKeys } = result;
       unmatchedRows.push({
         ...row,

@@ -118,5 +118,5 @@ export async function matchItem(
     const title = await loadListedTitle(catalogue, titleKey);
     if (title) return createMatch(catalogue, item, title);
   }
-  return { kind: 'doubtful', candidateKeys: candidateKeys.slice(0, MAX_CANDIDATE_COUNT) };
+  return { kind: 'ambiguous', candidateKeys: candidateKeys.slice(0, MAX_CANDIDATE_COUNT) };
 }

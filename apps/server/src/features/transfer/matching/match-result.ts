@@ -18,7 +18,7 @@ export interface Match {
 
 export type MatchResult =
   | ({ kind: 'matched' } & Match)
-  | { kind: 'doubtful'; candidateKeys: TitleKey[] }
+  | { kind: 'ambiguous'; candidateKeys: TitleKey[] }
   | { kind: 'skipped'; reason: string };
 
 export interface NameSearchResult {
