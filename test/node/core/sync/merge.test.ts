@@ -42,7 +42,7 @@ function testMergeLaws<Value>(
 describe('mergeTitleRecords', () => testMergeLaws(titleRecords, mergeTitleRecords));
 describe('mergeMemberRecords', () => testMergeLaws(memberRecords, mergeMemberRecords));
 
-test('a removal keeps only privacy and list positions, whatever the clock says', () => {
+test('a removal keeps only privacy and list positions, at any device time', () => {
   fc.assert(
     fc.property(titleRecords, fc.nat(), (patch, now) => {
       const record = mergeTitleRecords(patch, patch);
@@ -59,6 +59,18 @@ test('a removal keeps only privacy and list positions, whatever the clock says',
     }),
   );
 });
+
+test.each([
+  { stamp: 100, expectedRating: undefined },
+  { stamp: 101, expectedRating: 8 },
+])(
+  'after a removal at 100, a rating stamped $stamp is $expectedRating',
+  ({ stamp, expectedRating }) => {
+    const removal = { title_key: 'film:1', removed_at: 100 };
+    const patch = { title_key: 'film:1', rating: { value: 8, stamp } };
+    expect(mergeTitleRecords(removal, patch).rating?.value).toBe(expectedRating);
+  },
+);
 
 test('restamping leaves no higher stamp in a patch', () => {
   fc.assert(
