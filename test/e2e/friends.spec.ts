@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { POLL_INTERVAL_MS } from '../../apps/mobile/src/sync/scheduler.ts';
 import { SAMPLE_KEYS } from '../../dev/sample-catalogue/index.ts';
 import {
   cacheTitles,
@@ -11,7 +12,6 @@ import type { Backend } from './support/backend.ts';
 import { expect, test } from './support/fixtures.ts';
 import { openAppAs, signInWithEmail } from './support/sign-in.ts';
 
-const POLL_INTERVAL_MS = 15_000;
 const REVIEW = 'The worm wins';
 
 async function createReviewer(
