@@ -1,20 +1,32 @@
-import { existsSync, readdirSync } from 'node:fs';
+import { readdirSync } from 'node:fs';
 import { createTypeScriptImportResolver } from 'eslint-import-resolver-typescript';
 import { importX } from 'eslint-plugin-import-x';
 import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import tseslint from 'typescript-eslint';
 
-function createFeatureZones(featuresDirectory) {
-  const directoryUrl = new URL(featuresDirectory, import.meta.url);
-  const features = existsSync(directoryUrl) ? readdirSync(directoryUrl) : [];
-  return features.map((feature) => ({
-    target: `${featuresDirectory}/${feature}`,
-    from: featuresDirectory,
-    except: [`./${feature}`, ...features.map((otherFeature) => `./${otherFeature}/index.ts`)],
-    message: 'A feature reaches another only through its index.',
-  }));
+function listFeatures(featuresDirectory) {
+  return readdirSync(new URL(featuresDirectory, import.meta.url));
 }
+
+/** Of `featuresDirectory`, `target` may import only each feature's index and `allowedPaths`. */
+function createIndexZone(target, featuresDirectory, allowedPaths = []) {
+  const indexPaths = listFeatures(featuresDirectory).map((feature) => `./${feature}/index.ts`);
+  return {
+    target,
+    from: featuresDirectory,
+    except: [...allowedPaths, ...indexPaths],
+    message: 'Import a feature only through its index.',
+  };
+}
+
+function createFeatureZones(featuresDirectory) {
+  return listFeatures(featuresDirectory).map((feature) =>
+    createIndexZone(`${featuresDirectory}/${feature}`, featuresDirectory, [`./${feature}`]),
+  );
+}
+
+const SYNC_ENGINE_MESSAGE = 'The sync engine also runs in Node, without React.';
 
 const importZones = [
   { target: './packages/core', from: './apps', message: 'Core imports nothing of ours.' },
@@ -35,6 +47,19 @@ const importZones = [
     from: ['./apps/mobile/src/features', './apps/mobile/src/app'],
     message: 'Shared layers do not depend on features or routes.',
   },
+  {
+    target: './apps/mobile/src/features',
+    from: './apps/mobile/src/app',
+    message: 'Features do not depend on routes.',
+  },
+  {
+    target: './apps/mobile/src/sync',
+    from: ['./apps/mobile/src/platform', './apps/mobile/src/ui'],
+    message: SYNC_ENGINE_MESSAGE,
+  },
+  createIndexZone('./apps', './packages/core/src'),
+  createIndexZone(['./apps/server/*.ts', './apps/server/src/*.ts'], './apps/server/src/features'),
+  createIndexZone('./apps/mobile/src/app', './apps/mobile/src/features'),
   ...createFeatureZones('./apps/server/src/features'),
   ...createFeatureZones('./apps/mobile/src/features'),
   ...createFeatureZones('./packages/core/src'),
@@ -135,20 +160,8 @@ export default defineConfig(
     },
   },
   {
-    files: ['apps/mobile/src/app/**'],
-    rules: {
-      'no-restricted-imports': [
-        'error',
-        {
-          patterns: [
-            {
-              regex: 'features/[^/]+/(?!index\\.ts$)',
-              message: 'A route reaches a feature only through its index.',
-            },
-          ],
-        },
-      ],
-    },
+    files: ['{apps,packages}/*/src/**'],
+    rules: { 'import-x/no-extraneous-dependencies': 'error' },
   },
   {
     files: ['apps/mobile/src/sync/**'],
@@ -159,7 +172,7 @@ export default defineConfig(
           patterns: [
             {
               regex: '^(react|expo)',
-              message: 'The sync engine also runs in Node, without React.',
+              message: SYNC_ENGINE_MESSAGE,
             },
           ],
         },
