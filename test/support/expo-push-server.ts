@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { startLocalServer, type LocalReply } from '../../dev/local-server.ts';
 
 export const PUSH_SEND_PATH = '/--/api/v2/push/send';
-export const PUSH_RECEIPTS_PATH = '/--/api/v2/push/getReceipts';
+const PUSH_RECEIPTS_PATH = '/--/api/v2/push/getReceipts';
 
 const MAX_MESSAGE_COUNT = 100;
 const MAX_MESSAGE_BYTES = 4096;

@@ -190,5 +190,3 @@ export async function startOpenLibraryServer(dataSet: CatalogueDataSet = loadSam
     },
   };
 }
-
-export type OpenLibraryServer = Awaited<ReturnType<typeof startOpenLibraryServer>>;

@@ -24,8 +24,6 @@ import {
   TMDB_ERRORS,
 } from './tmdb/replies.ts';
 
-export { TMDB_ERRORS };
-
 /** Accepted as a Bearer token only. */
 export const TMDB_TOKEN = 'test-token';
 /** Accepted as the `api_key` parameter only. */
@@ -191,5 +189,3 @@ export async function startTmdbServer(dataSet: CatalogueDataSet = loadSampleCata
     url: `${server.url}/3`,
   };
 }
-
-export type TmdbServer = Awaited<ReturnType<typeof startTmdbServer>>;

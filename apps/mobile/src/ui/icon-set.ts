@@ -11,14 +11,12 @@ import Bookmark from 'lucide-react-native/icons/bookmark';
 import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import Camera from 'lucide-react-native/icons/camera';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Check from 'lucide-react-native/icons/check';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
@@ -29,7 +27,6 @@ import Dices from 'lucide-react-native/icons/dices';
 import Download from 'lucide-react-native/icons/download';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import ExternalLink from 'lucide-react-native/icons/external-link';
-import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import FileText from 'lucide-react-native/icons/file-text';
 import Flag from 'lucide-react-native/icons/flag';
@@ -50,8 +47,6 @@ import ListPlus from 'lucide-react-native/icons/list-plus';
 import Lock from 'lucide-react-native/icons/lock';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Mail from 'lucide-react-native/icons/mail';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
-import Minus from 'lucide-react-native/icons/minus';
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Pause from 'lucide-react-native/icons/pause';
@@ -70,12 +65,10 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Star from 'lucide-react-native/icons/star';
 import Trash from 'lucide-react-native/icons/trash';
-import TrendingUp from 'lucide-react-native/icons/trending-up';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Trophy from 'lucide-react-native/icons/trophy';
 import Tv from 'lucide-react-native/icons/tv';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import Upload from 'lucide-react-native/icons/upload';
 import User from 'lucide-react-native/icons/user';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import UserMinus from 'lucide-react-native/icons/user-minus';
@@ -97,14 +90,12 @@ export const ICONS = {
   'bookmark-plus': BookmarkPlus,
   'calendar-days': CalendarDays,
   'calendar-plus': CalendarPlus,
-  camera: Camera,
   'chart-column': ChartColumn,
   check: Check,
   'check-check': CheckCheck,
   'chevron-down': ChevronDown,
   'chevron-left': ChevronLeft,
   'chevron-right': ChevronRight,
-  'chevron-up': ChevronUp,
   'circle-alert': CircleAlert,
   'circle-check': CircleCheck,
   clapperboard: Clapperboard,
@@ -115,7 +106,6 @@ export const ICONS = {
   download: Download,
   ellipsis: Ellipsis,
   'external-link': ExternalLink,
-  eye: Eye,
   'eye-off': EyeOff,
   'file-text': FileText,
   flag: Flag,
@@ -136,8 +126,6 @@ export const ICONS = {
   lock: Lock,
   'log-out': LogOut,
   mail: Mail,
-  'message-circle': MessageCircle,
-  minus: Minus,
   'monitor-smartphone': MonitorSmartphone,
   'notebook-pen': NotebookPen,
   pause: Pause,
@@ -156,12 +144,10 @@ export const ICONS = {
   sparkles: Sparkles,
   star: Star,
   trash: Trash,
-  'trending-up': TrendingUp,
   'triangle-alert': TriangleAlert,
   trophy: Trophy,
   tv: Tv,
   undo: Undo2,
-  upload: Upload,
   user: User,
   'user-check': UserCheck,
   'user-minus': UserMinus,

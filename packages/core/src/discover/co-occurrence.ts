@@ -4,7 +4,7 @@ import type { TitleKey } from '../catalogue/index.ts';
 /** Titles further apart than this in a history do not co-occur, so the cost is linear in entries. */
 export const CO_OCCURRENCE_WINDOW = 50;
 /** A pair that fewer members back is noise, and could reveal one member's library. */
-export const MIN_PAIR_MEMBER_COUNT = 3;
+const MIN_PAIR_MEMBER_COUNT = 3;
 const MAX_NEIGHBOUR_COUNT = 100;
 /** Separates histories in `Timeline.titleIndexes`, and ends a chain of positions. */
 const SENTINEL = -1;

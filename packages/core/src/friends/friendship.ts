@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { handleSchema, publicMemberSchema } from '../account/index.ts';
 import { DAY_MS, timestampSchema } from '../common/index.ts';
 
-export const RESEND_DELAY_MS = 7 * DAY_MS;
+const RESEND_DELAY_MS = 7 * DAY_MS;
 
 // PostgreSQL returns uuids in lower case, and ids from requests are compared with those.
 export const memberIdSchema = z.uuid().toLowerCase();

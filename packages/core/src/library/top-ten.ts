@@ -11,7 +11,7 @@ export function getTopTen(
   return (memberRecord.top_ten?.value ?? []).filter(isTitleInLibrary);
 }
 
-export function setTopTen({ stamp }: MemberActionContext, titleKeys: TitleKey[]): Edit {
+function setTopTen({ stamp }: MemberActionContext, titleKeys: TitleKey[]): Edit {
   return { memberPatch: { top_ten: { value: titleKeys, stamp } } };
 }
 

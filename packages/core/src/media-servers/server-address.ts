@@ -4,7 +4,7 @@ import type { ServerKind } from './server-kind.ts';
 // This module avoids the URL class: React Native's, Expo's and the browser's disagree on hosts.
 
 export const MAX_BASE_URL_LENGTH = 300;
-export const MAX_ADDRESS_INPUT_LENGTH = 2000;
+const MAX_ADDRESS_INPUT_LENGTH = 2000;
 
 export interface EmbeddedCredential {
   token?: string;

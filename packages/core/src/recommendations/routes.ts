@@ -10,7 +10,7 @@ import {
   sentRecommendationSchema,
 } from './recommendation.ts';
 
-export const MAX_SEEN_BATCH_SIZE = 500;
+const MAX_SEEN_BATCH_SIZE = 500;
 
 export const sendRecommendationRoute = defineRoute({
   method: 'POST',

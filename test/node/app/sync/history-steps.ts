@@ -23,7 +23,7 @@ import fc from 'fast-check';
 import { LIST_IDS } from '../../../support/record-arbitraries.ts';
 import { BOOK, FILM, SERIES } from './fixtures.ts';
 
-export const DEVICE_COUNT = 3;
+const DEVICE_COUNT = 3;
 const [LIST_ID] = LIST_IDS;
 
 /** One cell, which is cleared for a fifth of the amounts. */
