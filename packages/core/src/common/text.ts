@@ -17,6 +17,13 @@ export function removeUnstorableCharacters(text: string): string {
   return text.split(UNSTORABLE_CHARACTER).join('');
 }
 
+/** Ends shortened text with an ellipsis, and never splits a surrogate pair. */
+export function truncateText(text: string, maxLength: number): string {
+  if (text.length <= maxLength) return text;
+  const keptText = text.slice(0, maxLength - 1).replace(/[\ud800-\udbff]$/, '');
+  return `${keptText.trimEnd()}…`;
+}
+
 const APOSTROPHES = /['’‘`´]/g;
 // Whitespace and the ASCII, Latin-1, general and CJK punctuation ranges.
 const SEPARATORS = /[\s!-/:-@[-`{-~\u00a1-\u00bf\u2000-\u206f\u3001-\u3003\u3008-\u3011\u30fb]+/g;

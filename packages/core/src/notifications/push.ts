@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { DAY_MS, getBackoffDelayMs, MINUTE_MS, type Backoff } from '../common/index.ts';
+import {
+  DAY_MS,
+  getBackoffDelayMs,
+  MINUTE_MS,
+  truncateText,
+  type Backoff,
+} from '../common/index.ts';
 import { describeNotification, type NotificationText } from './notification-text.ts';
 import { notificationKindSchema, type Notification } from './notification.ts';
 import { getNotificationTarget, notificationTargetSchema } from './target.ts';
@@ -7,9 +13,9 @@ import { getNotificationTarget, notificationTargetSchema } from './target.ts';
 /** An older notification is no longer pushed. */
 export const PUSH_LIFETIME_MS = DAY_MS;
 
-// JSON takes at most 6 bytes per code point, so a message stays below the limit of 4,096 bytes.
-const MAX_TITLE_CODE_POINTS = 120;
-const MAX_BODY_CODE_POINTS = 300;
+// JSON takes at most 6 bytes per code unit, so a message stays below the limit of 4,096 bytes.
+const MAX_TITLE_LENGTH = 120;
+const MAX_BODY_LENGTH = 300;
 
 const RETRY_BACKOFF: Backoff = { firstDelayMs: 5_000, maxDelayMs: 30 * MINUTE_MS };
 
@@ -35,17 +41,11 @@ export interface PushContent extends NotificationText {
   data: PushData;
 }
 
-function truncateText(text: string, maxCodePoints: number): string {
-  const codePoints = Array.from(text);
-  if (codePoints.length <= maxCodePoints) return text;
-  return `${codePoints.slice(0, maxCodePoints - 1).join('')}…`;
-}
-
 export function createPushContent(notification: Notification, userId: string): PushContent {
   const { title, body } = describeNotification(notification);
   return {
-    title: truncateText(title, MAX_TITLE_CODE_POINTS),
-    body: truncateText(body, MAX_BODY_CODE_POINTS),
+    title: truncateText(title, MAX_TITLE_LENGTH),
+    body: truncateText(body, MAX_BODY_LENGTH),
     data: {
       notification_id: notification.id,
       kind: notification.kind,

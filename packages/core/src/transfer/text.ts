@@ -1,14 +1,5 @@
 import { decodeHTMLStrict, escapeText } from 'entities';
 
-/** Ends shortened text with an ellipsis, and never splits a surrogate pair. */
-export function truncateText(text: string, maxLength: number): string {
-  if (text.length <= maxLength) return text;
-  return `${text
-    .slice(0, maxLength - 1)
-    .replace(/[\ud800-\udbff]$/, '')
-    .trimEnd()}…`;
-}
-
 // The decoder's replacement character, NUL, and UTF-8 that was read as Windows-1252: accented
 // letters, punctuation, emoji, Cyrillic and Greek, kana.
 const GARBLED_TEXT = /[\0\ufffd]|[ÂÃ][\u0080-\u00bf‰‡œŸ]|â€|ðŸ|[ÎÐ][°-¿][ÎÏÐÑ]|ã[\u0081‚ƒ]/;

@@ -1,12 +1,11 @@
 import { sumBy } from 'es-toolkit';
 import { strToU8 } from 'fflate';
-import { removeUnstorableCharacters } from '../common/index.ts';
+import { removeUnstorableCharacters, truncateText } from '../common/index.ts';
 import { forEachInChunks } from './files/event-loop.ts';
 import type { ImportItem } from './import-item.ts';
 import { MAX_SKIP_TEXT_LENGTH, type SkipGroup } from './import-record.ts';
 import { UPLOAD_LIMITS } from './limits.ts';
 import type { SkippedRow } from './sources/collector.ts';
-import { truncateText } from './text.ts';
 
 export const ENTRY_LIMIT_REASON = 'More viewings, notes or titles than a library can hold';
 

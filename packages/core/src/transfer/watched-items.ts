@@ -4,6 +4,7 @@ import {
   normalizeText,
   removeUnstorableCharacters,
   timestampSchema,
+  truncateText,
   type LocalDate,
 } from '../common/index.ts';
 import type { ItemName, ServerTitle, WatchedItem } from '../media-servers/index.ts';
@@ -14,7 +15,6 @@ import {
   type ImportItem,
 } from './import-item.ts';
 import { IMPORT_LIMITS } from './limits.ts';
-import { truncateText } from './text.ts';
 
 const MAX_WATCHED_NAME_LENGTH = 200;
 

@@ -1,6 +1,12 @@
 import { mapValues } from 'es-toolkit';
 import type { Schedule } from '../../catalogue/index.ts';
-import { getLocalDate, HOUR_MS, timestampSchema, type LocalDate } from '../../common/index.ts';
+import {
+  getLocalDate,
+  HOUR_MS,
+  timestampSchema,
+  truncateText,
+  type LocalDate,
+} from '../../common/index.ts';
 import {
   createEpisodeKey,
   listAiredRegularEpisodes,
@@ -16,7 +22,6 @@ import {
 } from '../import-item.ts';
 import type { TitleValues } from '../library-values.ts';
 import { getEarlierDate } from '../precedence.ts';
-import { truncateText } from '../text.ts';
 import { isMemberCell } from './fill-cells.ts';
 import type { ImportContext, ImportTarget } from './import-context.ts';
 import { createItemViewings, getLatestViewingDate } from './item-viewings.ts';

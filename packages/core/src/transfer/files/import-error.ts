@@ -1,5 +1,5 @@
+import { truncateText } from '../../common/index.ts';
 import { IMPORT_LIMITS, MEGABYTE } from '../limits.ts';
-import { truncateText } from '../text.ts';
 
 /** Stops the whole import. `message` is for the member, and names the cause and the fix. */
 export class ImportError extends Error {

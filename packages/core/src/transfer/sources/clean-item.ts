@@ -1,8 +1,9 @@
 import { uniq } from 'es-toolkit';
+import { truncateText } from '../../common/index.ts';
 import { MAX_VIEWING_NOTE_LENGTH } from '../../library/index.ts';
 import { SAVE_AS_UTF8, SkipRowError } from '../files/import-error.ts';
 import { importItemSchema, MAX_NAME_COUNT, type ImportItem } from '../import-item.ts';
-import { isGarbled, truncateText } from '../text.ts';
+import { isGarbled } from '../text.ts';
 
 const GARBLED_NAME_WARNING = `Unreadable titles and names are not used for matching. ${SAVE_AS_UTF8}`;
 const GARBLED_TEXT_WARNING = `Reviews and notes with unreadable characters are left out. ${SAVE_AS_UTF8}`;

@@ -1,3 +1,4 @@
+import { truncateText } from '../../common/index.ts';
 import { MAX_LIST_NAME_LENGTH } from '../../library/index.ts';
 import { forEachInChunks } from '../files/event-loop.ts';
 import { createLimitError, SAVE_AS_UTF8, SkipRowError } from '../files/import-error.ts';
@@ -11,7 +12,7 @@ import {
 import type { MemberValues } from '../library-values.ts';
 import { IMPORT_LIMITS } from '../limits.ts';
 import { getEarlierDate } from '../precedence.ts';
-import { isGarbled, truncateText } from '../text.ts';
+import { isGarbled } from '../text.ts';
 import { cleanItem } from './clean-item.ts';
 import { createListId } from './list-id.ts';
 

@@ -1,6 +1,7 @@
 import { isPlainObject } from 'es-toolkit';
 import { z } from 'zod';
 import { getTitleType } from '../../catalogue/index.ts';
+import { truncateText } from '../../common/index.ts';
 import {
   EXPORT_FORMAT,
   EXPORT_VERSION,
@@ -9,7 +10,6 @@ import {
 } from '../export/export-document.ts';
 import { ImportError, SkipRowError } from '../files/import-error.ts';
 import { MAX_NAME_LENGTH, type ImportItem } from '../import-item.ts';
-import { truncateText } from '../text.ts';
 import { parseIsbn } from './books.ts';
 import type { ItemCollector } from './collector.ts';
 
