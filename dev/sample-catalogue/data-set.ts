@@ -1,5 +1,5 @@
 import { getTitleType, type Schedule, type TitleDetails } from '@tracker/core/catalogue';
-import { addDays, type LocalDate } from '@tracker/core/common';
+import { addDays, getYear, type LocalDate } from '@tracker/core/common';
 import { createEpisodeKey } from '@tracker/core/library';
 import type { RegionalRelease } from '../../apps/server/src/features/catalogue/index.ts';
 
@@ -48,7 +48,7 @@ export function createDataSetTitle(fields: DataSetTitleFields): DataSetTitle {
   const releaseDate = fields.release_date ?? regularSeasons[0]?.episodes[0]?.[1] ?? null;
   return {
     type,
-    year: releaseDate ? Number(releaseDate.slice(0, 4)) : null,
+    year: releaseDate ? getYear(releaseDate) : null,
     release_date: releaseDate,
     season_count: type === 'series' ? regularSeasons.length : null,
     original_title: null,

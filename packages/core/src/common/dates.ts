@@ -47,6 +47,10 @@ export function isTimeZone(name: string): boolean {
   }
 }
 
+export function getYear(date: LocalDate): number {
+  return Number(date.slice(0, 4));
+}
+
 export function addDays(date: LocalDate, dayCount: number): LocalDate {
   return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
 }

@@ -1,6 +1,6 @@
 import { uniqBy } from 'es-toolkit';
 import type { TitleSummary } from '../catalogue/index.ts';
-import type { LocalDate } from '../common/index.ts';
+import { getYear, type LocalDate } from '../common/index.ts';
 import type { PickReason, SuggestionReason } from './reasons.ts';
 
 export const POOL_SUGGESTION_COUNT = 30;
@@ -22,7 +22,7 @@ export interface Candidate {
 export function isWatchable({ type, year, release_date }: PoolTitle, today: LocalDate): boolean {
   if (type === 'book') return false;
   if (release_date !== null) return release_date <= today;
-  return year !== null && year < Number(today.slice(0, 4));
+  return year !== null && year < getYear(today);
 }
 
 export function createUniformPool(

@@ -1,5 +1,6 @@
 import { mean, orderBy, range } from 'es-toolkit';
 import type { Genre, TitleType } from '../catalogue/index.ts';
+import { getYear } from '../common/index.ts';
 import { MAX_RATING, type LibraryEntry } from '../library/index.ts';
 import { getPageCount } from '../reading/index.ts';
 import { listHistoryDates } from './history-dates.ts';
@@ -66,7 +67,7 @@ function summarizeHistory(
     const length = getLength(entry);
     let isActive = false;
     for (const date of listHistoryDates(entry)) {
-      const dateYear = date === null ? null : Number(date.slice(0, 4));
+      const dateYear = date === null ? null : getYear(date);
       if (year !== null && dateYear !== year) continue;
       isActive = true;
       addToTotals(totals, type, length);

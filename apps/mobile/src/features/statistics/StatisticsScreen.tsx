@@ -1,3 +1,4 @@
+import { getYear } from '@tracker/core/common';
 import { listDiaryPeriods } from '@tracker/core/diary';
 import { UNKNOWN_DATE } from '@tracker/core/library';
 import { computeStatistics } from '@tracker/core/statistics';
@@ -13,7 +14,7 @@ import { TotalsSummary } from './TotalsSummary.tsx';
 
 function StatisticsContent(): ReactElement {
   const entries = useLibraryEntries();
-  const currentYear = Number(useToday().slice(0, 4));
+  const currentYear = getYear(useToday());
   const historyYears = useMemo(
     () => without(listDiaryPeriods(entries), UNKNOWN_DATE).map(Number),
     [entries],

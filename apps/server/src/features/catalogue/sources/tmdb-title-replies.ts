@@ -1,4 +1,5 @@
 import { createTitleKey, type EpisodeDetails, type TitleDetails } from '@tracker/core/catalogue';
+import { getYear } from '@tracker/core/common';
 import { SPECIALS_SEASON } from '@tracker/core/library';
 import { median, sortBy, uniqBy } from 'es-toolkit';
 import { z } from 'zod';
@@ -46,8 +47,8 @@ const seriesSchema = z.object({
   first_air_date: optionalDateSchema,
 });
 
-function getYear(date: string | null): number | null {
-  return date === null ? null : Number(date.slice(0, 4));
+function getOptionalYear(date: string | null): number | null {
+  return date === null ? null : getYear(date);
 }
 
 function convertFilm(film: z.infer<typeof filmSchema>, genreIds: number[]): ListedTitle {
@@ -56,7 +57,7 @@ function convertFilm(film: z.infer<typeof filmSchema>, genreIds: number[]): List
     type: 'film',
     title: film.title,
     original_title: film.original_title,
-    year: getYear(film.release_date),
+    year: getOptionalYear(film.release_date),
     release_date: film.release_date,
     poster_url: film.poster_path,
     genres: convertTmdbGenres(genreIds),
@@ -72,7 +73,7 @@ function convertSeries(series: z.infer<typeof seriesSchema>, genreIds: number[])
     type: 'series',
     title: series.name,
     original_title: series.original_name,
-    year: getYear(series.first_air_date),
+    year: getOptionalYear(series.first_air_date),
     release_date: series.first_air_date,
     poster_url: series.poster_path,
     genres: convertTmdbGenres(genreIds),
