@@ -22,10 +22,10 @@ import { registerHealthRoute } from './platform/http/health.ts';
 import { createHttpApp } from './platform/http/http-app.ts';
 import { createRouter } from './platform/http/router.ts';
 import { serveWebApp } from './platform/http/web-app.ts';
-import { createFailedJobCleanupJob, type JobHandler } from './platform/jobs.ts';
+import { createFailedJobCleanupHandler, type JobHandler } from './platform/jobs.ts';
 import type { Mailer } from './platform/mailer.ts';
 import type { Feature, Platform } from './platform/platform.ts';
-import { createRateLimitCleanupJob } from './platform/rate-limit.ts';
+import { createRateLimitCleanupHandler } from './platform/rate-limit.ts';
 
 /** An entry point builds these: real adapters in production, stand-ins in development. */
 export interface ServerParts {
@@ -88,8 +88,8 @@ export async function createHealthServer(platform: Platform): Promise<FastifyIns
 export function createJobHandlers(parts: ServerParts): JobHandler[] {
   const { platform } = parts;
   return [
-    createRateLimitCleanupJob(platform),
-    createFailedJobCleanupJob(platform.db, platform.getNow),
+    createRateLimitCleanupHandler(platform),
+    createFailedJobCleanupHandler(platform.db, platform.getNow),
     ...createFeatures(parts).flatMap((feature) => feature.jobHandlers),
   ];
 }

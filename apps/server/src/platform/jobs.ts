@@ -58,7 +58,7 @@ export async function enqueueJob<Payload>(
 }
 
 /** The queue keeps a job that has used all its attempts, for the operator to inspect. */
-export function createFailedJobCleanupJob(db: Database, getNow: () => number): JobHandler {
+export function createFailedJobCleanupHandler(db: Database, getNow: () => number): JobHandler {
   return {
     name: 'delete_failed_jobs',
     schedule: '29 4 * * *',

@@ -55,7 +55,7 @@ export async function refundRateLimit(
     .execute();
 }
 
-export function createRateLimitCleanupJob({ db, getNow }: Platform): JobHandler {
+export function createRateLimitCleanupHandler({ db, getNow }: Platform): JobHandler {
   return {
     name: 'delete_expired_rate_limits',
     schedule: '17 * * * *',

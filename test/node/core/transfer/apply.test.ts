@@ -18,7 +18,7 @@ import {
   createViewing,
   editRecord,
   FILM,
-  importInto,
+  importTitle,
   LIST_ID,
   SERIES,
 } from './library-fixtures.ts';
@@ -39,7 +39,7 @@ function getSeriesStatus(record: TitleRecord) {
 
 describe('dates', () => {
   test('unknown dates stay unknown', () => {
-    expect(importInto(FILM, { viewings: [createViewing(null)] }).record).toEqual({
+    expect(importTitle(FILM, { viewings: [createViewing(null)] }).record).toEqual({
       title_key: FILM.id,
       added_at: { value: null, stamp: 1, source: 1 },
       status: { value: { choice: 'done', finished_at: null }, stamp: 1, source: 1 },
@@ -50,7 +50,7 @@ describe('dates', () => {
     'the finish time falls on the last viewing in %s',
     (timeZone) => {
       const viewings = [createViewing('2024-03-05'), createViewing('2020-01-01')];
-      const { record } = importInto(FILM, { viewings }, { timeZone });
+      const { record } = importTitle(FILM, { viewings }, { timeZone });
       expect(getLocalDate(record.status?.value?.finished_at ?? 0, timeZone)).toBe('2024-03-05');
     },
   );
@@ -59,7 +59,7 @@ describe('dates', () => {
 describe("the member's edits", () => {
   test('a rating and status stay', () => {
     const record = editRecord(FILM, (context) => setRating(context, 3));
-    expect(importInto(FILM, { rating: 9 }, { record })).toMatchObject({
+    expect(importTitle(FILM, { rating: 9 }, { record })).toMatchObject({
       outcome: 'already_there',
       titlePatch: null,
     });
@@ -68,13 +68,13 @@ describe("the member's edits", () => {
   test('an edit that arrives after the import wins', () => {
     const unsentEdit = editRecord(FILM, (context) => setRating(context, 3));
     expect(
-      mergeTitleRecords(importInto(FILM, { rating: 9 }).record, unsentEdit).rating?.value,
+      mergeTitleRecords(importTitle(FILM, { rating: 9 }).record, unsentEdit).rating?.value,
     ).toBe(3);
   });
 
   test('a removed entry is not brought back', () => {
-    const record = editRecord(FILM, removeEntry, importInto(FILM, {}).record);
-    expect(importInto(FILM, {}, { record }).outcome).toBe('already_there');
+    const record = editRecord(FILM, removeEntry, importTitle(FILM, {}).record);
+    expect(importTitle(FILM, {}, { record }).outcome).toBe('already_there');
   });
 
   test('an unmarked episode is not marked again', () => {
@@ -82,18 +82,18 @@ describe("the member's edits", () => {
     const record = editRecord(
       SERIES,
       (context) => unmarkEpisode(context, createEpisode(1)),
-      importInto(SERIES, item).record,
+      importTitle(SERIES, item).record,
     );
-    expect(importInto(SERIES, item, { record }).outcome).toBe('already_there');
+    expect(importTitle(SERIES, item, { record }).outcome).toBe('already_there');
   });
 
   test('a deleted viewing and its note are not brought back', () => {
     const item = { viewings: [createViewing('2020-01-01')], private_notes: 'Secret' };
-    const record = mergeTitleRecords(importInto(FILM, item).record, {
+    const record = mergeTitleRecords(importTitle(FILM, item).record, {
       title_key: FILM.id,
       viewings: { '2020-01-01': { value: null, stamp: MIN_MEMBER_STAMP } },
     });
-    expect(importInto(FILM, item, { record }).outcome).toBe('already_there');
+    expect(importTitle(FILM, item, { record }).outcome).toBe('already_there');
   });
 
   test('a deleted list is neither brought back nor filled', () => {
@@ -114,37 +114,37 @@ describe("the member's edits", () => {
 
 describe('overlapping sources', () => {
   test('give one viewing per day', () => {
-    const { record } = importInto(FILM, { viewings: [createViewing('2020-01-01')] });
+    const { record } = importTitle(FILM, { viewings: [createViewing('2020-01-01')] });
     const viewings = [{ ...createViewing('2020-01-01'), rating: 8 }, createViewing('2021-01-01')];
-    expect(listViewings(importInto(FILM, { viewings }, { record, source: 2 }).record)).toEqual(
+    expect(listViewings(importTitle(FILM, { viewings }, { record, source: 2 }).record)).toEqual(
       viewings,
     );
   });
 
   test('a play count adds only the viewings that are missing', () => {
-    const { record } = importInto(FILM, {
+    const { record } = importTitle(FILM, {
       viewings: ['2020-01-01', '2021-01-01'].map(createViewing),
     });
     const viewings = ['2021-01-01', null, null].map(createViewing);
-    expect(listViewings(importInto(FILM, { viewings }, { record, source: 2 }).record)).toHaveLength(
-      3,
-    );
+    expect(
+      listViewings(importTitle(FILM, { viewings }, { record, source: 2 }).record),
+    ).toHaveLength(3);
   });
 
   test.each([
     ['watchlist', 'done'],
     ['done', 'watchlist'],
   ] as const)('%s then %s is done', (first, second) => {
-    const { record } = importInto(FILM, { status: first });
+    const { record } = importTitle(FILM, { status: first });
     expect(
-      importInto(FILM, { status: second }, { record, source: 2 }).record.status?.value?.choice,
+      importTitle(FILM, { status: second }, { record, source: 2 }).record.status?.value?.choice,
     ).toBe('done');
   });
 });
 
 describe('text', () => {
   test('a long review is shortened in the comment and whole in the diary', () => {
-    const { record } = importInto(FILM, {
+    const { record } = importTitle(FILM, {
       review: LONG_REVIEW,
       viewings: [createViewing(CONTEXT.today)],
     });
@@ -157,7 +157,7 @@ describe('text', () => {
   test('a long review about a day that the member has logged gets an undated row', () => {
     const record = editRecord(FILM, (context) => setStatus(context, 'done'));
     const item = { review: LONG_REVIEW, viewings: [createViewing(CONTEXT.today)] };
-    expect(listViewings(importInto(FILM, item, { record }).record)).toContainEqual({
+    expect(listViewings(importTitle(FILM, item, { record }).record)).toContainEqual({
       ...createViewing(null),
       note: LONG_REVIEW.text,
     });
@@ -166,22 +166,22 @@ describe('text', () => {
   test('private notes about a day that the member has logged get an undated row, once', () => {
     const loggedRecord = editRecord(FILM, (context) => setStatus(context, 'done'));
     const item = { private_notes: 'Secret', viewings: [createViewing(CONTEXT.today)] };
-    const { record } = importInto(FILM, item, { record: loggedRecord });
+    const { record } = importTitle(FILM, item, { record: loggedRecord });
     expect(listViewings(record)).toContainEqual({ ...createViewing(null), note: 'Secret' });
-    expect(importInto(FILM, item, { record, source: 2 }).outcome).toBe('already_there');
+    expect(importTitle(FILM, item, { record, source: 2 }).outcome).toBe('already_there');
   });
 
   test('an older review about a day that the member has logged gets an undated row', () => {
     const record = editRecord(FILM, (context) => setStatus(context, 'done'));
     const item = { viewings: [{ ...createViewing(CONTEXT.today), note: 'First review' }] };
-    expect(listViewings(importInto(FILM, item, { record }).record)).toContainEqual({
+    expect(listViewings(importTitle(FILM, item, { record }).record)).toContainEqual({
       ...createViewing(null),
       note: 'First review',
     });
   });
 
   test('private notes go only to the diary', () => {
-    const { record } = importInto(FILM, { private_notes: 'Secret' });
+    const { record } = importTitle(FILM, { private_notes: 'Secret' });
     expect(listViewings(record)).toMatchObject([{ note: 'Secret' }]);
     expect(JSON.stringify({ ...record, viewings: undefined })).not.toContain('Secret');
   });
@@ -191,11 +191,11 @@ describe('series', () => {
   const RATED = { status: 'paused', rating: 9 } as const;
 
   test('a rated series that was not watched in full is paused', () => {
-    expect(getSeriesStatus(importInto(SERIES, RATED).record)).toBe('paused');
+    expect(getSeriesStatus(importTitle(SERIES, RATED).record)).toBe('paused');
   });
 
   test('watched in full marks the aired episodes, on unknown dates', () => {
-    const { record } = importInto(SERIES, RATED, { areRatedSeriesWatched: true });
+    const { record } = importTitle(SERIES, RATED, { areRatedSeriesWatched: true });
     expect(Object.entries(record.marks ?? {})).toMatchObject([
       ['1:1', { value: 'unknown' }],
       ['1:2', { value: 'unknown' }],
@@ -204,9 +204,9 @@ describe('series', () => {
   });
 
   test('a second run does not mark episodes that have aired since', () => {
-    const { record } = importInto(SERIES, RATED, { areRatedSeriesWatched: true });
+    const { record } = importTitle(SERIES, RATED, { areRatedSeriesWatched: true });
     expect(
-      importInto(SERIES, RATED, { record, areRatedSeriesWatched: true, today: '2031-01-01' })
+      importTitle(SERIES, RATED, { record, areRatedSeriesWatched: true, today: '2031-01-01' })
         .outcome,
     ).toBe('already_there');
   });
@@ -214,12 +214,12 @@ describe('series', () => {
   test('watched in full does not finish a series that the member is watching', () => {
     const record = editRecord(SERIES, (context) => setStatus(context, 'in_progress'));
     expect(
-      importInto(SERIES, RATED, { record, areRatedSeriesWatched: true }).record.marks,
+      importTitle(SERIES, RATED, { record, areRatedSeriesWatched: true }).record.marks,
     ).toBeUndefined();
   });
 
   test('a mini-series logged as a film is marked on its viewing date', () => {
-    const { record } = importInto(SERIES, {
+    const { record } = importTitle(SERIES, {
       type: 'film',
       viewings: [createViewing('2021-02-03')],
     });
@@ -234,14 +234,14 @@ describe('series', () => {
     [[1, 2], 'done'],
   ])('an archived series with episodes %j is %s', (numbers, status) => {
     const episodes = numbers.map((number) => createEpisode(number));
-    expect(getSeriesStatus(importInto(SERIES, { status: 'dropped', episodes }).record)).toBe(
+    expect(getSeriesStatus(importTitle(SERIES, { status: 'dropped', episodes }).record)).toBe(
       status,
     );
   });
 
   test("an episode's rating does not rate the series", () => {
     const item = { is_episode: true, rating: 9, episodes: [createEpisode(1)] };
-    expect(importInto(SERIES, item).record.rating).toBeUndefined();
+    expect(importTitle(SERIES, item).record.rating).toBeUndefined();
   });
 
   test('episodes without numbers are counted and not marked', () => {
@@ -249,7 +249,7 @@ describe('series', () => {
       createEpisode(0),
       { season: null, episode: null, tvdb_id: 5, watched_on: null },
     ];
-    const { record, unnumberedEpisodeCount } = importInto(SERIES, {
+    const { record, unnumberedEpisodeCount } = importTitle(SERIES, {
       status: 'in_progress',
       episodes,
     });
@@ -257,9 +257,9 @@ describe('series', () => {
   });
 
   test('a later source supplies the date of an undated mark', () => {
-    const { record } = importInto(SERIES, { episodes: [createEpisode(1)] });
+    const { record } = importTitle(SERIES, { episodes: [createEpisode(1)] });
     const item = { episodes: [createEpisode(1, '2021-01-01')] };
-    expect(importInto(SERIES, item, { record, source: 2 }).record.marks?.['1:1'].value).toBe(
+    expect(importTitle(SERIES, item, { record, source: 2 }).record.marks?.['1:1'].value).toBe(
       '2021-01-01',
     );
   });
@@ -277,7 +277,7 @@ describe('privacy', () => {
   );
 
   test('the option makes a new entry private', () => {
-    expect(importInto(FILM, {}, { areNewEntriesPrivate: true }).record.is_private?.value).toBe(
+    expect(importTitle(FILM, {}, { areNewEntriesPrivate: true }).record.is_private?.value).toBe(
       true,
     );
   });
@@ -285,12 +285,15 @@ describe('privacy', () => {
   test('the option leaves an existing entry as it is', () => {
     const record = editRecord(FILM, (context) => setStatus(context, 'watchlist'));
     expect(
-      importInto(FILM, { rating: 9 }, { record, areNewEntriesPrivate: true }).record.is_private,
+      importTitle(FILM, { rating: 9 }, { record, areNewEntriesPrivate: true }).record.is_private,
     ).toBeUndefined();
   });
 });
 
 test('a title that is only in a list stays out of the library', () => {
-  const { record } = importInto(FILM, { status: null, lists: [{ list_id: LIST_ID, position: 4 }] });
+  const { record } = importTitle(FILM, {
+    status: null,
+    lists: [{ list_id: LIST_ID, position: 4 }],
+  });
   expect([isInLibrary(record), record.list_positions?.[LIST_ID].value]).toEqual([false, 4]);
 });

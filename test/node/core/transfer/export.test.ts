@@ -23,7 +23,7 @@ import Papa from 'papaparse';
 import { expect, test } from 'vitest';
 import { getTitleValues } from '../../../../packages/core/src/transfer/library-values.ts';
 import { readFiles } from './fixtures.ts';
-import { CONTEXT, createViewing, FILM, importInto, LIST_ID, SERIES } from './library-fixtures.ts';
+import { CONTEXT, createViewing, FILM, importTitle, LIST_ID, SERIES } from './library-fixtures.ts';
 
 const BOOK = {
   ...FILM,
@@ -71,7 +71,7 @@ function createReview(text: string) {
 
 test('the JSON follows its schema and leaves out removed titles', async () => {
   const files = await exportFiles([
-    importInto(FILM, {}).record,
+    importTitle(FILM, {}).record,
     { title_key: BOOK.id, removed_at: MIN_MEMBER_STAMP },
   ]);
   expect(exportDocumentSchema.parse(JSON.parse(files['movie-book-tracker.json']))).toMatchObject({
@@ -87,7 +87,7 @@ test.each(['=1+1', '+1', '-1', '@SUM(A1)', ' =1', '=A1\nmore'])(
   async (text) => {
     const review = { ...createReview(text), is_spoiler: false };
     const files = await exportFiles(
-      [FILM, BOOK].map((title) => importInto(title, { review, private_notes: text }).record),
+      [FILM, BOOK].map((title) => importTitle(title, { review, private_notes: text }).record),
     );
     const cells = Object.keys(files)
       .filter((path) => path.endsWith('.csv'))
@@ -98,7 +98,7 @@ test.each(['=1+1', '+1', '-1', '@SUM(A1)', ' =1', '=A1\nmore'])(
 );
 
 test('the spreadsheets hold episodes and lists', async () => {
-  const { record } = importInto(SERIES, {
+  const { record } = importTitle(SERIES, {
     episodes: [{ season: 1, episode: 2, watched_on: null }],
     lists: [{ list_id: LIST_ID, position: 40 }],
   });
@@ -114,7 +114,7 @@ test('the spreadsheets hold episodes and lists', async () => {
 });
 
 test('the Letterboxd file has a row per viewing, and no diary note', async () => {
-  const { record } = importInto(FILM, {
+  const { record } = importTitle(FILM, {
     rating: 7.5,
     review: createReview('A & B'),
     private_notes: 'Secret',
@@ -129,7 +129,7 @@ test('the Letterboxd file has a row per viewing, and no diary note', async () =>
 });
 
 test('Letterboxd files are split at 1 MB', async () => {
-  const { record } = importInto(FILM, { review: createReview('é'.repeat(2_000)) });
+  const { record } = importTitle(FILM, { review: createReview('é'.repeat(2_000)) });
   const files = await exportFiles(
     range(1, 301).map((id) => ({ ...record, title_key: `film:${id}` })),
   );
@@ -139,7 +139,7 @@ test('Letterboxd files are split at 1 MB', async () => {
 });
 
 test('the Goodreads file has stars, a shelf and a spoiler tag, and no diary note', async () => {
-  const { record } = importInto(BOOK, {
+  const { record } = importTitle(BOOK, {
     rating: 8,
     review: createReview('One\nTwo'),
     private_notes: 'Secret',
@@ -158,7 +158,7 @@ test('an export of a newer version is refused', async () => {
 });
 
 test('a damaged title in an export is skipped', async () => {
-  const document = createDocument([FILM, BOOK].map((title) => importInto(title, {}).record));
+  const document = createDocument([FILM, BOOK].map((title) => importTitle(title, {}).record));
   document.titles[1].values.rating = 11;
   const { skipped_rows } = await readFiles({ 'a.json': JSON.stringify(document) });
   expect(skipped_rows).toMatchObject([
@@ -269,8 +269,8 @@ test('export, then import into an empty library, gives the same library', async 
 });
 
 test('an entry that a later export holds as private becomes private', () => {
-  const values = getTitleValues(importInto(FILM, {}).record);
-  const { record } = importInto(FILM, { exported_values: { ...values, is_private: false } });
+  const values = getTitleValues(importTitle(FILM, {}).record);
+  const { record } = importTitle(FILM, { exported_values: { ...values, is_private: false } });
   const laterFields = { exported_values: { ...values, is_private: true } };
-  expect(importInto(FILM, laterFields, { record, source: 2 }).record.is_private?.value).toBe(true);
+  expect(importTitle(FILM, laterFields, { record, source: 2 }).record.is_private?.value).toBe(true);
 });

@@ -53,7 +53,7 @@ export function createItem(title: TrackedTitle, fields: Partial<ImportItem>) {
 }
 
 /** Applies an item, and returns the result with the merged record. */
-export function importInto(
+export function importTitle(
   title: TrackedTitle,
   fields: Partial<ImportItem>,
   {

@@ -1,11 +1,11 @@
 import { mergeTitleRecords, setStatus } from '@tracker/core/library';
 import { expect, test } from 'vitest';
-import { editRecord, FILM, importInto } from './library-fixtures.ts';
+import { editRecord, FILM, importTitle } from './library-fixtures.ts';
 
 test('an unsent edit wins over a cell that a second import has replaced', () => {
   const unsentEdit = editRecord(FILM, (context) => setStatus(context, 'dropped'));
-  const firstImport = importInto(FILM, { status: 'watchlist' });
-  const { record } = importInto(
+  const firstImport = importTitle(FILM, { status: 'watchlist' });
+  const { record } = importTitle(
     FILM,
     { status: 'done' },
     { record: firstImport.record, source: 2 },

@@ -16,7 +16,7 @@ import {
   createPatch,
   editRecord,
   FILM,
-  importInto,
+  importTitle,
   LIST_ID,
   SERIES,
 } from './library-fixtures.ts';
@@ -56,12 +56,12 @@ describe('for any two items', () => {
   const imports = fc
     .tuple(fc.constantFrom(FILM, SERIES), item, item, options)
     .map(([title, first, second, context]) => {
-      const { record } = importInto(title, first, context);
+      const { record } = importTitle(title, first, context);
       return {
         title,
         items: [first, second],
         context,
-        record: importInto(title, second, { ...context, record, source: 2 }).record,
+        record: importTitle(title, second, { ...context, record, source: 2 }).record,
       };
     });
 
@@ -77,7 +77,7 @@ describe('for any two items', () => {
     fc.assert(
       fc.property(imports, fc.nat(1), ({ title, items, context, record }, index) => {
         expect(
-          importInto(title, items[index], { ...context, record, source: 3 }).titlePatch,
+          importTitle(title, items[index], { ...context, record, source: 3 }).titlePatch,
         ).toBeNull();
       }),
       { numRuns: 500 },
@@ -94,7 +94,7 @@ describe('for any two items', () => {
         const undoneSource = keptIndex === 0 ? 2 : 1;
         expect(
           undoTitleImport(undoneSource, { title, record, memberRecord: {} }, remainingItems),
-        ).toEqual(importInto(title, items[keptIndex], keptContext).record);
+        ).toEqual(importTitle(title, items[keptIndex], keptContext).record);
       }),
       { numRuns: 300 },
     );
@@ -102,12 +102,12 @@ describe('for any two items', () => {
 });
 
 test('undo leaves no cell, so the file can be imported again', () => {
-  const { record } = importInto(FILM, { rating: 9 }, { areNewEntriesPrivate: true });
+  const { record } = importTitle(FILM, { rating: 9 }, { areNewEntriesPrivate: true });
   expect(undoFilmImport(1, record)).toEqual({ title_key: FILM.id });
 });
 
 test('an entry that the member edited stays, with only the edit', () => {
-  const { record } = importInto(FILM, {
+  const { record } = importTitle(FILM, {
     review: { text: 'Good', is_spoiler: false, viewed_on: null },
   });
   const undone = undoFilmImport(
@@ -118,7 +118,7 @@ test('an entry that the member edited stays, with only the edit', () => {
 });
 
 test('an entry that stays does not lose its privacy', () => {
-  const { record } = importInto(FILM, {}, { areNewEntriesPrivate: true });
+  const { record } = importTitle(FILM, {}, { areNewEntriesPrivate: true });
   const undone = undoFilmImport(
     1,
     editRecord(FILM, (context) => setRating(context, 3), record),
@@ -127,7 +127,7 @@ test('an entry that stays does not lose its privacy', () => {
 });
 
 test('an edit that arrives after the undo does not make its private entry visible', () => {
-  const { record } = importInto(FILM, {}, { areNewEntriesPrivate: true });
+  const { record } = importTitle(FILM, {}, { areNewEntriesPrivate: true });
   const unsentPatch = createPatch(FILM, (context) => setRating(context, 3), record);
   expect(mergeTitleRecords(undoFilmImport(1, record), unsentPatch).is_private?.value).toBe(true);
 });
@@ -135,8 +135,8 @@ test('an edit that arrives after the undo does not make its private entry visibl
 test('a series that another import marked in full keeps its marks after a later edit', () => {
   const fields = { status: 'paused', rating: 9 } as const;
   const context = { ...CONTEXT, areRatedSeriesWatched: true };
-  const firstRecord = importInto(SERIES, fields, context).record;
-  const secondRecord = importInto(
+  const firstRecord = importTitle(SERIES, fields, context).record;
+  const secondRecord = importTitle(
     SERIES,
     { status: 'watchlist' },
     { record: firstRecord, source: 2 },
@@ -154,10 +154,10 @@ test('a series that another import marked in full keeps its marks after a later 
 });
 
 test('an entry with cells of a later import stays until that one is undone too', () => {
-  const { record } = importInto(
+  const { record } = importTitle(
     FILM,
     { rating: 9 },
-    { record: importInto(FILM, {}).record, source: 2 },
+    { record: importTitle(FILM, {}).record, source: 2 },
   );
   const undone = undoFilmImport(1, record);
   expect(isInLibrary(undone)).toBe(true);

@@ -110,7 +110,7 @@ export async function createScenario(server: TestServer) {
 export type Scenario = Awaited<ReturnType<typeof createScenario>>;
 
 export async function addPrivateEntries({ owner, sharedListId }: Scenario) {
-  const makePrivate: TitleAction = (context) => setPrivacy(context, true);
+  const makeEntryPrivate: TitleAction = (context) => setPrivacy(context, true);
   const review = createReviewActions(10, OWNER_ONLY_TEXTS.review);
   await editTitles(owner, [
     [
@@ -118,9 +118,9 @@ export async function addPrivateEntries({ owner, sharedListId }: Scenario) {
       ...review,
       addToTopTen,
       createListAndDiaryAction(sharedListId),
-      makePrivate,
+      makeEntryPrivate,
     ],
-    [PRIVATE_RATED_KEY, ...review, makePrivate],
-    [PRIVATE_WATCHLIST_KEY, addToLibrary, makePrivate],
+    [PRIVATE_RATED_KEY, ...review, makeEntryPrivate],
+    [PRIVATE_WATCHLIST_KEY, addToLibrary, makeEntryPrivate],
   ]);
 }

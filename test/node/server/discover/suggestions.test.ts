@@ -35,12 +35,12 @@ async function refreshSuggestions({ api }: TestMember) {
   return (await api.callRoute(refreshSuggestionsRoute, {})).suggestions;
 }
 
-function setDismissed({ api }: TestMember, titleKey: string, isDismissed: boolean) {
+function setSuggestionDismissed({ api }: TestMember, titleKey: string, isDismissed: boolean) {
   const input = { params: { title_key: titleKey }, body: { is_dismissed: isDismissed } };
   return api.callRoute(setSuggestionDismissedRoute, input);
 }
 
-function makePrivate(member: TestMember, titleKey: string) {
+function makeEntryPrivate(member: TestMember, titleKey: string) {
   return applyToTitles(member, [titleKey], (context) => setPrivacy(context, true));
 }
 
@@ -87,7 +87,7 @@ describe('suggestions', () => {
   test('lose a dismissed title, also after a refresh', async () => {
     const member = await createRater([duneFilm]);
     const [dismissedKey] = listKeys(await listSuggestions(member));
-    await setDismissed(member, dismissedKey, true);
+    await setSuggestionDismissed(member, dismissedKey, true);
     expect(listKeys(await listSuggestions(member))).not.toContain(dismissedKey);
     expect(listKeys(await refreshSuggestions(member))).not.toContain(dismissedKey);
   });
@@ -95,8 +95,8 @@ describe('suggestions', () => {
   test('regain a title whose dismissal is undone', async () => {
     const member = await createRater([duneFilm]);
     const titleKeys = listKeys(await listSuggestions(member));
-    await setDismissed(member, titleKeys[0], true);
-    await setDismissed(member, titleKeys[0], false);
+    await setSuggestionDismissed(member, titleKeys[0], true);
+    await setSuggestionDismissed(member, titleKeys[0], false);
     expect(listKeys(await listSuggestions(member))).toEqual(titleKeys);
   });
 
@@ -143,7 +143,7 @@ describe("friends' ratings", () => {
   });
 
   test.each<[string, (friend: TestMember, member: TestMember) => Promise<unknown>]>([
-    ['makes the entry private', (friend) => makePrivate(friend, casablanca)],
+    ['makes the entry private', (friend) => makeEntryPrivate(friend, casablanca)],
     ['lowers the rating', (friend) => rateTitles(friend, [casablanca], 4)],
     ['ends the friendship', removeFriend],
     ['deletes the account', ({ api }) => api.callRoute(deleteAccountRoute, {})],
@@ -158,7 +158,7 @@ describe("friends' ratings", () => {
 });
 
 describe('co-occurrence', () => {
-  function createBackers() {
+  function createCoRaters() {
     return Promise.all(range(3).map(() => createRater([duneFilm, bladeRunner2049])));
   }
 
@@ -170,14 +170,14 @@ describe('co-occurrence', () => {
   }
 
   test('suggests a title that three strangers like together with a liked one', async () => {
-    await createBackers();
+    await createCoRaters();
     expect(await listNeighbourSuggestions()).toEqual([bladeRunner2049]);
   });
 
   test('drops the pair once one of the three entries is private', async () => {
-    const [backer] = await createBackers();
+    const [coRater] = await createCoRaters();
     await server.runJob('compute_title_neighbours');
-    await makePrivate(backer, bladeRunner2049);
+    await makeEntryPrivate(coRater, bladeRunner2049);
     expect(await listNeighbourSuggestions()).toEqual([]);
   });
 });

@@ -224,9 +224,10 @@ describe('blocks', () => {
 
   test('only the blocker sees the block', async () => {
     await blockMember(addressee, requester);
-    const listBlocked = (member: TestMember) => member.api.callRoute(listBlockedMembersRoute, {});
-    expect((await listBlocked(addressee)).members).toMatchObject([{ id: requester.id }]);
-    expect((await listBlocked(requester)).members).toEqual([]);
+    const listBlockedMembers = (member: TestMember) =>
+      member.api.callRoute(listBlockedMembersRoute, {});
+    expect((await listBlockedMembers(addressee)).members).toMatchObject([{ id: requester.id }]);
+    expect((await listBlockedMembers(requester)).members).toEqual([]);
   });
 
   test('the blocked member cannot remove the block', async () => {

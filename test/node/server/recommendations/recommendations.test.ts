@@ -43,7 +43,7 @@ async function recommendTitle({ to = [recipient], note = 'short read', titleKey 
 
 const readInbox = (cursor?: string) =>
   recipient.api.callRoute(listReceivedRecommendationsRoute, { query: { cursor } });
-const countUnseen = async () =>
+const countUnseenRecommendations = async () =>
   (await recipient.api.callRoute(countUnseenRecommendationsRoute, {})).unseen_count;
 
 async function receiveRecommendation() {
@@ -51,7 +51,7 @@ async function receiveRecommendation() {
   return (await readInbox()).items[0].id;
 }
 
-function setDismissed(id: string, isDismissed: boolean) {
+function setRecommendationDismissed(id: string, isDismissed: boolean) {
   return recipient.api.callRoute(setRecommendationDismissedRoute, {
     params: { id },
     body: { is_dismissed: isDismissed },
@@ -118,26 +118,26 @@ test('a title that the catalogue lacks is refused', async () => {
 test('only the recipient can mark a recommendation as seen', async () => {
   const body = { ids: [await receiveRecommendation()] };
   await sender.api.callRoute(markRecommendationsSeenRoute, { body });
-  expect(await countUnseen()).toBe(1);
+  expect(await countUnseenRecommendations()).toBe(1);
   await recipient.api.callRoute(markRecommendationsSeenRoute, { body });
-  expect(await countUnseen()).toBe(0);
+  expect(await countUnseenRecommendations()).toBe(0);
 });
 
 test('dismissing removes it from the inbox, and can be undone', async () => {
   const id = await receiveRecommendation();
-  await setDismissed(id, true);
+  await setRecommendationDismissed(id, true);
   expect((await readInbox()).items).toEqual([]);
-  await setDismissed(id, false);
+  await setRecommendationDismissed(id, false);
   expect((await readInbox()).items).toMatchObject([{ id }]);
 });
 
 test('a dismissed recommendation still counts as a repeat', async () => {
-  await setDismissed(await receiveRecommendation(), true);
+  await setRecommendationDismissed(await receiveRecommendation(), true);
   expect(await recommendTitle()).toEqual(['Already recommended']);
 });
 
 test('the title remembers a dismissed recommendation', async () => {
-  await setDismissed(await receiveRecommendation(), true);
+  await setRecommendationDismissed(await receiveRecommendation(), true);
   const { received } = await recipient.api.callRoute(getTitleRecommendationsRoute, {
     params: { title_key: BOOK_KEY },
   });
@@ -148,7 +148,7 @@ test("a former friend's recommendations leave the inbox and its badge", async ()
   await recommendTitle();
   await removeFriend(recipient, sender);
   expect((await readInbox()).items).toEqual([]);
-  expect(await countUnseen()).toBe(0);
+  expect(await countUnseenRecommendations()).toBe(0);
 });
 
 test('the sent list shows when the recipient finished the title, and their rating', async () => {

@@ -150,7 +150,9 @@ describe('an IMDb episode', () => {
 });
 
 describe('episodes with TVDB ids', () => {
-  async function renumber(episodes: [season: number, episode: number, tvdbId: number][]) {
+  async function getRenumberingResult(
+    episodes: [season: number, episode: number, tvdbId: number][],
+  ) {
     const catalogue = createCatalogue();
     const findEpisode = vi.spyOn(catalogue, 'findEpisode');
     const result = await matchFields(
@@ -176,12 +178,14 @@ describe('episodes with TVDB ids', () => {
 
   test('cost one look-up a season when the numberings agree', async () => {
     expect(
-      await renumber(LONG_SERIES.episode_ids.map((ids) => [ids.season, ids.episode, ids.tvdb_id])),
+      await getRenumberingResult(
+        LONG_SERIES.episode_ids.map((ids) => [ids.season, ids.episode, ids.tvdb_id]),
+      ),
     ).toEqual({ numbers: catalogueNumbers, lookupCount: 2 });
   });
 
   test('are renumbered in a few look-ups when the seasons are split elsewhere', async () => {
-    const { numbers, lookupCount } = await renumber(
+    const { numbers, lookupCount } = await getRenumberingResult(
       range(1, 201).map((id) => (id <= 130 ? [1, id, id] : [2, id - 130, id])),
     );
     expect(numbers).toEqual(catalogueNumbers);
@@ -189,14 +193,14 @@ describe('episodes with TVDB ids', () => {
   });
 
   test('get back a lost number', async () => {
-    expect((await renumber([[2, 0, 105]])).numbers).toEqual([[2, 5]]);
+    expect((await getRenumberingResult([[2, 0, 105]])).numbers).toEqual([[2, 5]]);
   });
 
   test('keep their numbers when the id is unknown', async () => {
-    expect((await renumber([[1, 4, 999]])).numbers).toEqual([[1, 4]]);
+    expect((await getRenumberingResult([[1, 4, 999]])).numbers).toEqual([[1, 4]]);
   });
 
   test('lose their numbers when they belong to another series', async () => {
-    expect((await renumber([[2, 1, 500]])).numbers).toEqual([[null, null]]);
+    expect((await getRenumberingResult([[2, 1, 500]])).numbers).toEqual([[null, null]]);
   });
 });

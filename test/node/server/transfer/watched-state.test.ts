@@ -25,7 +25,7 @@ afterAll(() => Promise.all([backend.stop(), servers.stop()]));
 const FIRST_DAY = Date.UTC(2024, 2, 1, 20);
 const SECOND_DAY = Date.UTC(2024, 2, 2, 20);
 const FILM: MediaItem = { type: 'film', name: 'Dune', tmdbId: 438631, watchedAt: FIRST_DAY };
-const DOUBTFUL_FILM: MediaItem = { type: 'film', name: 'Dune', watchedAt: FIRST_DAY };
+const AMBIGUOUS_FILM: MediaItem = { type: 'film', name: 'Dune', watchedAt: FIRST_DAY };
 const FIRST_EPISODE = { season: 1, episode: 1, watchedAt: FIRST_DAY };
 const SECOND_EPISODE = { season: 1, episode: 2, watchedAt: SECOND_DAY };
 const SERIES: MediaItem = {
@@ -133,14 +133,14 @@ test('what the member unmarked or removed does not come back', async () => {
 
 test('a skipped title is not asked about again', async () => {
   const { member, syncItems, listImports } = await linkServer(ENABLED);
-  await syncItems([DOUBTFUL_FILM]);
+  await syncItems([AMBIGUOUS_FILM]);
   const [{ id }] = await listImports();
   const [item] = (await fetchReviewQueue(member, id)).items;
   await member.api.callRoute(reviewImportItemRoute, {
     params: { id, item_id: item.id },
     body: { action: 'skip' },
   });
-  await syncItems([{ ...DOUBTFUL_FILM, watchedAt: SECOND_DAY }]);
+  await syncItems([{ ...AMBIGUOUS_FILM, watchedAt: SECOND_DAY }]);
   expect((await fetchReviewQueue(member, id)).total_count).toBe(0);
 });
 

@@ -20,22 +20,22 @@ import {
   useMarkSeen,
   usePendingDismissalIds,
   useReceivedRecommendations,
-  useSetDismissed,
+  useSetRecommendationDismissed,
 } from './queries.ts';
 import { RecommendationList } from './RecommendationList.tsx';
 import { RecommendationNote } from './RecommendationNote.tsx';
 
 /** Marks `items` as seen while the screen has focus. Returns the ids that were new on this visit. */
 function useMarkSeenOnFocus(items: ReceivedRecommendation[] | undefined): string[] {
-  const { mutate: markSeen } = useMarkSeen();
+  const { mutate: markRecommendationsSeen } = useMarkSeen();
   const [newIds, setNewIds] = useState<string[]>([]);
   useFocusEffect(
     useCallback(() => {
       const unseenIds = (items ?? []).filter(({ seen }) => !seen).map(({ id }) => id);
       if (unseenIds.length === 0) return;
       setNewIds((ids) => union(ids, unseenIds));
-      markSeen(unseenIds);
-    }, [items, markSeen]),
+      markRecommendationsSeen(unseenIds);
+    }, [items, markRecommendationsSeen]),
   );
   useFocusEffect(useCallback(() => () => setNewIds([]), []));
   return newIds;
@@ -87,11 +87,13 @@ export function RecommendationInbox(): ReactElement {
   const query = useReceivedRecommendations();
   const newIds = useMarkSeenOnFocus(query.data);
   const hiddenIds = usePendingDismissalIds();
-  const { mutate: setDismissed } = useSetDismissed();
+  const { mutate: setRecommendationDismissed } = useSetRecommendationDismissed();
 
   function dismissRecommendation(id: string): void {
-    setDismissed({ id, isDismissed: true });
-    showUndoToast('Recommendation dismissed', () => setDismissed({ id, isDismissed: false }));
+    setRecommendationDismissed({ id, isDismissed: true });
+    showUndoToast('Recommendation dismissed', () =>
+      setRecommendationDismissed({ id, isDismissed: false }),
+    );
   }
 
   return (

@@ -90,7 +90,7 @@ export function useMarkSeen(): UseMutationResult<unknown, Error, string[]> {
   });
 }
 
-export function useSetDismissed(): UseMutationResult<unknown, Error, Dismissal> {
+export function useSetRecommendationDismissed(): UseMutationResult<unknown, Error, Dismissal> {
   const api = useApi();
   return useMutation({
     mutationKey: [DISMISSAL_KEY],

@@ -4,7 +4,7 @@ import { registerAccountRoutes } from './account-routes.ts';
 import { registerAvatarRoutes } from './avatar-routes.ts';
 import { registerSessionRoutes, type SignInParts } from './session-routes.ts';
 
-function createCleanupJob({ db, getNow }: Platform): JobHandler {
+function createCleanupHandler({ db, getNow }: Platform): JobHandler {
   return {
     name: 'delete_expired_sign_ins',
     schedule: '23 * * * *',
@@ -23,6 +23,6 @@ export function createAccountFeature(platform: Platform, signInParts: SignInPart
       registerAccountRoutes(router, platform.db);
       registerAvatarRoutes(router, platform);
     },
-    jobHandlers: [createCleanupJob(platform)],
+    jobHandlers: [createCleanupHandler(platform)],
   };
 }

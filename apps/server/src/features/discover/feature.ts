@@ -15,7 +15,11 @@ import { createSpinCleanupHandler, previewRoulette, spinRoulette } from './roule
 import { createNeighboursHandler } from './suggestions/neighbours.ts';
 import { listPopularFallback } from './suggestions/popular-fallback.ts';
 import { createRefreshHandler, refreshSuggestions } from './suggestions/refresh.ts';
-import { hasStoredSuggestions, readSuggestions, setDismissed } from './suggestions/store.ts';
+import {
+  hasStoredSuggestions,
+  readSuggestions,
+  setSuggestionDismissed,
+} from './suggestions/store.ts';
 
 const REFRESH_LIMIT: RateLimit = {
   name: 'suggestion_refresh',
@@ -57,7 +61,7 @@ export function createDiscoverFeature(platform: Platform, catalogue: Catalogue):
       }));
       router.addRoute(setSuggestionDismissedRoute, async ({ member, params, body }) => {
         await consumeRateLimit(platform, DISMISSAL_LIMIT, member.id);
-        await setDismissed(db, member.id, params.title_key, body.is_dismissed);
+        await setSuggestionDismissed(db, member.id, params.title_key, body.is_dismissed);
         return {};
       });
       router.addRoute(previewRouletteRoute, ({ member, body }) =>

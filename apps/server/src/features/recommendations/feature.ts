@@ -12,12 +12,12 @@ import type { Feature, Platform } from '../../platform/platform.ts';
 import { consumeRateLimit, type RateLimit } from '../../platform/rate-limit.ts';
 import { readTitleSummaries, type Catalogue } from '../catalogue/index.ts';
 import {
-  countUnseen,
-  listReceived,
-  listReceivedForTitle,
-  listSent,
-  markSeen,
-  setDismissed,
+  countUnseenRecommendations,
+  listReceivedRecommendations,
+  listTitleRecommendations,
+  listSentRecommendations,
+  markRecommendationsSeen,
+  setRecommendationDismissed,
 } from './inbox.ts';
 import { sendRecommendation } from './send-recommendation.ts';
 
@@ -53,23 +53,23 @@ export function createRecommendationsFeature(platform: Platform, catalogue: Cata
         return { results };
       });
       router.addRoute(listReceivedRecommendationsRoute, ({ member, query }) =>
-        listReceived(db, member.id, query.cursor),
+        listReceivedRecommendations(db, member.id, query.cursor),
       );
       router.addRoute(countUnseenRecommendationsRoute, async ({ member }) => ({
-        unseen_count: await countUnseen(db, member.id),
+        unseen_count: await countUnseenRecommendations(db, member.id),
       }));
       router.addRoute(listSentRecommendationsRoute, ({ member, query }) =>
-        listSent(db, member.id, query.cursor),
+        listSentRecommendations(db, member.id, query.cursor),
       );
       router.addRoute(getTitleRecommendationsRoute, async ({ member, params }) => ({
-        received: await listReceivedForTitle(db, member.id, params.title_key),
+        received: await listTitleRecommendations(db, member.id, params.title_key),
       }));
       router.addRoute(markRecommendationsSeenRoute, async ({ member, body }) => {
-        await markSeen(db, member.id, body.ids);
+        await markRecommendationsSeen(db, member.id, body.ids);
         return {};
       });
       router.addRoute(setRecommendationDismissedRoute, async ({ member, params, body }) => {
-        await setDismissed(db, member.id, params.id, body.is_dismissed);
+        await setRecommendationDismissed(db, member.id, params.id, body.is_dismissed);
         return {};
       });
     },

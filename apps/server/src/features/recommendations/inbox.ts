@@ -33,7 +33,7 @@ function convertToReceived(
   return { id, sender: friend, note, seen, created_at: created_at.getTime() };
 }
 
-export async function listReceived(
+export async function listReceivedRecommendations(
   db: Database,
   viewerId: string,
   cursor: PageCursor | undefined,
@@ -55,7 +55,7 @@ export async function listReceived(
   };
 }
 
-export async function listReceivedForTitle(
+export async function listTitleRecommendations(
   db: Database,
   viewerId: string,
   titleKey: TitleKey,
@@ -70,7 +70,7 @@ export async function listReceivedForTitle(
   return (await attachFriends(db, viewerId, rows)).map(convertToReceived);
 }
 
-export async function countUnseen(db: Database, viewerId: string): Promise<number> {
+export async function countUnseenRecommendations(db: Database, viewerId: string): Promise<number> {
   const { unseen_count } = await db
     .selectFrom(selectReceivedRecommendations(db, viewerId).as('recommendations'))
     .select(({ fn }) => fn.countAll<number>().as('unseen_count'))
@@ -79,7 +79,7 @@ export async function countUnseen(db: Database, viewerId: string): Promise<numbe
   return unseen_count;
 }
 
-export async function listSent(
+export async function listSentRecommendations(
   db: Database,
   viewerId: string,
   cursor: PageCursor | undefined,
@@ -126,7 +126,7 @@ export async function listSent(
 }
 
 /** Returns the number of rows changed. Ids of other members' recommendations match nothing. */
-function updateReceived(
+function updateReceivedRecommendations(
   db: Database,
   viewerId: string,
   ids: string[],
@@ -145,17 +145,21 @@ function updateReceived(
   });
 }
 
-export async function markSeen(db: Database, viewerId: string, ids: string[]): Promise<void> {
-  await updateReceived(db, viewerId, ids, { seen: true });
+export async function markRecommendationsSeen(
+  db: Database,
+  viewerId: string,
+  ids: string[],
+): Promise<void> {
+  await updateReceivedRecommendations(db, viewerId, ids, { seen: true });
 }
 
-export async function setDismissed(
+export async function setRecommendationDismissed(
   db: Database,
   viewerId: string,
   id: string,
   isDismissed: boolean,
 ): Promise<void> {
-  const rowCount = await updateReceived(db, viewerId, [id], {
+  const rowCount = await updateReceivedRecommendations(db, viewerId, [id], {
     seen: true,
     is_dismissed: isDismissed,
   });

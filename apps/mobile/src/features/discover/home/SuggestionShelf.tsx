@@ -12,7 +12,7 @@ import {
   TITLE_TYPE_DISPLAY,
 } from '../../../ui/index.ts';
 import { useKeysInLibrary } from '../../sync/index.ts';
-import { useSetDismissed } from './queries.ts';
+import { useSetSuggestionDismissed } from './queries.ts';
 import { SuggestionCard, type ShelfItem } from './SuggestionCard.tsx';
 
 const MAX_CARD_COUNT = 16;
@@ -20,7 +20,7 @@ const MAX_CARD_COUNT = 16;
 /** A title leaves the shelf at the tap that adds or dismisses it. */
 export function SuggestionShelf({ items }: { items: ShelfItem[] }): ReactElement {
   const libraryKeys = useKeysInLibrary(items.map(({ title }) => title.id));
-  const { mutateAsync: saveDismissal } = useSetDismissed();
+  const { mutateAsync: saveDismissal } = useSetSuggestionDismissed();
   const [dismissedKeys, setDismissedKeys] = useState<TitleKey[]>([]);
   const [chosenType, setChosenType] = useState<TitleType>();
 

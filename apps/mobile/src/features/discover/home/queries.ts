@@ -55,7 +55,7 @@ export function useRegionalReleases(): UseQueryResult<TitleSummary[]> {
   });
 }
 
-export function useSetDismissed(): UseMutationResult<
+export function useSetSuggestionDismissed(): UseMutationResult<
   unknown,
   Error,
   { titleKey: TitleKey; isDismissed: boolean }

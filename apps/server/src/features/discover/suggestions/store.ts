@@ -125,7 +125,7 @@ export async function replaceSuggestions(
   });
 }
 
-export async function setDismissed(
+export async function setSuggestionDismissed(
   db: Database,
   userId: string,
   titleKey: TitleKey,
