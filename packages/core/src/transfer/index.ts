@@ -1,5 +1,5 @@
-export { applyImportItem, applyMemberValues, type AppliedItem } from './apply/apply-import.ts';
-export type { ImportContext, ImportTarget } from './apply/import-context.ts';
+export { applyImportItem, applyMemberValues } from './apply/apply-import.ts';
+export type { ImportContext } from './apply/import-context.ts';
 export { listPatchSources, undoPatchImport } from './apply/patch-sources.ts';
 export {
   undoMemberImport,
@@ -12,7 +12,6 @@ export {
   createExportDocument,
   exportDocumentSchema,
   type ExportDocument,
-  type ExportInput,
 } from './export/export-document.ts';
 export { ImportError } from './files/import-error.ts';
 export { assertPickedSize, type PickedFile } from './files/picked-files.ts';
@@ -27,12 +26,11 @@ export {
 } from './import-item.ts';
 export * from './import-record.ts';
 export { summarizeImport, type ImportSummary } from './import-summary.ts';
-export { memberValuesSchema, type MemberValues } from './library-values.ts';
+export type { MemberValues } from './library-values.ts';
 export { IMPORT_LIMITS, MEGABYTE, UPLOAD_LIMITS } from './limits.ts';
 export { findBookMatch, getSurname, parseBookTitle } from './match/book-match.ts';
 export * from './match/screen-match.ts';
 export { readImportFiles, type ImportContent } from './read-import.ts';
 export * from './routes.ts';
-export type { ImportWarning, SkippedRow } from './sources/collector.ts';
 export { ENTRY_LIMIT_REASON, planUpload, type UploadPlan } from './upload-plan.ts';
 export { convertWatchedItems, getWatchedItemKey, mergeWatchedItems } from './watched-items.ts';

@@ -1,13 +1,5 @@
 export { deleteCatalogueCache } from './device-cache.ts';
-export {
-  useFetchTitleDetails,
-  useOffers,
-  useSeason,
-  useStreamingServices,
-  useTitleDetails,
-  useTitleSearch,
-} from './queries.ts';
+export { useFetchTitleDetails, useSeason, useTitleDetails, useTitleSearch } from './queries.ts';
 export { SEARCH_DEBOUNCE_MS, SearchScreen } from './SearchScreen.tsx';
-export { ServiceLogo } from './ServiceLogo.tsx';
 export { StreamingServicesScreen } from './StreamingServicesScreen.tsx';
 export { WhereToWatch } from './WhereToWatch.tsx';

@@ -1,5 +1,5 @@
 export { createTitleRow } from './cache/title-store.ts';
-export { createCatalogue, type Catalogue, type UpcomingRequest } from './catalogue.ts';
+export { createCatalogue, type Catalogue } from './catalogue.ts';
 export { createCatalogueFeature } from './feature.ts';
 export { fetchTitleDetailsJob, titleChangedJob } from './job-definitions.ts';
 export type * from './provider.ts';
