@@ -37,6 +37,18 @@ test('finishing a film logs it, and its date can be changed but not to the futur
   await expect.poll(() => pullViewings(member)).toMatchObject([{ viewed_on: '2021-10-22' }]);
 });
 
+test('a new entry finishes the film only when its sheet closes', async ({ page, backend }) => {
+  const member = await backend.createMember();
+  await openAppAs(page, member, DUNE_PATH);
+  await page.getByRole('button', { name: 'Log with a date' }).click();
+  await page.getByRole('dialog').getByTestId('rating-9').click();
+  await expect.poll(() => pullViewings(member)).toMatchObject([{ rating: 9 }]);
+  expect((await pullLibrary(member)).records.get(duneFilm)?.status).toBeUndefined();
+
+  await page.getByRole('button', { name: 'Close' }).click();
+  await expect(page.getByRole('radio', { name: 'Done' })).toBeChecked();
+});
+
 test('a rewatch typed offline keeps its whole note when the sheet is closed', async ({
   page,
   backend,

@@ -81,14 +81,19 @@ function createRatingCells(
     : { rating: { value: rating, stamp } };
 }
 
-/** Logs or replaces a viewing. A future date becomes today, and a blank note becomes null. */
-export function saveViewing(context: TitleActionContext, viewingId: string, draft: Viewing): Edit {
-  const { record, today, stamp } = context;
-  const viewing = {
+/** A future date becomes today, and a blank note becomes null. */
+function normalizeViewing(draft: Viewing, today: LocalDate): Viewing {
+  return {
     viewed_on: limitToToday(draft.viewed_on, today),
     rating: draft.rating,
     note: removeUnstorableCharacters(draft.note ?? '').trim() || null,
   };
+}
+
+/** Logs or replaces a viewing, and writes the status and rating that it implies. */
+export function saveViewing(context: TitleActionContext, viewingId: string, draft: Viewing): Edit {
+  const { record, today, stamp } = context;
+  const viewing = normalizeViewing(draft, today);
   const viewings = { [viewingId]: { value: viewing, stamp } };
   const isNew = !record.viewings?.[viewingId]?.value;
   return createEntryEdit(context, {
@@ -97,6 +102,29 @@ export function saveViewing(context: TitleActionContext, viewingId: string, draf
     ...(isNew && createFinishingCells(context, viewing)),
     ...createRatingCells(context, viewings),
   });
+}
+
+/** Writes only the viewing. Its date can still change, so it must not finish or rate the title. */
+export function saveViewingDraft(
+  context: TitleActionContext,
+  viewingId: string,
+  draft: Viewing,
+): Edit {
+  const cell = { value: normalizeViewing(draft, context.today), stamp: context.stamp };
+  return createEntryEdit(context, { viewings: { [viewingId]: cell } });
+}
+
+/** Saves the stored draft as one change from `initialViewing`, which is null for a new viewing. */
+export function commitViewingDraft(
+  context: TitleActionContext,
+  viewingId: string,
+  initialViewing: Viewing | null,
+): Edit {
+  const { record } = context;
+  const draftCell = record.viewings?.[viewingId];
+  if (!draftCell?.value) return {};
+  const viewings = { ...record.viewings, [viewingId]: { ...draftCell, value: initialViewing } };
+  return saveViewing({ ...context, record: { ...record, viewings } }, viewingId, draftCell.value);
 }
 
 /** The title keeps its status and rating. */

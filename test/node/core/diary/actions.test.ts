@@ -1,10 +1,12 @@
 import { DAY_MS, getLocalDate } from '@tracker/core/common';
 import {
+  commitViewingDraft,
   deleteViewing,
   getMaxNoteLength,
   getViewingDateError,
   listViewings,
   saveViewing,
+  saveViewingDraft,
   setEpisodeDates,
 } from '@tracker/core/diary';
 import {
@@ -16,6 +18,7 @@ import {
   UNKNOWN_DATE,
   type Viewing,
 } from '@tracker/core/library';
+import { updateReading } from '@tracker/core/reading';
 import { range } from 'es-toolkit';
 import { beforeEach, describe, expect, test } from 'vitest';
 import {
@@ -119,6 +122,42 @@ describe('saveViewing', () => {
     saveFilmViewing('a', { note });
     const { viewings } = titleRecordSchema.parse(library.getRecord(film));
     expect(viewings?.a?.value?.note).toBe(expectedNote);
+  });
+});
+
+describe('a draft that is rated during a reread', () => {
+  const book = createTitle('book:OL1W');
+
+  function saveDraft(date: string) {
+    library.runAction(book, saveViewingDraft, 'a', { viewed_on: date, rating: 5, note: null });
+  }
+
+  beforeEach(() => {
+    library.runAction(book, saveViewing, 'b', { viewed_on: '2020-01-01', rating: 9, note: null });
+    library.runAction(book, updateReading, { unit: 'page', amount: 120, pageCount: 300 });
+    saveDraft(TODAY);
+  });
+
+  test('keeps the progress and the rating when its final date is in the past', () => {
+    saveDraft('2015-01-01');
+    library.runAction(book, commitViewingDraft, 'a', null);
+    expect(library.getEntry(book)).toMatchObject({
+      status: 'in_progress',
+      rating: 9,
+      record: { reading_progress: { value: { amount: 120 } } },
+    });
+  });
+
+  test("finishes and rates the book when it is committed with today's date", () => {
+    library.runAction(book, commitViewingDraft, 'a', null);
+    expect(library.getEntry(book)).toMatchObject({ status: 'done', rating: 5 });
+  });
+
+  test('is not committed once it is deleted', () => {
+    library.runAction(book, deleteViewing, 'a');
+    const recordBeforeCommit = library.getRecord(book);
+    library.runAction(book, commitViewingDraft, 'a', null);
+    expect(library.getRecord(book)).toEqual(recordBeforeCommit);
   });
 });
 

@@ -1,12 +1,13 @@
 import type { TrackedTitle } from '@tracker/core/catalogue';
 import {
+  commitViewingDraft,
   deleteViewing,
   getMaxNoteLength,
   getViewingDateError,
-  saveViewing,
+  saveViewingDraft,
 } from '@tracker/core/diary';
 import type { Viewing } from '@tracker/core/library';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useAutosave } from '../../platform/autosave.ts';
 import { useUndoableEdit } from '../library/index.ts';
 import { useLibraryEditor, useTitleRecord, useToday } from '../sync/index.ts';
@@ -21,7 +22,10 @@ interface ViewingDraft {
   deleteNow: () => void;
 }
 
-/** Every change is saved after a pause, or at once when the sheet or the app closes. */
+/**
+ * Every change is saved after a pause, or at once when the sheet or the app closes. The title's
+ * status and rating follow on unmount, when the date is final.
+ */
 export function useViewingDraft(title: TrackedTitle, viewingId: string): ViewingDraft {
   const today = useToday();
   const { editTitle } = useLibraryEditor();
@@ -32,13 +36,23 @@ export function useViewingDraft(title: TrackedTitle, viewingId: string): Viewing
   // Holding only the changes lets the other fields follow edits from another device.
   const [changes, setChanges] = useState<Partial<Viewing>>({});
   const viewing = { ...baseViewing, ...changes };
+  const [initialViewing] = useState(storedViewing ?? null);
+  const hasSavedDraft = useRef(false);
 
   const scheduleSave = useAutosave((latestChanges: Partial<Viewing>) => {
     const draft = { ...baseViewing, ...latestChanges };
     // An invalid date must not prevent the note from being saved.
     if (getViewingDateError(draft.viewed_on, today)) draft.viewed_on = baseViewing.viewed_on;
-    editTitle(title, (context) => saveViewing(context, viewingId, draft));
+    editTitle(title, (context) => saveViewingDraft(context, viewingId, draft));
+    hasSavedDraft.current = true;
   });
+
+  const commitDraft = useEffectEvent(() => {
+    scheduleSave.flush();
+    if (!hasSavedDraft.current) return;
+    editTitle(title, (context) => commitViewingDraft(context, viewingId, initialViewing));
+  });
+  useEffect(() => () => commitDraft(), []);
 
   return {
     viewing,
