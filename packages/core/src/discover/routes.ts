@@ -20,7 +20,7 @@ const suggestionsReplySchema = z.object({ suggestions: z.array(suggestionSchema)
 export const listSuggestionsRoute = defineRoute({
   method: 'GET',
   path: '/suggestions',
-  summary: 'List the stored suggestions, best first, computing them if none are stored',
+  summary: 'List the stored suggestions, best first, computing them if none are left',
   access: 'member',
   reply: suggestionsReplySchema,
 });

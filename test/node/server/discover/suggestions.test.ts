@@ -84,6 +84,14 @@ describe('suggestions', () => {
     expect(listKeys(await listSuggestions(member))).toEqual(otherKeys);
   });
 
+  test('are computed again once the last one has been rated', async () => {
+    const member = await server.createMember();
+    await createFriendship(member, await createRater([duneFilm]));
+    expect(listKeys(await listSuggestions(member))).toEqual([duneFilm]);
+    await rateTitles(member, [duneFilm], 9);
+    expect(listKeys(await listSuggestions(member))).toContain(SAMPLE_KEYS.duneBook);
+  });
+
   test('lose a dismissed title, also after a refresh', async () => {
     const member = await createRater([duneFilm]);
     const [dismissedKey] = listKeys(await listSuggestions(member));

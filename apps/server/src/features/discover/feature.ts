@@ -15,11 +15,7 @@ import { createSpinCleanupHandler, previewRoulette, spinRoulette } from './roule
 import { createNeighboursHandler } from './suggestions/neighbours.ts';
 import { listPopularFallback } from './suggestions/popular-fallback.ts';
 import { createRefreshHandler, refreshSuggestions } from './suggestions/refresh.ts';
-import {
-  hasStoredSuggestions,
-  readSuggestions,
-  setSuggestionDismissed,
-} from './suggestions/store.ts';
+import { readSuggestions, setSuggestionDismissed } from './suggestions/store.ts';
 
 const REFRESH_LIMIT: RateLimit = {
   name: 'suggestion_refresh',
@@ -47,9 +43,7 @@ export function createDiscoverFeature(platform: Platform, catalogue: Catalogue):
     registerRoutes(router) {
       router.addRoute(listSuggestionsRoute, async ({ member }) => {
         const suggestions = await readSuggestions(db, member.id);
-        if (suggestions.length > 0 || (await hasStoredSuggestions(db, member.id))) {
-          return { suggestions };
-        }
+        if (suggestions.length > 0) return { suggestions };
         return { suggestions: await refreshSuggestions(platform, catalogue, member) };
       });
       router.addRoute(refreshSuggestionsRoute, async ({ member }) => {
