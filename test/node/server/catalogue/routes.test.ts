@@ -155,6 +155,21 @@ test('upcoming lists the next 90 days in any of the genres, soonest first', asyn
   expect(results.map(({ title }) => title)).toEqual(['Today', 'Day 90']);
 });
 
+test("a region's upcoming dates stay out of the titles that all regions share", async () => {
+  server.setNow(Date.UTC(1901, 0, 1, 12));
+  const { id } = tmdb.addTitle({
+    id: 'film:61',
+    title: 'Reissue',
+    release_date: '1901-01-05',
+    genres: ['War'],
+  });
+  const { results } = await api.callRoute(listCatalogueUpcomingRoute, { query: { genres: 'War' } });
+  expect(results).toMatchObject([{ id }]);
+  expect(
+    await server.db.selectFrom('titles').select('key').where('key', '=', id).execute(),
+  ).toEqual([]);
+});
+
 test.each([
   ['search?query=dune&type=', 'search?query=dune'],
   ['search?query=dune&type=all', 'search?query=dune'],

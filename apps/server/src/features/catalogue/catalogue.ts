@@ -1,5 +1,6 @@
 import type { Genre, TitleDetails, TitleKey, TitleOffers } from '@tracker/core/catalogue';
 import { addDays, type LocalDate } from '@tracker/core/common';
+import { isUpcoming, RELEASE_WINDOW_DAYS } from '@tracker/core/discover';
 import { sortBy, uniq, uniqBy } from 'es-toolkit';
 import pLimit from 'p-limit';
 import type { Platform } from '../../platform/platform.ts';
@@ -13,7 +14,6 @@ import { createReadThroughCache, type CachedValue } from './cache/read-through.t
 import { readReplies, type ReplyKey } from './cache/reply-store.ts';
 import type { CatalogueProvider, ListedTitle, RequestPriority } from './provider.ts';
 
-const UPCOMING_DAY_COUNT = 90;
 /** A cached upcoming list serves members in every time zone for half a day. */
 const UPCOMING_MARGIN_DAYS = 2;
 const REFRESH_CONCURRENCY = 4;
@@ -120,18 +120,18 @@ export function createCatalogue(platform: Platform, provider: CatalogueProvider)
 
     // Cached per genre, so members with different sets of favourite genres share the same calls.
     async listUpcomingTitles({ genres, region, today }, priority) {
-      const lastDate = addDays(today, UPCOMING_DAY_COUNT);
       const startDate = addDays(today, -UPCOMING_MARGIN_DAYS);
-      const endDate = addDays(lastDate, UPCOMING_MARGIN_DAYS);
+      const endDate = addDays(today, RELEASE_WINDOW_DAYS + UPCOMING_MARGIN_DAYS);
       const lists = await Promise.all(
         (genres.length === 0 ? [null] : uniq(genres)).map((genre) =>
-          getList(['upcoming', region, genre], priority, () =>
+          // Not getList: these rows have one region's dates, and all regions share `titles`.
+          getReply(['upcoming', region, genre], priority, () =>
             provider.listUpcomingTitles({ genre, region, startDate, endDate }, priority),
           ),
         ),
       );
-      const titles = uniqBy(lists.flat(), (title) => title.id).filter(
-        ({ release_date }) => release_date && release_date >= today && release_date <= lastDate,
+      const titles = uniqBy(lists.flat(), (title) => title.id).filter(({ release_date }) =>
+        isUpcoming(release_date, today),
       );
       return sortBy(titles, ['release_date']);
     },
