@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { createTitleKey, genreSchema, type Schedule } from '@tracker/core/catalogue';
 import { addDays, getLocalDate, localDateSchema, type LocalDate } from '@tracker/core/common';
+import { createEpisodeKey } from '@tracker/core/library';
 import { z } from 'zod';
 import {
   createDataSetTitle,
@@ -34,6 +35,8 @@ const filmRowSchema = tmdbRowSchema.extend({ date: dateSchema });
 const seriesRowSchema = tmdbRowSchema.extend({
   seasons: z.array(seasonSchema),
   specials: seasonSchema.optional(),
+  /** One list for each regular season. */
+  episode_names: z.array(z.array(z.string())).default([]),
   has_continuous_numbering: z.boolean().default(false),
 });
 const bookRowSchema = rowSchema.extend({
@@ -75,6 +78,17 @@ function expandSchedule(row: z.infer<typeof seriesRowSchema>, today: LocalDate):
   return schedule;
 }
 
+function expandEpisodeNames(namesBySeason: string[][]): Record<string, string> {
+  return Object.fromEntries(
+    namesBySeason.flatMap((names, seasonIndex) =>
+      names.map((name, episodeIndex) => [
+        createEpisodeKey(seasonIndex + 1, episodeIndex + 1),
+        name,
+      ]),
+    ),
+  );
+}
+
 function getTmdbFields(
   type: 'film' | 'series',
   row: z.infer<typeof tmdbRowSchema>,
@@ -112,7 +126,11 @@ export function loadSampleCatalogue(
     }),
   );
   const series = readRows('series.json', seriesRowSchema).map((row) =>
-    createDataSetTitle({ ...getTmdbFields('series', row), schedule: expandSchedule(row, today) }),
+    createDataSetTitle({
+      ...getTmdbFields('series', row),
+      schedule: expandSchedule(row, today),
+      episode_names: expandEpisodeNames(row.episode_names),
+    }),
   );
   const books = readRows('books.json', bookRowSchema).map(expandBook);
   return {
