@@ -18,8 +18,10 @@ import { startOutsideServices } from './outside-services.ts';
 export async function startTestServer(
   overrides: Partial<ServerParts> = {},
   logger = createLogger('error'),
+  prepareDatabase?: (databaseUrl: string) => Promise<void>,
 ) {
   const outside = await startOutsideServices();
+  await prepareDatabase?.(outside.database.url);
   await migrateDatabase(outside.database.url, logger);
   const pool = createPool(outside.database.url, logger);
 
