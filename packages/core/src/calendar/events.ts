@@ -12,6 +12,7 @@ import {
   type TitleRecord,
 } from '../library/index.ts';
 import { getScheduledKind } from '../notifications/index.ts';
+import { applyRegionalDate, type RegionalDates } from './regional-dates.ts';
 
 /** Both ends are included. */
 export interface DateRange {
@@ -61,13 +62,15 @@ function compareEvents(left: CalendarEvent, right: CalendarEvent): number {
 export function listCalendarEvents(
   entries: readonly Pick<LibraryEntry, 'title' | 'status'>[],
   dateRange: DateRange,
+  regionalDates?: RegionalDates,
 ): CalendarEvent[] {
   const events: CalendarEvent[] = [];
   for (const { title, status } of entries) {
     const kind = getScheduledKind(title, status);
     if (kind === 'new_episode') events.push(...listEpisodeEvents(title, dateRange));
-    if (kind === 'release' && isInRange(title.release_date, dateRange)) {
-      events.push({ id: title.id, date: title.release_date, title, episodes: [] });
+    if (kind === 'release') {
+      const date = applyRegionalDate(title, regionalDates).release_date;
+      if (isInRange(date, dateRange)) events.push({ id: title.id, date, title, episodes: [] });
     }
   }
   return events.sort(compareEvents);

@@ -1,5 +1,15 @@
 import { z } from 'zod';
 import { defineRoute, emptyReplySchema, timestampSchema } from '../common/index.ts';
+import { regionalDatesSchema } from './regional-dates.ts';
+
+export const listRegionalDatesRoute = defineRoute({
+  method: 'GET',
+  path: '/me/release-dates',
+  summary:
+    "List the dates in the caller's region of watchlisted films, where they differ from the first release",
+  access: 'member',
+  reply: z.object({ regional_dates: regionalDatesSchema }),
+});
 
 export const getCalendarFeedStatusRoute = defineRoute({
   method: 'GET',

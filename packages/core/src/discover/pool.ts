@@ -1,4 +1,5 @@
 import { uniqBy } from 'es-toolkit';
+import { applyRegionalDate, type RegionalDates } from '../calendar/index.ts';
 import type { TitleSummary } from '../catalogue/index.ts';
 import { getYear, type LocalDate } from '../common/index.ts';
 import type { PickReason, SuggestionReason } from './reasons.ts';
@@ -23,6 +24,15 @@ export function isWatchable({ type, year, release_date }: PoolTitle, today: Loca
   if (type === 'book') return false;
   if (release_date !== null) return release_date <= today;
   return year !== null && year < getYear(today);
+}
+
+/** Removes the films that are out elsewhere, but not yet in the region of `regionalDates`. */
+export function excludeUnreleasedInRegion(
+  pool: readonly Candidate[],
+  regionalDates: RegionalDates,
+  today: LocalDate,
+): Candidate[] {
+  return pool.filter(({ title }) => isWatchable(applyRegionalDate(title, regionalDates), today));
 }
 
 export function createUniformPool(

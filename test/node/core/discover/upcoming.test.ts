@@ -21,6 +21,22 @@ test('a title needs a favourite genre', () => {
   expect(listReleases([createRelease('film:1', 5, ['War'])])).toEqual([]);
 });
 
+test('a watchlisted title needs no favourite genre', () => {
+  const watchlisted = createRelease('film:1', 5, ['War']);
+  expect(listReleases([], [watchlisted])).toEqual([watchlisted]);
+});
+
+test("a watchlisted film has the region's date, even if the regional list lacks it", () => {
+  const titles = listUpcomingReleases({
+    regionalTitles: [],
+    regionalDates: { 'film:1': addDays(TODAY, 20), 'film:2': addDays(TODAY, -1) },
+    watchlist: [createRelease('film:1', -10), createRelease('film:2', 5)],
+    favouriteGenres: ['SF'],
+    today: TODAY,
+  });
+  expect(titles).toEqual([createRelease('film:1', 20)]);
+});
+
 test('books are left out', () => {
   expect(listReleases([], [createRelease('book:OL1W', 5)])).toEqual([]);
 });

@@ -73,6 +73,21 @@ describe('the content', () => {
     expect(await readEvents(url)).toHaveLength(expectedCount);
   });
 
+  test.each(['2026-03-31', '2025-12-01'])(
+    "has the region's date for a film first released on %s",
+    async (firstReleaseDate) => {
+      const film = server.tmdb.addTitle({
+        id: `film:${nextSourceId++}`,
+        title: 'Tide',
+        release_date: firstReleaseDate,
+        regional_releases: [{ region: 'FR', release_date: '2026-04-15' }],
+      });
+      const { url } = await createSubscriber(film);
+      await server.runJob('refresh_title', { title_key: film.id });
+      expect(await readEvents(url)).toMatchObject([{ start: '2026-04-15' }]);
+    },
+  );
+
   test('names a coming episode', async () => {
     const { url } = await createSubscriber(addSeries());
     expect(await readEvents(url)).toMatchObject([

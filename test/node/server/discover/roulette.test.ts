@@ -89,6 +89,19 @@ describe('a solo spin', () => {
     expect(await listPoolKeys({ max_runtime_min: 60 })).toEqual(seriesKeys);
   });
 
+  test("leaves out a film that is not out yet in the member's region", async () => {
+    const releasedKeys = await addWatchlistFilms(member, 3);
+    const { id } = server.tmdb.addTitle({
+      id: `film:${nextFilmId++}`,
+      title: 'Tide',
+      release_date: '2000-01-01',
+      regional_releases: [{ region: 'FR', release_date: '2100-01-01' }],
+    });
+    await addToWatchlist(member, [id]);
+    await server.runJob('refresh_title', { title_key: id });
+    expect(await listPoolKeys()).toEqual(releasedKeys);
+  });
+
   test('excludes only its winner, for 7 days', async () => {
     const titleKeys = await addWatchlistFilms(member, 4);
     const pick = await spinRoulette();

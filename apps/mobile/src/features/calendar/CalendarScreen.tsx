@@ -13,6 +13,7 @@ import {
   ScreenList,
   Text,
 } from '../../ui/index.ts';
+import { useRegionalDates } from '../catalogue/index.ts';
 import { FirstSyncGate } from '../library/index.ts';
 import { SEARCH_ACTION } from '../profile/index.ts';
 import { useLibraryEntries, useToday } from '../sync/index.ts';
@@ -23,12 +24,16 @@ import { FeedSheet } from './FeedSheet.tsx';
 export function CalendarScreen(): ReactElement {
   const today = useToday();
   const entries = useDeferredValue(useLibraryEntries());
+  const regionalDates = useRegionalDates();
   const [pageIndex, setPageIndex] = useState(0);
   const [chosenDate, setChosenDate] = useState<LocalDate | null>(null);
   const [isFeedSheetOpen, setIsFeedSheetOpen] = useState(false);
 
   const { weeks, dateRange } = useMemo(() => getCalendarPage(today, pageIndex), [today, pageIndex]);
-  const events = useMemo(() => listCalendarEvents(entries, dateRange), [entries, dateRange]);
+  const events = useMemo(
+    () => listCalendarEvents(entries, dateRange, regionalDates),
+    [entries, dateRange, regionalDates],
+  );
   const eventsByDate = useMemo(() => groupBy(events, ({ date }) => date), [events]);
   const dayEvents = chosenDate === null ? undefined : eventsByDate[chosenDate];
   const shownEvents = dayEvents ?? events;

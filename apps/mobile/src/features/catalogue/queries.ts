@@ -4,6 +4,7 @@ import {
   type FetchQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { listRegionalDatesRoute, type RegionalDates } from '@tracker/core/calendar';
 import {
   getOffersRoute,
   getSeasonRoute,
@@ -112,6 +113,17 @@ export function useStreamingServices(region: string): UseQueryResult<StreamingSe
       return (await api.callRoute(listStreamingServicesRoute, { query: { region } })).services;
     }),
   );
+}
+
+/** The dates of watchlisted films in the member's region. Undefined while they are unknown. */
+export function useRegionalDates(): RegionalDates | undefined {
+  const api = useApi();
+  const { id, region } = useProfile();
+  const query = createPersistedQuery(id, ['regional-dates', region], async () => {
+    return (await api.callRoute(listRegionalDatesRoute, {})).regional_dates;
+  });
+  // The reply depends on the watchlist, so each screen that opens fetches it again.
+  return useQuery({ ...query, staleTime: 0 }).data;
 }
 
 /** Results that lack a type are fetched again the next time they are shown. */

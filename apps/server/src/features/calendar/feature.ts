@@ -2,6 +2,7 @@ import {
   createCalendarFeedRoute,
   getCalendarFeedRoute,
   getCalendarFeedStatusRoute,
+  listRegionalDatesRoute,
   revokeCalendarFeedRoute,
 } from '@tracker/core/calendar';
 import { buildRoutePath, HOUR_MS } from '@tracker/core/common';
@@ -16,6 +17,7 @@ import {
   requireFeedOwner,
 } from './feed-tokens.ts';
 import { formatICalendar } from './icalendar.ts';
+import { fetchMissingRegionalDates, readRegionalDates } from './regional-dates.ts';
 
 const FEED_RATE_LIMIT: RateLimit = {
   name: 'calendar_feed',
@@ -32,6 +34,10 @@ export function createCalendarFeature(
   const { db, getNow } = platform;
   return {
     registerRoutes(router) {
+      router.addRoute(listRegionalDatesRoute, async ({ member }) => {
+        await fetchMissingRegionalDates(platform, catalogue, member.id);
+        return { regional_dates: await readRegionalDates(db, member.id) };
+      });
       router.addRoute(getCalendarFeedStatusRoute, async ({ member }) => ({
         created_at: await readFeedCreationTime(db, member.id),
       }));

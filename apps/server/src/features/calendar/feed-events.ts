@@ -7,13 +7,14 @@ import {
 import type { EpisodeDetails, TitleKey } from '@tracker/core/catalogue';
 import { addDays, getLocalDate } from '@tracker/core/common';
 import { memoize, uniq, withTimeout } from 'es-toolkit';
-import type { NotNull } from 'kysely';
+import { sql, type NotNull } from 'kysely';
 import type { Database } from '../../platform/database/connection.ts';
 import { readRowsAsJson } from '../../platform/database/json-rows.ts';
 import type { Platform } from '../../platform/platform.ts';
 import { TRACKED_TITLE_COLUMNS, type Catalogue } from '../catalogue/index.ts';
 import { readLibrary } from '../library/index.ts';
 import type { FeedOwner } from './feed-tokens.ts';
+import { readRegionalDates } from './regional-dates.ts';
 
 const PAST_DAY_COUNT = 14;
 const FUTURE_DAY_COUNT = 365;
@@ -30,6 +31,7 @@ async function readCalendarEvents(
   userId: string,
   dateRange: DateRange,
 ): Promise<CalendarEvent[]> {
+  const regionalDates = await readRegionalDates(db, userId);
   const query = db
     .selectFrom('entries')
     .innerJoin('titles', 'titles.key', 'entries.title_key')
@@ -37,12 +39,14 @@ async function readCalendarEvents(
     .where('entries.user_id', '=', userId)
     .where('entries.status', 'is not', null)
     .where((where) =>
-      where('titles.type', '=', 'series').or('titles.release_date', '>=', dateRange.start),
+      where('titles.type', '=', 'series')
+        .or('titles.release_date', '>=', dateRange.start)
+        .or(sql<boolean>`titles.key = any(${Object.keys(regionalDates)})`),
     )
     .$narrowType<{ status: NotNull }>();
   const rows = await readRowsAsJson(db, query);
   const entries = rows.map(({ status, ...title }) => ({ status, title }));
-  return listCalendarEvents(entries, dateRange);
+  return listCalendarEvents(entries, dateRange, regionalDates);
 }
 
 /** Null when the catalogue fails or is slow, since the feed is useful without names. */

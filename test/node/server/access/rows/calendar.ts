@@ -3,6 +3,7 @@ import {
   createCalendarFeedRoute,
   getCalendarFeedRoute,
   getCalendarFeedStatusRoute,
+  listRegionalDatesRoute,
   revokeCalendarFeedRoute,
 } from '@tracker/core/calendar';
 import { ANY_MEMBER, defineAccessRow, OWNER_ONLY } from '../access-row.ts';
@@ -16,6 +17,7 @@ async function createOwnerFeed(scenario: Scenario) {
 }
 
 export const rows = [
+  defineAccessRow({ route: listRegionalDatesRoute, statuses: ANY_MEMBER }),
   defineAccessRow({
     route: getCalendarFeedStatusRoute,
     statuses: ANY_MEMBER,

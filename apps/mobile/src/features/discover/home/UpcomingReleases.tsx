@@ -14,6 +14,7 @@ import {
   TITLE_TYPE_DISPLAY,
 } from '../../../ui/index.ts';
 import { useProfile } from '../../account/index.ts';
+import { useRegionalDates } from '../../catalogue/index.ts';
 import { TitleCard } from '../../library/index.ts';
 import { useLibraryEntries, useToday } from '../../sync/index.ts';
 import { useRegionalReleases } from './queries.ts';
@@ -32,6 +33,7 @@ function UpcomingShelf(): ReactElement {
   const query = useRegionalReleases();
   const { favourite_genres: favouriteGenres } = useProfile();
   const entries = useLibraryEntries();
+  const regionalDates = useRegionalDates();
   const today = useToday();
   const titles = useMemo(() => {
     const watchlist = entries
@@ -40,11 +42,21 @@ function UpcomingShelf(): ReactElement {
     return listUpcomingReleases({
       regionalTitles: query.data ?? [],
       watchlist,
+      regionalDates,
       favouriteGenres,
       today,
     });
-  }, [query.data, entries, favouriteGenres, today]);
+  }, [query.data, entries, regionalDates, favouriteGenres, today]);
 
+  if (titles.length === 0 && favouriteGenres.length === 0) {
+    return (
+      <Notice
+        icon="calendar-days"
+        message="See what is coming in the genres you love"
+        action={{ label: 'Choose genres', onPress: () => router.push('/profile/edit') }}
+      />
+    );
+  }
   if (titles.length === 0 && !query.data) return <ShelfPlaceholder query={query} />;
   if (titles.length === 0) {
     const message = `Nothing in your genres in the next ${RELEASE_WINDOW_DAYS} days`;
@@ -63,18 +75,9 @@ function UpcomingShelf(): ReactElement {
 }
 
 export function UpcomingReleases(): ReactElement {
-  const hasFavouriteGenres = useProfile().favourite_genres.length > 0;
   return (
     <Section title="Upcoming releases">
-      {hasFavouriteGenres ? (
-        <UpcomingShelf />
-      ) : (
-        <Notice
-          icon="calendar-days"
-          message="See what is coming in the genres you love"
-          action={{ label: 'Choose genres', onPress: () => router.push('/profile/edit') }}
-        />
-      )}
+      <UpcomingShelf />
     </Section>
   );
 }

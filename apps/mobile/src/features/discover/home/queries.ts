@@ -52,6 +52,7 @@ export function useRegionalReleases(): UseQueryResult<TitleSummary[]> {
     queryKey: [...UPCOMING_KEY, query],
     queryFn: async () => (await api.callRoute(listCatalogueUpcomingRoute, { query })).results,
     staleTime: HOUR_MS,
+    enabled: genres.length > 0,
   });
 }
 

@@ -2,6 +2,7 @@ import type { TitleKey, TitleSummary } from '@tracker/core/catalogue';
 import { getLocalDate } from '@tracker/core/common';
 import {
   drawCandidate,
+  excludeUnreleasedInRegion,
   filterPool,
   findShortageCauses,
   liftConstraint,
@@ -20,6 +21,7 @@ import type { Database } from '../../../platform/database/connection.ts';
 import type { Member } from '../../../platform/http/router.ts';
 import type { JobHandler } from '../../../platform/jobs.ts';
 import type { Platform } from '../../../platform/platform.ts';
+import { readRegionalDates } from '../../calendar/index.ts';
 import { readTitleSummaries, type Catalogue } from '../../catalogue/index.ts';
 import { readAvailableKeys } from './availability.ts';
 import { readPool } from './pool.ts';
@@ -45,10 +47,12 @@ async function readCandidates(
 ): Promise<Shortage | { outcome: 'ready'; candidates: Candidate[] }> {
   const { db, getNow } = platform;
   const today = getLocalDate(getNow(), member.timeZone);
-  const [pool, recentSpinKeys] = await Promise.all([
+  const [worldwidePool, recentSpinKeys, regionalDates] = await Promise.all([
     readPool({ db, catalogue, hostId: member.id, today }, request),
     readRecentSpinKeys(platform, member.id),
+    readRegionalDates(db, member.id),
   ]);
+  const pool = excludeUnreleasedInRegion(worldwidePool, regionalDates, today);
   const context: FilterContext = { recentSpinKeys, availableKeys: new Set() };
   if (request.is_available_only) {
     // Titles that pass the other filters come first, since their offers decide this spin.

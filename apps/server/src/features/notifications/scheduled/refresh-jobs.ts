@@ -1,16 +1,13 @@
 import { getTitleType, type Schedule, type TitleKey } from '@tracker/core/catalogue';
-import { addDays, getLocalDate } from '@tracker/core/common';
 import { isSeriesRefreshDue } from '@tracker/core/notifications';
 import { createJobHandler, type JobHandler } from '../../../platform/jobs.ts';
 import type { Platform } from '../../../platform/platform.ts';
 import type { Catalogue } from '../../catalogue/index.ts';
 import { IS_TITLE_FOLLOWED } from './followers.ts';
-import { refreshReleaseDates } from './release-dates.ts';
+import { isRecentFilm, refreshReleaseDates } from './release-dates.ts';
 import { enqueueTitleJobs, refreshTitleJob } from './title-jobs.ts';
 
 const SERIES_PAGE_SIZE = 200;
-/** How long after its first release a film can still be awaiting its release in some region. */
-const REGIONAL_RELEASE_LAG_DAYS = 365;
 
 interface SeriesRow {
   key: TitleKey;
@@ -42,12 +39,10 @@ async function enqueueSeriesRefreshes(platform: Platform): Promise<void> {
 }
 
 async function enqueueFilmRefreshes({ db, getNow }: Platform): Promise<void> {
-  const oldestDate = addDays(getLocalDate(getNow(), 'UTC'), -REGIONAL_RELEASE_LAG_DAYS);
   const films = await db
     .selectFrom('titles')
     .select('key')
-    .where('type', '=', 'film')
-    .where((where) => where('release_date', 'is', null).or('release_date', '>=', oldestDate))
+    .where(isRecentFilm(getNow()))
     .where(IS_TITLE_FOLLOWED)
     .execute();
   await enqueueTitleJobs(db, refreshTitleJob, films);
