@@ -7,7 +7,7 @@ export const MAX_SYNC_BODY_BYTES = 5_000_000;
 
 /** Removed titles count, since their records are kept. */
 export const MAX_RECORDS_PER_MEMBER = 100_000;
-const MAX_MARKS_PER_RECORD = 20_000;
+export const MAX_MARKS_PER_RECORD = 20_000;
 export const MAX_VIEWINGS_PER_RECORD = 1_000;
 export const MAX_NOTE_LENGTH_PER_RECORD = 400_000;
 export const MAX_LISTS_PER_MEMBER = 500;

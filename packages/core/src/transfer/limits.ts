@@ -1,3 +1,9 @@
+import {
+  MAX_LISTS_PER_MEMBER,
+  MAX_MARKS_PER_RECORD,
+  MAX_VIEWINGS_PER_RECORD,
+} from '../sync/index.ts';
+
 export const MEGABYTE = 1_000_000;
 
 export const IMPORT_LIMITS = {
@@ -8,9 +14,9 @@ export const IMPORT_LIMITS = {
   fileCount: 5_000,
   rowCount: 500_000,
   itemCount: 50_000,
-  listCount: 1_000,
-  episodesPerTitle: 20_000,
-  viewingsPerTitle: 2_000,
+  listCount: MAX_LISTS_PER_MEMBER,
+  episodesPerTitle: MAX_MARKS_PER_RECORD,
+  viewingsPerTitle: MAX_VIEWINGS_PER_RECORD,
 } as const;
 
 export const UPLOAD_LIMITS = {

@@ -71,7 +71,8 @@ describe('outcomes', () => {
   });
 
   test('a title that the library refuses is skipped with a reason', async () => {
-    const viewings = range(MAX_VIEWINGS_PER_RECORD + 1).map((index) => ({
+    await runImport(server, member, { items: [DUNE] });
+    const viewings = range(MAX_VIEWINGS_PER_RECORD).map((index) => ({
       viewed_on: addDays('2010-01-01', index),
       rating: null,
       note: null,
