@@ -23,7 +23,7 @@ import { updateReading } from '@tracker/core/reading';
 import { setReadingGoal } from '@tracker/core/statistics';
 import { undoImportRoute } from '@tracker/core/transfer';
 import { SAMPLE_KEYS } from '../../dev/sample-catalogue/index.ts';
-import { DOUBTFUL_DUNE, DUNE, SERIES } from '../node/server/transfer/items.ts';
+import { AMBIGUOUS_DUNE, DUNE, SERIES } from '../node/server/transfer/items.ts';
 import { addToWatchlist, createList, rateTitles } from '../support/discover.ts';
 import {
   blockMember,
@@ -46,7 +46,7 @@ const { accentedFilm: listedFilm, filmWithoutOffers: suggestedFilm } = SAMPLE_KE
 async function seedLibrary(server: TestServer, member: TestMember) {
   const { id } = await runImport(server, member, { items: [DUNE] });
   await member.api.callRoute(undoImportRoute, { params: { id } });
-  await runImport(server, member, { items: [SERIES, DOUBTFUL_DUNE] });
+  await runImport(server, member, { items: [SERIES, AMBIGUOUS_DUNE] });
   await cacheTitles(member, [duneFilm, duneBook, itBook, itFilm, twoSeasonSeries]);
   const firstViewing = { viewed_on: '2021-10-22', rating: 7.5, note: "Row 'F',\nwith popcorn 🍿" };
   await editTitles(member, [

@@ -22,7 +22,7 @@ import { editTitle, pullLibrary, pushPatches } from '../../../support/library.ts
 import type { TestMember } from '../../../support/members.ts';
 import { LIST_IDS } from '../../../support/record-arbitraries.ts';
 import { startTestServer } from '../../../support/test-server.ts';
-import { createFilmItem, DOUBTFUL_DUNE, DUNE, SERIES } from './items.ts';
+import { AMBIGUOUS_DUNE, createFilmItem, DUNE, SERIES } from './items.ts';
 
 const server = await startTestServer();
 afterAll(() => server.stop());
@@ -51,7 +51,7 @@ describe('outcomes', () => {
       items: [
         { ...DUNE, row_count: 4 },
         { ...DUNE, row_count: 3 },
-        { ...DOUBTFUL_DUNE, row_count: 2 },
+        { ...AMBIGUOUS_DUNE, row_count: 2 },
       ],
       skipped_rows: [{ file: 'diary.csv', line: 7, reason: 'No title' }],
     });
@@ -99,7 +99,7 @@ describe('outcomes', () => {
 
 describe('review', () => {
   async function openReview() {
-    const { id } = await runImport(server, member, { items: [DOUBTFUL_DUNE] });
+    const { id } = await runImport(server, member, { items: [AMBIGUOUS_DUNE] });
     const [item] = (await fetchReviewQueue(member, id)).items;
     async function sendDecision(body: ReviewDecision) {
       await member.api.callRoute(reviewImportItemRoute, { params: { id, item_id: item.id }, body });
@@ -109,7 +109,7 @@ describe('review', () => {
     return { item, sendDecision };
   }
 
-  test('a doubtful row offers candidates and adds nothing', async () => {
+  test('an ambiguous row offers candidates and adds nothing', async () => {
     const { item } = await openReview();
     expect(item.candidates.slice(0, 2).map(({ id }) => id)).toEqual([
       SAMPLE_KEYS.duneFilm,

@@ -10,7 +10,7 @@ export const DUNE = createFilmItem('Dune', 2021, {
 });
 
 /** The sample catalogue has two films of this name. */
-export const DOUBTFUL_DUNE = createFilmItem('Dune', null, { rating: 6 });
+export const AMBIGUOUS_DUNE = createFilmItem('Dune', null, { rating: 6 });
 
 export const SERIES = createImportItem({
   type: 'series',
