@@ -16,7 +16,6 @@ import { startTestServer } from '../../../support/test-server.ts';
 
 const AIR_DATE = '2020-06-15';
 const FIRST_SEASON = createSeason(1, '2019-01-01', 2);
-
 const server = await startTestServer();
 const { tmdb, expoPush } = server;
 let titleCount = 0;
