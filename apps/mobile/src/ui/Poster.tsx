@@ -2,9 +2,13 @@ import type { TitleSummary } from '@tracker/core/catalogue';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { getCoverFontSize, getCoverGradient, getCoverMotifStyle } from './cover.ts';
+import {
+  getCoverFontSize,
+  getCoverGradient,
+  getCoverInitials,
+  getCoverMotifStyle,
+} from './cover.ts';
 import { CoverImage } from './CoverImage.tsx';
-import { getInitials } from './format.ts';
 import { ICONS } from './icon-set.ts';
 import { TITLE_TYPE_DISPLAY } from './title-types.ts';
 import { COVER_INK, radii, sizes } from './tokens.ts';
@@ -40,7 +44,7 @@ export function Poster({ title, width = sizes.posterCard, children }: PosterProp
             numberOfLines={5}
             style={[styles.name, { fontSize, lineHeight: fontSize * 1.15 }]}
           >
-            {isThumbnail ? getInitials(title.title) : title.title}
+            {isThumbnail ? getCoverInitials(title.title) : title.title}
           </Text>
         </LinearGradient>
         <CoverImage url={title.poster_url} />

@@ -5,7 +5,7 @@ import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-to
 import { Button } from './Button.tsx';
 import { Icon } from './Icon.tsx';
 import { Text } from './Text.tsx';
-import { createStylesHook } from './theme.ts';
+import { createStylesHook, ThemeContext, useInverseTheme } from './theme.ts';
 import { presentActiveToast, TOAST_TYPE, type ToastContent } from './toast.ts';
 import { radii, sizes, spacing } from './tokens.ts';
 
@@ -53,19 +53,22 @@ function useAndroidKeyboardHeight(): number {
 /** The root has one host and each modal has its own, since a modal covers the root's. */
 export function ToastHost({ position }: { position: 'top' | 'bottom' }): ReactElement {
   const insets = useSafeAreaInsets();
+  const inverseTheme = useInverseTheme();
   // An edge-to-edge window does not shrink for the keyboard.
   const coveredHeight = Math.max(sizes.tabBar, useAndroidKeyboardHeight());
   // A toast raised just before its modal closes moves to the host below.
   useEffect(() => presentActiveToast, []);
   return (
-    <Toast
-      config={TOAST_CONFIG}
-      // The default type keeps an empty button off screen, which screen readers stop at.
-      type={TOAST_TYPE}
-      position={position}
-      topOffset={insets.top + spacing.lg}
-      bottomOffset={insets.bottom + coveredHeight + spacing.xl}
-    />
+    <ThemeContext value={inverseTheme}>
+      <Toast
+        config={TOAST_CONFIG}
+        // The default type keeps an empty button off screen, which screen readers stop at.
+        type={TOAST_TYPE}
+        position={position}
+        topOffset={insets.top + spacing.lg}
+        bottomOffset={insets.bottom + coveredHeight + spacing.xl}
+      />
+    </ThemeContext>
   );
 }
 
@@ -79,9 +82,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingLeft: spacing.lg,
     paddingRight: spacing.xs,
     borderRadius: radii.xl,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    backgroundColor: colors.surfaceRaised,
+    backgroundColor: colors.surface,
     boxShadow: '0 6px 20px rgba(0, 0, 0, 0.28)',
   },
   message: { flex: 1, padding: spacing.md },

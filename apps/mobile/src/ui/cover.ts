@@ -1,4 +1,5 @@
 import type { ViewStyle } from 'react-native';
+import { getInitials } from './format.ts';
 import { COVER_GRADIENTS } from './tokens.ts';
 
 function hashKey(key: string): number {
@@ -31,6 +32,11 @@ export function getCoverMotifStyle(key: string, coverWidth: number): ViewStyle {
     left: motif.left * coverWidth,
     borderWidth: Math.ceil(motif.thickness * coverWidth),
   };
+}
+
+/** Skips articles and linking words, which would give many thumbnails the same letters. */
+export function getCoverInitials(title: string): string {
+  return getInitials(title.replace(/^(?:the|an?) /i, '').replace(/ (?:of|and|the)(?= )/gi, ''));
 }
 
 const AVERAGE_GLYPH_WIDTH_EM = 0.66;

@@ -21,6 +21,11 @@ export function useTheme(): Theme {
   return use(ThemeContext);
 }
 
+/** The light theme under the dark one, and the reverse. */
+export function useInverseTheme(): Theme {
+  return useTheme().scheme === 'dark' ? lightTheme : darkTheme;
+}
+
 /** Returns a hook that gives the current theme's styles. Each theme's are built once. */
 export function createStylesHook<Styles extends StyleSheet.NamedStyles<Styles>>(
   createStyles: (theme: Theme) => Styles,

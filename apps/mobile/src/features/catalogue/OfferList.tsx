@@ -23,7 +23,7 @@ export function OfferList({ group, memberServiceIds }: OfferListProps): ReactEle
   const offers = isExpanded ? group.offers : group.offers.slice(0, initialCount);
   const hiddenCount = group.offers.length - offers.length;
   return (
-    <Column role="group" aria-label={label} gap="sm">
+    <Column role="group" aria-label={label} gap="sm" style={styles.group}>
       <Text role="heading" aria-level={3} variant="label" color="textMuted">
         {label}
       </Text>
@@ -54,6 +54,7 @@ export function OfferList({ group, memberServiceIds }: OfferListProps): ReactEle
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
+  group: { maxWidth: '100%' },
   offer: {
     maxWidth: '100%',
     padding: spacing.xs,

@@ -42,9 +42,11 @@ function Offers({ titleKey }: { titleKey: TitleKey }): ReactElement {
   }
   return (
     <>
-      {groupOffers(providers, serviceIds).map((group) => (
-        <OfferList key={group.kind} group={group} memberServiceIds={serviceIds} />
-      ))}
+      <Row gap="lg" align="flex-start" isWrapping>
+        {groupOffers(providers, serviceIds).map((group) => (
+          <OfferList key={group.kind} group={group} memberServiceIds={serviceIds} />
+        ))}
+      </Row>
       <Row isWrapping justify="space-between">
         {/* TMDB's terms require this credit wherever offers are shown. */}
         <Text variant="caption" color="textMuted">

@@ -1,7 +1,8 @@
 import { describeActivity, type FeedCard } from '@tracker/core/friends';
 import { upperFirst } from 'es-toolkit';
 import type { ReactElement } from 'react';
-import { Avatar, Column, Row, Text, Touchable } from '../../ui/index.ts';
+import { StyleSheet } from 'react-native';
+import { Avatar, Card, Row, spacing, Text, Touchable } from '../../ui/index.ts';
 import { ActivityRow } from '../profile/index.ts';
 import { openMemberProfile } from './navigation.ts';
 import { ReviewText } from './ReviewText.tsx';
@@ -23,7 +24,7 @@ export function ActivityCard({ card, isFriendShown }: ActivityCardProps): ReactE
     upperFirst(phrase)
   );
   return (
-    <Column gap="sm">
+    <Card style={styles.card}>
       <Row gap="sm">
         <ActivityRow
           title={title}
@@ -42,6 +43,15 @@ export function ActivityCard({ card, isFriendShown }: ActivityCardProps): ReactE
         )}
       </Row>
       {review && <ReviewText review={review} author={friend} titleKey={title.id} />}
-    </Column>
+    </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: {
+    flexGrow: 1,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.md,
+  },
+});

@@ -55,11 +55,12 @@ export function FriendList(): ReactElement {
             <Button
               label="Find people"
               icon="user-plus"
-              variant="secondary"
+              variant={data.friends.length === 0 ? 'primary' : 'secondary'}
               size="small"
               onPress={openPeopleSearch}
+              style={styles.action}
             />
-            <InviteButton />
+            <InviteButton style={styles.action} />
           </Row>
           <RequestSection
             title="Requests"
@@ -94,6 +95,7 @@ export function FriendList(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  action: { flexGrow: 1, minWidth: 136 },
   header: { paddingBottom: spacing.sm },
   footer: { paddingTop: spacing.xl },
 });

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
+import type { ViewStyle } from 'react-native';
 import { useServices } from '../../platform/services.ts';
 import { Button, showErrorToast, showToast } from '../../ui/index.ts';
 import { useFriendList } from './queries.ts';
 
-export function InviteButton(): ReactElement | null {
+export function InviteButton({ style }: { style: ViewStyle }): ReactElement | null {
   const { shareLink } = useServices();
   const inviteUrl = useFriendList().data?.invite_url;
 
@@ -21,6 +22,7 @@ export function InviteButton(): ReactElement | null {
       variant="secondary"
       size="small"
       onPress={() => void shareInvite(inviteUrl).catch(showErrorToast)}
+      style={style}
     />
   );
 }

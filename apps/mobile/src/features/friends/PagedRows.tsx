@@ -1,6 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button, Column, ErrorState, ListSkeleton, Row, useScreenLayout } from '../../ui/index.ts';
+import {
+  Button,
+  Column,
+  ErrorState,
+  ListSkeleton,
+  Row,
+  spacing,
+  useScreenLayout,
+} from '../../ui/index.ts';
 import type { PagedQuery } from './queries.ts';
 
 const INITIAL_ROW_COUNT = 4;
@@ -38,11 +46,12 @@ export function PagedRows<Item>({
     setRowCount(nextRowCount);
     if (hasNextPage && nextRowCount > items.length) void query.fetchNextPage();
   };
-  const width = contentWidth < MIN_TWO_COLUMN_WIDTH ? '100%' : '48%';
+  const width =
+    contentWidth < MIN_TWO_COLUMN_WIDTH ? '100%' : Math.floor((contentWidth - spacing.md) / 2);
 
   return (
-    <Column gap="lg">
-      <Row gap="lg" align="flex-start" justify="space-between" isWrapping>
+    <Column gap="md">
+      <Row gap="md" align="stretch" isWrapping>
         {items.slice(0, rowCount).map((item) => (
           <View key={getKey(item)} style={{ width }}>
             {renderItem(item)}

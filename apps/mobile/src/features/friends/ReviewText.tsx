@@ -91,7 +91,11 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderColor: colors.outline,
   },
   coverLabel: { flexShrink: 1 },
-  review: { paddingLeft: spacing.md, borderRadius: radii.md, backgroundColor: colors.surface },
+  review: {
+    paddingLeft: spacing.md,
+    borderRadius: radii.md,
+    backgroundColor: colors.surfaceRaised,
+  },
   text: { alignSelf: 'center', paddingVertical: spacing.sm },
   readMore: { alignSelf: 'flex-start', paddingHorizontal: 0, marginBottom: -spacing.sm },
   report: {

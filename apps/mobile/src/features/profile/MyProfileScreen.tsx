@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { Button, Card, IconButton, Row, Screen } from '../../ui/index.ts';
+import { Card, IconButton, Row, Screen } from '../../ui/index.ts';
 import { SignOutRow, useProfile } from '../account/index.ts';
 import { FirstSyncGate } from '../library/index.ts';
 import { useUnsentEditCount } from '../sync/index.ts';
@@ -19,25 +19,23 @@ export function MyProfileScreen({ linkRows }: MyProfileScreenProps): ReactElemen
     <Screen
       title="My profile"
       actions={
-        <IconButton
-          label="Settings"
-          icon="settings"
-          variant="secondary"
-          onPress={() => router.push('/settings')}
-        />
-      }
-    >
-      <ProfileHeader member={profile}>
-        <Row>
-          <Button
+        <Row gap="sm">
+          <IconButton
             label="Edit profile"
             icon="pencil"
             variant="secondary"
-            size="small"
             onPress={() => router.push('/profile/edit')}
           />
+          <IconButton
+            label="Settings"
+            icon="settings"
+            variant="secondary"
+            onPress={() => router.push('/settings')}
+          />
         </Row>
-      </ProfileHeader>
+      }
+    >
+      <ProfileHeader member={profile} />
       <FirstSyncGate>
         <LibrarySummary links={linkRows && <Card variant="rows">{linkRows}</Card>} />
       </FirstSyncGate>

@@ -1,18 +1,16 @@
 import type { Profile } from '@tracker/core/account';
 import { getGenreLabel } from '@tracker/core/catalogue';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { Avatar, Column, joinDetails, Row, Text } from '../../ui/index.ts';
 
 interface ProfileHeaderProps {
   member: Pick<Profile, 'display_name' | 'handle' | 'avatar_url' | 'favourite_genres'>;
-  /** Buttons, shown below the name and genres. */
-  children?: ReactNode;
 }
 
 const AVATAR_SIZE = 84;
 const MAX_LARGE_NAME_LENGTH = 12;
 
-export function ProfileHeader({ member, children }: ProfileHeaderProps): ReactElement {
+export function ProfileHeader({ member }: ProfileHeaderProps): ReactElement {
   const { display_name: name, favourite_genres: genres } = member;
   return (
     <Column gap="md">
@@ -34,7 +32,6 @@ export function ProfileHeader({ member, children }: ProfileHeaderProps): ReactEl
           {joinDetails(genres.map(getGenreLabel))}
         </Text>
       )}
-      {children}
     </Column>
   );
 }

@@ -17,9 +17,9 @@ export default function SettingsRoute(): ReactElement {
           <NotificationSettingsRow />
           <NoSpoilersRow />
           <BlockedMembersRow />
-          <TransferSettingsRows />
         </>
       }
+      dataRows={<TransferSettingsRows />}
       watchingRows={<ServersSettingsRow />}
     />
   );

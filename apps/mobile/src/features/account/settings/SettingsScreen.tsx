@@ -12,12 +12,15 @@ interface SettingsScreenProps extends UnsentEditsProps {
   watchingRows?: ReactNode;
   /** Rows of other features for the "General" section. */
   generalRows?: ReactNode;
+  /** Rows of other features for the "Your data" section. */
+  dataRows: ReactNode;
 }
 
 export function SettingsScreen({
   unsentEditCount,
   watchingRows,
   generalRows,
+  dataRows,
 }: SettingsScreenProps): ReactElement {
   const profile = useProfile();
   const update = useUpdateProfile();
@@ -46,6 +49,9 @@ export function SettingsScreen({
           {generalRows}
           <ListRow icon="info" title="Credits" onPress={() => router.push('/settings/credits')} />
         </Card>
+      </Section>
+      <Section title="Your data">
+        <Card variant="rows">{dataRows}</Card>
       </Section>
       <AccountSection unsentEditCount={unsentEditCount} />
     </Screen>

@@ -1,7 +1,6 @@
 import type { TitleSummary } from '@tracker/core/catalogue';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Row, sizes, Text, Touchable } from '../../../ui/index.ts';
+import { PosterButton } from '../../../ui/index.ts';
 import { AddToWatchlistButton, TitleCard } from '../../library/index.ts';
 
 export interface ShelfItem {
@@ -9,7 +8,6 @@ export interface ShelfItem {
   caption: string;
 }
 
-/** Fits the two actions on one line. */
 const CARD_WIDTH = 136;
 
 export function SuggestionCard({
@@ -18,23 +16,10 @@ export function SuggestionCard({
   onDismiss,
 }: ShelfItem & { onDismiss: () => void }): ReactElement {
   const actions = (
-    <Row>
-      <Touchable
-        role="button"
-        aria-label={`Not interested in ${title.title}`}
-        onPress={onDismiss}
-        style={styles.dismissButton}
-      >
-        <Text variant="caption" color="textMuted">
-          Not interested
-        </Text>
-      </Touchable>
-      <AddToWatchlistButton title={title} />
-    </Row>
+    <>
+      <AddToWatchlistButton title={title} isOnPoster />
+      <PosterButton label={`Not interested in ${title.title}`} icon="x" onPress={onDismiss} />
+    </>
   );
-  return <TitleCard title={title} width={CARD_WIDTH} caption={caption} action={actions} />;
+  return <TitleCard title={title} width={CARD_WIDTH} caption={caption} actions={actions} />;
 }
-
-const styles = StyleSheet.create({
-  dismissButton: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
-});

@@ -1,14 +1,15 @@
 import { TITLE_TYPES, type TitleType } from '@tracker/core/catalogue';
 import { getStatusLabel, STATUSES, type LibrarySort, type Status } from '@tracker/core/library';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   Chip,
   Column,
   formatCount,
+  HorizontalScroller,
   OptionSheet,
-  Row,
   SegmentedControl,
+  spacing,
   Text,
   TITLE_TYPE_DISPLAY,
   type IconName,
@@ -30,22 +31,30 @@ const SORT_OPTIONS: Option<LibrarySort>[] = [
 
 interface OptionChipProps<Value> {
   title: string;
-  icon: IconName;
+  icon?: IconName;
+  isHighlighted?: boolean;
   options: Option<Value>[];
   value: Value;
   onChange: (value: Value) => void;
 }
 
-function OptionChip<Value>({ icon, ...sheetProps }: OptionChipProps<Value>): ReactElement {
+function OptionChip<Value>({
+  icon,
+  isHighlighted,
+  ...sheetProps
+}: OptionChipProps<Value>): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const { title, options, value } = sheetProps;
   const label = options.find((option) => option.value === value)?.label ?? title;
   return (
     <View>
       <Chip
+        role="button"
         label={label}
         accessibilityLabel={`${title}: ${label}`}
         icon={icon}
+        trailingIcon={icon ? undefined : 'chevron-down'}
+        isSelected={isHighlighted}
         onPress={() => setIsOpen(true)}
       />
       <OptionSheet {...sheetProps} isOpen={isOpen} onClose={() => setIsOpen(false)} />
@@ -70,31 +79,31 @@ export function LibraryFilters({ matchCount }: { matchCount: number }): ReactEle
         value={view.type}
         onChange={(type) => updateLibraryView({ type })}
       />
-      <Row justify="space-between" isWrapping>
-        <Row gap="sm" isWrapping style={{ maxWidth: '100%' }}>
-          <OptionChip
-            title="Status"
-            icon="sliders-horizontal"
-            options={statusOptions}
-            value={view.status}
-            onChange={(status) => updateLibraryView({ status })}
-          />
-          <OptionChip
-            title="Sort by"
-            icon="arrow-up-down"
-            options={SORT_OPTIONS}
-            value={view.sort}
-            onChange={(sort) => updateLibraryView({ sort })}
-          />
-        </Row>
+      <HorizontalScroller gap="sm">
+        <OptionChip
+          title="Status"
+          isHighlighted={view.status !== null}
+          options={statusOptions}
+          value={view.status}
+          onChange={(status) => updateLibraryView({ status })}
+        />
+        <OptionChip
+          title="Sort by"
+          icon="arrow-up-down"
+          options={SORT_OPTIONS}
+          value={view.sort}
+          onChange={(sort) => updateLibraryView({ sort })}
+        />
         <OnMyServersChip
           isSelected={view.isOnMyServersOnly}
           onChange={(isOnMyServersOnly) => updateLibraryView({ isOnMyServersOnly })}
         />
-        <Text aria-live="polite" variant="caption" color="textMuted">
+        <Text aria-live="polite" variant="caption" color="textMuted" style={styles.count}>
           {formatCount(matchCount, 'title')}
         </Text>
-      </Row>
+      </HorizontalScroller>
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ count: { alignSelf: 'center', marginLeft: spacing.xs } });

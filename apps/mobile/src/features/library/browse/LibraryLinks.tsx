@@ -11,13 +11,13 @@ export interface LibraryLink {
 
 export function LibraryLinks({ links }: { links: LibraryLink[] }): ReactElement {
   return (
-    <Row gap="sm" isWrapping>
+    <Row isWrapping style={styles.links}>
       {links.map(({ label, icon, href }) => (
         <Button
           key={label}
           label={label}
           icon={icon}
-          variant="secondary"
+          variant="ghost"
           size="small"
           onPress={() => router.push(href)}
           style={styles.link}
@@ -27,4 +27,7 @@ export function LibraryLinks({ links }: { links: LibraryLink[] }): ReactElement 
   );
 }
 
-const styles = StyleSheet.create({ link: { flexGrow: 1, paddingHorizontal: spacing.sm } });
+const styles = StyleSheet.create({
+  links: { columnGap: spacing.xl },
+  link: { paddingHorizontal: 0 },
+});

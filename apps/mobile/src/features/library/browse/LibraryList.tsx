@@ -1,7 +1,7 @@
 import type { TrackedTitle } from '@tracker/core/catalogue';
 import { STATUSES, type LibraryEntry } from '@tracker/core/library';
 import { memo, useCallback, useState, type ReactElement } from 'react';
-import { Column, IconButton, ScreenList, SwipeRow } from '../../../ui/index.ts';
+import { Column, IconButton, RowList, SwipeRow } from '../../../ui/index.ts';
 import { TitleRow } from '../cards/TitleRow.tsx';
 import { EntryMenu } from '../editing/EntryMenu.tsx';
 import { RemovalDialog, useEntryRemoval } from '../editing/RemovalDialog.tsx';
@@ -49,12 +49,12 @@ export function LibraryList({
   const openMenu = useCallback((title: TrackedTitle) => setMenu({ title, isOpen: true }), []);
   return (
     <Column isFlexible>
-      <ScreenList
-        data={entries}
-        keyExtractor={({ title }) => title.id}
-        ListHeaderComponent={header}
-        renderItem={({ item }) => (
-          <LibraryRow entry={item} onOpenMenu={openMenu} onRemove={requestRemoval} />
+      <RowList
+        items={entries}
+        getKey={({ title }) => title.id}
+        header={header}
+        renderItem={(entry) => (
+          <LibraryRow entry={entry} onOpenMenu={openMenu} onRemove={requestRemoval} />
         )}
       />
       {menu && (

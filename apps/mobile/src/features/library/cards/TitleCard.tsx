@@ -3,7 +3,7 @@ import type { LibraryEntry } from '@tracker/core/library';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Badge, Column, Poster, sizes, spacing, Text, Touchable } from '../../../ui/index.ts';
+import { Badge, Poster, sizes, spacing, Text, Touchable } from '../../../ui/index.ts';
 import { useIsTitleHeld } from '../../media-servers/index.ts';
 import { useLibraryEntry } from '../../sync/index.ts';
 import { STATUS_DISPLAY } from '../status-display.ts';
@@ -14,8 +14,8 @@ interface TitleCardProps {
   title: TitleSummary;
   width?: number;
   caption?: string;
-  /** Sits below the pressable area, so it may hold a button. */
-  action?: ReactNode;
+  /** PosterButtons, in the corner where a library entry has its stickers. */
+  actions?: ReactNode;
 }
 
 function EntryStickers({ entry: { status, rating } }: { entry: LibraryEntry }): ReactElement {
@@ -33,12 +33,12 @@ export function TitleCard({
   title,
   width = sizes.posterCard,
   caption,
-  action,
+  actions,
 }: TitleCardProps): ReactElement {
   const entry = useLibraryEntry(title.id);
   const isHeld = useIsTitleHeld(title.id);
   return (
-    <Column gap="xs" justify="space-between" style={{ width }}>
+    <View style={{ width }}>
       <Touchable
         role="link"
         aria-label={getTitleLabel(title, entry, isHeld, caption)}
@@ -61,8 +61,8 @@ export function TitleCard({
           </Text>
         ) : null}
       </Touchable>
-      {action}
-    </Column>
+      {actions ? <View style={styles.actions}>{actions}</View> : null}
+    </View>
   );
 }
 
@@ -75,5 +75,6 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
   },
   heldSticker: { position: 'absolute', right: -spacing.xs, bottom: -spacing.xs },
+  actions: { position: 'absolute', top: 0, right: 0 },
   name: { marginTop: spacing.sm },
 });

@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import {
   createStylesHook,
   Icon,
@@ -9,6 +10,9 @@ import {
   Touchable,
   type IconName,
 } from '../../../ui/index.ts';
+
+/** Three buttons fit one row of a 320-point screen. */
+const MIN_BUTTON_WIDTH = 90;
 
 /** The row of TitleActionButtons on Title Detail. */
 export function TitleActions({ children }: { children: ReactNode }): ReactElement {
@@ -36,13 +40,18 @@ export function TitleActionButton({
   isDisabled,
 }: TitleActionButtonProps): ReactElement {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   return (
     <Touchable
       role="button"
       aria-label={label}
       disabled={isDisabled}
       onPress={onPress}
-      style={[styles.button, isActive && styles.activeButton]}
+      style={[
+        styles.button,
+        { flexBasis: MIN_BUTTON_WIDTH * fontScale },
+        isActive && styles.activeButton,
+      ]}
     >
       <Icon name={icon} color="accentText" />
       <Text variant="label" align="center" color={isActive ? 'accentText' : 'text'}>
@@ -55,10 +64,9 @@ export function TitleActionButton({
 const useStyles = createStylesHook(({ colors }) => ({
   button: {
     flexGrow: 1,
-    flexBasis: 104,
     alignItems: 'center',
     gap: spacing.xs,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: 2,
     paddingVertical: spacing.md,
     borderRadius: radii.lg,
     backgroundColor: colors.surface,

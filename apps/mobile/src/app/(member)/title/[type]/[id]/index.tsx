@@ -35,9 +35,9 @@ export default function TitleRoute(): ReactElement {
           <RecommendedBy titleKey={title.id} />
           <WhereToWatch titleKey={title.id} />
           <OnMyServers titleKey={title.id} />
+          <CommentSection title={title} />
           <FriendEntries titleKey={title.id} />
           <ViewingsSection title={title} />
-          <CommentSection title={title} />
         </>
       )}
     />
