@@ -1,5 +1,6 @@
 import { getRegionName } from '@tracker/core/account';
 import { getTitleType, groupOffers, type TitleKey } from '@tracker/core/catalogue';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
 import {
@@ -71,7 +72,11 @@ export function WhereToWatch({ titleKey }: { titleKey: TitleKey }): ReactElement
   const { region } = useProfile();
   if (getTitleType(titleKey) === 'book') return null;
   return (
-    <Section title="Where to watch" subtitle={getRegionName(region)}>
+    <Section
+      title="Where to watch"
+      subtitle={getRegionName(region)}
+      action={{ label: 'Change region', onPress: () => router.push('/settings') }}
+    >
       <Offers titleKey={titleKey} />
     </Section>
   );

@@ -4,7 +4,7 @@ import { useServices } from '../../platform/services.ts';
 import { Button, showErrorToast, showToast } from '../../ui/index.ts';
 import { useFriendList } from './queries.ts';
 
-export function InviteButton({ style }: { style: ViewStyle }): ReactElement | null {
+export function InviteButton({ style }: { style?: ViewStyle }): ReactElement | null {
   const { shareLink } = useServices();
   const inviteUrl = useFriendList().data?.invite_url;
 

@@ -38,7 +38,7 @@ export function HandleField({ form }: { form: ProfileForm }): ReactElement {
       ref={field.ref}
       label="Handle"
       value={field.value}
-      hint={check.confirmation ?? 'Friends find you by it. 3 to 20 letters, digits or _'}
+      hint={check.confirmation ?? 'Friends find you by it. 3 to 20 letters, digits or underscores'}
       error={fieldState.error?.message ?? check.error}
       onChangeText={(text) => field.onChange(text.replace(/^@/, ''))}
       onBlur={field.onBlur}

@@ -1,5 +1,5 @@
 import { clamp, range } from 'es-toolkit';
-import { useCallback, useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   Easing,
@@ -43,7 +43,8 @@ const SETTLE_TIMING = { duration: 300, easing: Easing.inOut(Easing.quad) };
 
 function useReelLayout(): { width: number; height: number; posterWidth: number } {
   const preferredWidth = Math.round(useWindowDimensions().height * POSTER_WIDTH_PER_WINDOW_HEIGHT);
-  const posterWidth = clamp(preferredWidth, MIN_POSTER_WIDTH, MAX_POSTER_WIDTH);
+  // Constant while mounted: a new item size makes the carousel centre a different slot.
+  const [posterWidth] = useState(clamp(preferredWidth, MIN_POSTER_WIDTH, MAX_POSTER_WIDTH));
   return {
     width: useScreenLayout().contentWidth + 2 * sizes.gutter,
     height: Math.round(posterWidth * POSTER_HEIGHT_RATIO * WINNER_SCALE) + spacing.xl,

@@ -1,34 +1,28 @@
 import type { TrackedTitle } from '@tracker/core/catalogue';
 import { getStatusLabel, type Status } from '@tracker/core/library';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import {
   Column,
   createStylesHook,
   Icon,
-  IconButton,
   Notice,
   radii,
-  Row,
   spacing,
   Text,
   Touchable,
 } from '../../../ui/index.ts';
 import { useChooseStatus } from '../editing/edit-hooks.ts';
-import { EntryMenu } from '../editing/EntryMenu.tsx';
-import { RemovalDialog, useEntryRemoval } from '../editing/RemovalDialog.tsx';
 import { STATUS_DISPLAY } from '../status-display.ts';
 import { useTitleEntry } from '../title-entry.ts';
+import { MENU_STATUSES } from './TitleMenuButton.tsx';
 
 const BUTTON_STATUSES: Status[] = ['watchlist', 'in_progress', 'done'];
-const MENU_STATUSES: Status[] = ['paused', 'dropped'];
 
 export function StatusControl({ title }: { title: TrackedTitle }): ReactElement {
   const styles = useStyles();
   const entry = useTitleEntry(title);
   const chooseStatus = useChooseStatus();
-  const { requestRemoval, dialogProps } = useEntryRemoval();
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   function renderStatusButton(status: Status): ReactElement {
     const isSelected = status === entry?.status;
@@ -44,7 +38,7 @@ export function StatusControl({ title }: { title: TrackedTitle }): ReactElement 
         style={[styles.button, isSelected && styles.selectedButton]}
       >
         <Icon name={STATUS_DISPLAY[status].icon} color={foreground} />
-        <Text variant="label" color={foreground}>
+        <Text variant="label" align="center" style={styles.label} color={foreground}>
           {label}
         </Text>
       </Touchable>
@@ -52,35 +46,17 @@ export function StatusControl({ title }: { title: TrackedTitle }): ReactElement 
   }
 
   return (
-    <View>
-      <Column gap="sm">
-        <Row gap="sm">
-          <View role="radiogroup" aria-label="Status" style={styles.group}>
-            {BUTTON_STATUSES.map(renderStatusButton)}
-          </View>
-          <IconButton
-            label="More options"
-            icon="ellipsis"
-            variant="secondary"
-            onPress={() => setIsMenuOpen(true)}
-          />
-        </Row>
-        {entry && MENU_STATUSES.includes(entry.status) && (
-          <Notice
-            icon={STATUS_DISPLAY[entry.status].icon}
-            message={`${getStatusLabel(entry.status)}. Choose a status to pick it up again.`}
-          />
-        )}
-      </Column>
-      <EntryMenu
-        title={title}
-        statuses={MENU_STATUSES}
-        isOpen={isMenuOpen}
-        onClose={() => setIsMenuOpen(false)}
-        onRemove={requestRemoval}
-      />
-      <RemovalDialog {...dialogProps} />
-    </View>
+    <Column gap="sm">
+      <View role="radiogroup" aria-label="Status" style={styles.group}>
+        {BUTTON_STATUSES.map(renderStatusButton)}
+      </View>
+      {entry && MENU_STATUSES.includes(entry.status) && (
+        <Notice
+          icon={STATUS_DISPLAY[entry.status].icon}
+          message={`${getStatusLabel(entry.status)}. Choose a status to pick it up again.`}
+        />
+      )}
+    </Column>
   );
 }
 
@@ -88,7 +64,6 @@ const BUTTON_HEIGHT = 60;
 
 const useStyles = createStylesHook(({ colors }) => ({
   group: {
-    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     borderRadius: radii.lg,
@@ -99,10 +74,11 @@ const useStyles = createStylesHook(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
-    minWidth: 64,
     minHeight: BUTTON_HEIGHT,
     padding: spacing.xs,
     borderRadius: radii.lg,
   },
+  // Gives the buttons equal widths, and still lets them wrap under large text.
+  label: { minWidth: 80 },
   selectedButton: { backgroundColor: colors.accent },
 }));

@@ -1,5 +1,6 @@
 import type { TitleKey, TrackedTitle } from '@tracker/core/catalogue';
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Column, Screen } from '../../../ui/index.ts';
 import { TitleLoader } from '../TitleLoader.tsx';
 import { EpisodesLink } from './EpisodesLink.tsx';
@@ -7,7 +8,10 @@ import { RatingCard } from './RatingCard.tsx';
 import { StatusControl } from './StatusControl.tsx';
 import { TitleActions } from './TitleActions.tsx';
 import { TitleBackdrop, TitleDetailSkeleton, TitleHero } from './TitleHero.tsx';
+import { TitleMenuButton } from './TitleMenuButton.tsx';
 import { TitleSynopsis } from './TitleSynopsis.tsx';
+
+const MIN_TWO_COLUMN_WIDTH = 900;
 
 interface TitleDetailScreenProps {
   titleKey: TitleKey;
@@ -26,22 +30,37 @@ export function TitleDetailScreen({
   renderActions,
   renderSections,
 }: TitleDetailScreenProps): ReactElement {
+  const hasTwoColumns = useWindowDimensions().width >= MIN_TWO_COLUMN_WIDTH;
   return (
     <TitleLoader titleKey={titleKey} skeleton={<TitleDetailSkeleton />}>
       {(title) => (
-        <Screen title={title.title} backdrop={<TitleBackdrop title={title} />}>
+        <Screen
+          title={title.title}
+          isWide={hasTwoColumns}
+          backdrop={<TitleBackdrop title={title} />}
+          actions={<TitleMenuButton title={title} />}
+        >
           <TitleHero title={title} />
-          <Column gap="md">
-            <StatusControl title={title} />
-            {title.type === 'series' && <EpisodesLink title={title} />}
-            {renderProgress?.(title)}
-            <RatingCard title={title} />
-            {renderActions && <TitleActions>{renderActions(title)}</TitleActions>}
+          <Column gap={hasTwoColumns ? 'xxxl' : 'xl'} style={hasTwoColumns && styles.columns}>
+            <Column gap="md" style={hasTwoColumns && styles.controlsColumn}>
+              <StatusControl title={title} />
+              {title.type === 'series' && <EpisodesLink title={title} />}
+              {renderProgress?.(title)}
+              <RatingCard title={title} />
+              {renderActions && <TitleActions>{renderActions(title)}</TitleActions>}
+            </Column>
+            <Column gap="xl" isFlexible={hasTwoColumns}>
+              <TitleSynopsis title={title} />
+              {renderSections(title)}
+            </Column>
           </Column>
-          <TitleSynopsis title={title} />
-          {renderSections(title)}
         </Screen>
       )}
     </TitleLoader>
   );
 }
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row' },
+  controlsColumn: { width: 360 },
+});
