@@ -9,7 +9,7 @@ import { createStrip } from './strip.ts';
 import { COLOR_SCHEMES, visitScreens, waitForRender } from './visit-screens.ts';
 
 const README_IMAGE_PATH = 'docs/images/screens.png';
-const README_SCREEN_NAMES = ['home', 'title-film', 'episodes', 'roulette-pick', 'statistics'];
+const README_SCREEN_NAMES = ['home', 'title-film', 'episodes', 'roulette-pick', 'profile'];
 const PHONE_VIEWPORT = { width: 390, height: 844 };
 const VIEWPORTS = [{ width: 320, height: 568 }, { width: 1280, height: 800 }, PHONE_VIEWPORT];
 const MAX_CAPTURE_HEIGHT = 2_400;

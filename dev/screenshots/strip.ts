@@ -1,6 +1,8 @@
 import sharp from 'sharp';
 
-const SCREEN = { width: 468, height: 1013 };
+const SCREEN = { width: 468, height: 1037 };
+/** Keeps the header clear of the rounded corners, as a status bar would. */
+const TOP_INSET = 24;
 const CORNER_RADIUS = 40;
 const GAP = 32;
 const MARGIN = 56;
@@ -16,7 +18,8 @@ function drawRoundedRectangle(width: number, height: number): Buffer {
 
 function roundCorners(screenshot: Buffer): Promise<Buffer> {
   return sharp(screenshot)
-    .resize(SCREEN)
+    .resize(SCREEN.width, SCREEN.height - TOP_INSET)
+    .extend({ top: TOP_INSET, extendWith: 'copy' })
     .composite([{ input: drawRoundedRectangle(SCREEN.width, SCREEN.height), blend: 'dest-in' }])
     .png()
     .toBuffer();

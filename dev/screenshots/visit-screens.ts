@@ -9,9 +9,11 @@ export const COLOR_SCHEMES = ['dark', 'light'] as const;
 type Visitor = (page: Page, name: string) => Promise<void>;
 
 export async function waitForRender(page: Page): Promise<void> {
-  for (let frameIndex = 0; frameIndex < 3; frameIndex += 1) {
-    await page.evaluate(() => new Promise(requestAnimationFrame));
-  }
+  await page.evaluate(async () => {
+    for (let frameIndex = 0; frameIndex < 3; frameIndex += 1) {
+      await new Promise(requestAnimationFrame);
+    }
+  });
 }
 
 async function waitForContent(page: Page): Promise<void> {
@@ -25,7 +27,10 @@ async function waitForContent(page: Page): Promise<void> {
 
 /** Navigates as the browser's Forward button does, which is much cheaper than a page load. */
 async function navigateInApp(page: Page, path: string): Promise<void> {
-  await page.evaluate((url) => {
+  await page.evaluate(async (url) => {
+    // Code inside an evaluation is exempt from the content policy, and zod would cache that it may
+    // use `eval`. The timer moves the navigation to a task of its own.
+    await new Promise((resolve) => setTimeout(resolve));
     history.pushState(null, '', url);
     dispatchEvent(new PopStateEvent('popstate'));
   }, path);
@@ -38,6 +43,7 @@ async function visitScreen(page: Page, screen: Screen, visit: Visitor): Promise<
     await waitForContent(page);
   }
   expect(new URL(page.url()).pathname).toBe(screen.path);
+  await expect(page.getByRole('button', { name: 'Retry' })).toHaveCount(0);
   await visit(page, screen.name);
 
   const dialog = page.getByRole('dialog');
