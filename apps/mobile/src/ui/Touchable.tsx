@@ -26,10 +26,13 @@ export function Touchable({ style, onPress, ...pressableProps }: TouchableProps)
   const { role, disabled } = pressableProps;
   const isDraggingRef = use(IsDraggingContext);
   const isToggle = TOGGLE_ROLES.includes(role) && !disabled;
+  // Pressable leaves Enter on a link to the browser, which ignores it without an `href`.
+  const isLink = role === 'link' && !disabled;
   return (
     <Pressable
       {...pressableProps}
       {...(isToggle && createKeyHandlerProps({ ' ': onPress }))}
+      {...(isLink && createKeyHandlerProps({ Enter: onPress }))}
       onPress={() => {
         if (!isDraggingRef.current) onPress();
       }}
