@@ -9,7 +9,11 @@ import {
 } from '../../features/media-servers/index.ts';
 import { FriendDataRefresher } from '../../features/friends/index.ts';
 import { PushConnector } from '../../features/notifications/index.ts';
-import { deleteLibraryStorage, SyncProvider } from '../../features/sync/index.ts';
+import {
+  deleteLibraryStorage,
+  renderSyncedScreen,
+  SyncProvider,
+} from '../../features/sync/index.ts';
 import { uploadWatchedState } from '../../features/transfer/index.ts';
 import { useServices } from '../../platform/services.ts';
 
@@ -22,7 +26,7 @@ function MemberStack(): ReactElement {
     <SyncProvider userId={profile.id} timeZone={profile.time_zone}>
       <MediaServersProvider userId={profile.id} syncWatchedState={uploadWatchedState}>
         <FriendDataRefresher />
-        <Stack screenOptions={{ headerShown: false }}>
+        <Stack screenOptions={{ headerShown: false }} screenLayout={renderSyncedScreen}>
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="roulette" options={{ animation: 'slide_from_bottom' }} />
         </Stack>

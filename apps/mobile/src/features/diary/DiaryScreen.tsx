@@ -30,7 +30,7 @@ function createPeriodOption(period: DiaryPeriod): Option<DiaryPeriod> {
 }
 
 export function DiaryScreen(): ReactElement {
-  // Null in the first render. Neither the navigation nor a tap on a screen above waits for the rows.
+  // Null in the first render. The navigation does not wait for the rows.
   const libraryEntries = useDeferredValue<LibraryEntry[] | null>(useLibraryEntries(), null);
   const [type, setType] = useState<TitleType | null>(null);
   const [isChoosingType, setIsChoosingType] = useState(false);

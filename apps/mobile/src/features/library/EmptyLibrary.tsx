@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { EmptyState, type IconName } from '../../ui/index.ts';
-import { useLibraryEntries } from '../sync/index.ts';
+import { useHasLibraryEntries } from '../sync/index.ts';
 import { FirstSyncGate } from './FirstSyncGate.tsx';
 
 interface EmptyLibraryProps {
@@ -12,7 +12,7 @@ interface EmptyLibraryProps {
 
 /** Renders nothing once there is an entry. */
 export function EmptyLibrary(props: EmptyLibraryProps): ReactElement | null {
-  const hasEntries = useLibraryEntries().length > 0;
+  const hasEntries = useHasLibraryEntries();
   if (hasEntries) return null;
   return (
     <FirstSyncGate>

@@ -3,7 +3,7 @@ import { ErrorState, ListSkeleton, showErrorToast } from '../../ui/index.ts';
 import {
   useHasSyncFailed,
   useIsFirstSyncComplete,
-  useLibraryEntries,
+  useHasLibraryEntries,
   useSyncNow,
 } from '../sync/index.ts';
 
@@ -15,7 +15,7 @@ interface FirstSyncGateProps {
 
 /** Renders `children` once the library is known, so that one that has not synced never looks empty. */
 export function FirstSyncGate({ needsWholeLibrary, children }: FirstSyncGateProps): ReactNode {
-  const hasEntries = useLibraryEntries().length > 0;
+  const hasEntries = useHasLibraryEntries();
   const isFirstSyncComplete = useIsFirstSyncComplete();
   const hasSyncFailed = useHasSyncFailed();
   const syncNow = useSyncNow();

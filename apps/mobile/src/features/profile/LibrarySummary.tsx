@@ -7,7 +7,7 @@ import {
 } from '@tracker/core/profile';
 import { upperFirst } from 'es-toolkit';
 import { router } from 'expo-router';
-import { useDeferredValue, useMemo, type ReactElement, type ReactNode } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { formatCount, Notice, Section } from '../../ui/index.ts';
 import { useProfile } from '../account/index.ts';
 import { useLibraryEntries, useTopTen } from '../sync/index.ts';
@@ -41,8 +41,7 @@ function getActivityCaption({ kind, episodeCount, lastEpisode, title }: TitleAct
 export function LibrarySummary({ links }: { links: ReactNode }): ReactElement {
   const { time_zone: timeZone } = useProfile();
   const topTen = useTopTen();
-  // Deferred because the profile stays mounted under Title Detail, where a tap must paint first.
-  const entries = useDeferredValue(useLibraryEntries());
+  const entries = useLibraryEntries();
   const { counts, ratings, activities } = useMemo(
     () => ({
       counts: countFinishedTitles(entries),

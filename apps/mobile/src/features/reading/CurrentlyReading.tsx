@@ -1,9 +1,9 @@
 import type { LibraryEntry } from '@tracker/core/library';
 import { getPageCount, getReadingPosition, listBooksBeingRead } from '@tracker/core/reading';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { formatCount, formatNumber, Section } from '../../ui/index.ts';
 import { ProgressCard, ProgressShelf } from '../library/index.ts';
-import { useLibraryEntries } from '../sync/index.ts';
+import { useLibrarySelection } from '../sync/index.ts';
 import { describeReadingProgress } from './reading-text.ts';
 import { ReadingProgressSheet } from './ReadingProgressSheet.tsx';
 
@@ -22,8 +22,7 @@ function describeRemainingPages(entry: LibraryEntry): string {
 }
 
 export function CurrentlyReading(): ReactElement | null {
-  const libraryEntries = useLibraryEntries();
-  const entries = useMemo(() => listBooksBeingRead(libraryEntries), [libraryEntries]);
+  const entries = useLibrarySelection(listBooksBeingRead);
   const [updatedEntry, setUpdatedEntry] = useState<LibraryEntry>();
   if (entries.length === 0) return null;
   return (

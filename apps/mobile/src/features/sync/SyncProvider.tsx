@@ -6,7 +6,7 @@ import { useApi } from '../../platform/api-context.ts';
 import { openSyncEngine, type SyncEngine } from '../../sync/engine.ts';
 import { ScreenBannerContext, showErrorToast } from '../../ui/index.ts';
 import { subscribeToDeviceEvents } from './device-events.ts';
-import { SyncEngineContext } from './engine-context.ts';
+import { SyncEngineContext, SyncStoreContext } from './engine-context.ts';
 import { SyncBanner } from './SyncBanner.tsx';
 
 const BANNER = <SyncBanner />;
@@ -61,7 +61,9 @@ export function SyncProvider({
   if (!engine) return null;
   return (
     <SyncEngineContext value={engine}>
-      <ScreenBannerContext value={BANNER}>{children}</ScreenBannerContext>
+      <SyncStoreContext value={engine.store}>
+        <ScreenBannerContext value={BANNER}>{children}</ScreenBannerContext>
+      </SyncStoreContext>
     </SyncEngineContext>
   );
 }

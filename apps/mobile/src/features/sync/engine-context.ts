@@ -1,4 +1,4 @@
-import { useStore } from 'zustand';
+import { useStore, type StoreApi } from 'zustand';
 import { createRequiredContext } from '../../platform/required-context.ts';
 import type { SyncEngine } from '../../sync/engine.ts';
 import type { SyncState } from '../../sync/state.ts';
@@ -6,6 +6,9 @@ import type { SyncState } from '../../sync/state.ts';
 export const [SyncEngineContext, useSyncEngine] =
   createRequiredContext<SyncEngine>('SyncEngineContext');
 
+export const [SyncStoreContext, useSyncStore] =
+  createRequiredContext<StoreApi<SyncState>>('SyncStoreContext');
+
 export function useSyncState<Selected>(selectValue: (state: SyncState) => Selected): Selected {
-  return useStore(useSyncEngine().store, selectValue);
+  return useStore(useSyncStore(), selectValue);
 }

@@ -28,6 +28,17 @@ export function useLibraryEntries(): LibraryEntry[] {
   return useMemo(() => [...entries.values()], [entries]);
 }
 
+/** The component renders again only when an item that `selectItems` returns changes. */
+export function useLibrarySelection<Item>(
+  selectItems: (entries: LibraryEntry[]) => Item[],
+): Item[] {
+  return useSyncState(useShallow((state) => selectItems([...state.entries.values()])));
+}
+
+export function useHasLibraryEntries(): boolean {
+  return useSyncState((state) => state.entries.size > 0);
+}
+
 /**
  * A title that was never edited has a record with no cells. With `selectValue`, the component
  * renders again only when the selected value changes, by shallow comparison.

@@ -2,13 +2,13 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card, ListRow, sizes } from '../../ui/index.ts';
-import { useIsFirstSyncComplete, useLibraryEntries } from '../sync/index.ts';
+import { useIsFirstSyncComplete, useHasLibraryEntries } from '../sync/index.ts';
 import { IMPORT_HREF } from './hrefs.ts';
 
 /** Renders only while the library is empty. */
 export function ImportPrompt(): ReactElement | null {
   const isLibraryKnown = useIsFirstSyncComplete();
-  const hasEntries = useLibraryEntries().length > 0;
+  const hasEntries = useHasLibraryEntries();
   if (!isLibraryKnown || hasEntries) return null;
   return (
     <Card variant="rows" style={styles.card}>

@@ -2,6 +2,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { useReceivedRequestCount } from '../../../features/friends/index.ts';
 import { useUnseenRecommendationCount } from '../../../features/recommendations/index.ts';
+import { renderSyncedScreen } from '../../../features/sync/index.ts';
 import { TabBar, type TabDefinition } from '../../../ui/index.ts';
 
 export default function TabsLayout(): ReactElement {
@@ -15,6 +16,7 @@ export default function TabsLayout(): ReactElement {
   return (
     <Tabs
       screenOptions={{ headerShown: false }}
+      screenLayout={renderSyncedScreen}
       tabBar={(tabBarProps) => <TabBar {...tabBarProps} tabs={tabs} />}
     />
   );

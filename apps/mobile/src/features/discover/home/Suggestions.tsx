@@ -8,8 +8,11 @@ import { usePopularFallback, useSuggestions } from './queries.ts';
 import { ShelfPlaceholder } from './ShelfPlaceholder.tsx';
 import { SuggestionShelf } from './SuggestionShelf.tsx';
 
-/** Makes a first rating bring suggestions as soon as it is synced and Home has the focus. */
-function useRefetchSuggestionsOnFocus(): void {
+/**
+ * Makes a first rating bring suggestions as soon as it is synced and Home has the focus. It is a
+ * component of its own, so that an edit does not render the shelf.
+ */
+function SuggestionsRefresher(): null {
   const { refetch } = useSuggestions();
   const isSynced = useUnsentEditCount() === 0;
   useFocusEffect(
@@ -17,10 +20,10 @@ function useRefetchSuggestionsOnFocus(): void {
       if (isSynced) void refetch();
     }, [isSynced, refetch]),
   );
+  return null;
 }
 
 function PopularFallback(): ReactElement {
-  useRefetchSuggestionsOnFocus();
   const query = usePopularFallback();
   const hasFavouriteGenres = useProfile().favourite_genres.length > 0;
   const items = query.data?.map((title) => ({
@@ -32,6 +35,7 @@ function PopularFallback(): ReactElement {
       title={hasFavouriteGenres ? 'Popular in your genres' : 'Popular picks'}
       subtitle="Rate something 7 or more to get your own suggestions"
     >
+      <SuggestionsRefresher />
       {items ? <SuggestionShelf items={items} /> : <ShelfPlaceholder query={query} />}
     </Section>
   );

@@ -16,13 +16,13 @@ import {
 import { useProfile } from '../../account/index.ts';
 import { useRegionalDates } from '../../catalogue/index.ts';
 import { TitleCard } from '../../library/index.ts';
-import { useLibraryEntries, useToday } from '../../sync/index.ts';
+import { useLibrarySelection, useToday } from '../../sync/index.ts';
 import { useRegionalReleases } from './queries.ts';
 import { ShelfPlaceholder } from './ShelfPlaceholder.tsx';
 
 const MAX_CARD_COUNT = 24;
 
-// Memoised, because the shelf renders again after every edit to the library.
+// Memoised, because the shelf renders again after every change to the watchlist.
 const UpcomingCard = memo(function UpcomingCard({ title }: { title: UpcomingTitle }): ReactElement {
   const dateText = formatRelativeDate(title.release_date, useToday());
   const caption = joinDetails([dateText, TITLE_TYPE_DISPLAY[title.type].label]);
@@ -32,21 +32,22 @@ const UpcomingCard = memo(function UpcomingCard({ title }: { title: UpcomingTitl
 function UpcomingShelf(): ReactElement {
   const query = useRegionalReleases();
   const { favourite_genres: favouriteGenres } = useProfile();
-  const entries = useLibraryEntries();
+  const watchlist = useLibrarySelection((entries) =>
+    entries.filter((entry) => entry.status === 'watchlist').map((entry) => entry.title),
+  );
   const regionalDates = useRegionalDates();
   const today = useToday();
-  const titles = useMemo(() => {
-    const watchlist = entries
-      .filter((entry) => entry.status === 'watchlist')
-      .map((entry) => entry.title);
-    return listUpcomingReleases({
-      regionalTitles: query.data ?? [],
-      watchlist,
-      regionalDates,
-      favouriteGenres,
-      today,
-    });
-  }, [query.data, entries, regionalDates, favouriteGenres, today]);
+  const titles = useMemo(
+    () =>
+      listUpcomingReleases({
+        regionalTitles: query.data ?? [],
+        watchlist,
+        regionalDates,
+        favouriteGenres,
+        today,
+      }),
+    [query.data, watchlist, regionalDates, favouriteGenres, today],
+  );
 
   if (titles.length === 0 && favouriteGenres.length === 0) {
     return (

@@ -19,7 +19,7 @@ import { LibraryList } from './LibraryList.tsx';
 
 /** `links` lead to the library's other views, and sit above the search field. */
 export function LibraryScreen({ links }: { links?: ReactNode }): ReactElement {
-  // This tab stays mounted, so an edit on another screen must not wait for it to sort again.
+  // Deferred, so that an edited row is painted before the library is sorted again.
   const entries = useDeferredValue(useLibraryEntries());
   const syncNow = useSyncNow();
   const { type, status, sort, layout, isOnMyServersOnly } = useLibraryViewStore();

@@ -1,4 +1,4 @@
-import type { TrackedTitle } from '@tracker/core/catalogue';
+import type { Schedule, TrackedTitle } from '@tracker/core/catalogue';
 import {
   formatEpisode,
   markEpisode,
@@ -8,17 +8,16 @@ import {
   type SeasonEpisode,
 } from '@tracker/core/library';
 import { keyBy } from 'es-toolkit';
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { memo, useCallback, useMemo, useState, type ReactElement } from 'react';
 import { playHaptic, ScreenList } from '../../../ui/index.ts';
 import { useSeason } from '../../catalogue/index.ts';
 import { useLibraryEditor } from '../../sync/index.ts';
 import { useUndoableEdit } from '../editing/edit-hooks.ts';
 import { EpisodeRow } from './EpisodeRow.tsx';
 
-interface EpisodeListProps {
+interface SeasonProps {
   title: TrackedTitle;
-  season: number;
-  episodes: SeasonEpisode[];
+  seasonSchedule: Schedule[number];
   areUnwatchedNamesHidden: boolean;
 }
 
@@ -31,12 +30,12 @@ function getInitialScrollIndex(episodes: SeasonEpisode[]): number | undefined {
 }
 
 /** The rows come from the stored schedule. Names and runtimes are added when they load. */
-export function EpisodeList({
+const EpisodeRows = memo(function EpisodeRows({
   title,
-  season,
-  episodes,
+  seasonSchedule: { season, episodes },
   areUnwatchedNamesHidden,
-}: EpisodeListProps): ReactElement {
+  initialScrollIndex,
+}: SeasonProps & { initialScrollIndex: number | undefined }): ReactElement {
   const editor = useLibraryEditor();
   const editWithUndo = useUndoableEdit();
   const { data: seasonDetails } = useSeason(title.id, season);
@@ -44,7 +43,6 @@ export function EpisodeList({
     () => keyBy(seasonDetails ?? [], (details) => details.episode_number),
     [seasonDetails],
   );
-  const [initialScrollIndex] = useState(() => getInitialScrollIndex(episodes));
 
   const changeMark = useCallback(
     (episode: EpisodeNumber, isMarked: boolean) => {
@@ -68,21 +66,30 @@ export function EpisodeList({
   return (
     <ScreenList
       data={episodes}
-      keyExtractor={formatEpisode}
+      keyExtractor={([episode]) => String(episode)}
       initialScrollIndex={initialScrollIndex}
-      renderItem={({ item }) => {
-        const details = detailsByEpisode[item.episode];
-        const isNameHidden = areUnwatchedNamesHidden && !item.isMarked;
-        return (
-          <EpisodeRow
-            {...item}
-            name={isNameHidden ? undefined : details?.name}
-            runtimeMinutes={details?.runtime}
-            onChange={changeMark}
-            onMarkUpTo={markUpTo}
-          />
-        );
-      }}
+      renderItem={({ item: [episode, airDate] }) => (
+        <EpisodeRow
+          titleKey={title.id}
+          season={season}
+          episode={episode}
+          airDate={airDate}
+          name={detailsByEpisode[episode]?.name}
+          isUnwatchedNameHidden={areUnwatchedNamesHidden}
+          runtimeMinutes={detailsByEpisode[episode]?.runtime}
+          onChange={changeMark}
+          onMarkUpTo={markUpTo}
+        />
+      )}
     />
   );
+});
+
+/** Opens at the first unmarked item of `episodes`. */
+export function EpisodeList({
+  episodes,
+  ...seasonProps
+}: SeasonProps & { episodes: SeasonEpisode[] }): ReactElement {
+  const [initialScrollIndex] = useState(() => getInitialScrollIndex(episodes));
+  return <EpisodeRows {...seasonProps} initialScrollIndex={initialScrollIndex} />;
 }

@@ -1,4 +1,11 @@
-import { formatEpisode, type EpisodeNumber, type SeasonEpisode } from '@tracker/core/library';
+import type { TitleKey } from '@tracker/core/catalogue';
+import type { LocalDate } from '@tracker/core/common';
+import {
+  formatEpisode,
+  hasAired,
+  isEpisodeMarked,
+  type EpisodeNumber,
+} from '@tracker/core/library';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import {
@@ -13,32 +20,40 @@ import {
   Text,
   Touchable,
 } from '../../../ui/index.ts';
+import { useTitleRecord, useToday } from '../../sync/index.ts';
 
-interface EpisodeRowProps extends SeasonEpisode {
-  /** Absent offline, and while it is hidden as a spoiler. */
+interface EpisodeRowProps extends EpisodeNumber {
+  titleKey: TitleKey;
+  airDate: LocalDate | null;
+  /** Absent offline. */
   name?: string;
+  isUnwatchedNameHidden: boolean;
   runtimeMinutes?: number | null;
   onChange: (episode: EpisodeNumber, isMarked: boolean) => void;
   onMarkUpTo: (episode: EpisodeNumber) => void;
 }
 
-function describeAirDate({ airDate, isAired }: SeasonEpisode): string {
+function describeAirDate(airDate: LocalDate | null, isAired: boolean): string {
   if (airDate === null) return 'No air date yet';
   return isAired ? formatDate(airDate) : `Airs ${formatDate(airDate)}`;
 }
 
-/** Memoised on primitive props, so that a mark re-renders only its own row. */
+/** Subscribes to its own mark, so that a tick renders this row and not the list. */
 export const EpisodeRow = memo(function EpisodeRow(props: EpisodeRowProps): ReactElement {
-  const { season, episode, isAired, isMarked, runtimeMinutes, onChange, onMarkUpTo } = props;
+  const { titleKey, season, episode, airDate, runtimeMinutes, onChange, onMarkUpTo } = props;
   const episodeNumber = { season, episode };
+  const isMarked = useTitleRecord(titleKey, (record) => isEpisodeMarked(record, episodeNumber));
+  const isAired = hasAired(airDate, useToday());
+  const airDateText = describeAirDate(airDate, isAired);
   const code = formatEpisode(episodeNumber);
-  const name = props.name || `Episode ${episode}`;
+  const isNameHidden = props.isUnwatchedNameHidden && !isMarked;
+  const name = (!isNameHidden && props.name) || `Episode ${episode}`;
   return (
     <Row gap="sm">
       <Touchable
         role="checkbox"
         aria-label={`${code}, ${name}`}
-        accessibilityHint={describeAirDate(props)}
+        accessibilityHint={airDateText}
         aria-checked={isMarked}
         disabled={!isAired && !isMarked}
         onPress={() => onChange(episodeNumber, !isMarked)}
@@ -51,11 +66,7 @@ export const EpisodeRow = memo(function EpisodeRow(props: EpisodeRowProps): Reac
             {name}
           </Text>
           <Text variant="caption" color={isAired ? 'textMuted' : 'text'} selectable={false}>
-            {joinDetails([
-              code,
-              describeAirDate(props),
-              runtimeMinutes && formatRuntime(runtimeMinutes),
-            ])}
+            {joinDetails([code, airDateText, runtimeMinutes && formatRuntime(runtimeMinutes)])}
           </Text>
         </Column>
       </Touchable>

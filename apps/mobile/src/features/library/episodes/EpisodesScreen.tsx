@@ -90,7 +90,7 @@ function SeasonBrowser({
       <EpisodeList
         key={season}
         title={title}
-        season={season}
+        seasonSchedule={seasonSchedule}
         episodes={episodes}
         areUnwatchedNamesHidden={areUnwatchedNamesHidden}
       />

@@ -7,7 +7,7 @@ import {
 } from '@tracker/core/library';
 import { sortBy } from 'es-toolkit';
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { memo, useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { formatNumber, Section } from '../../../ui/index.ts';
 import { useLibraryEntries } from '../../sync/index.ts';
 import { useUndoableEdit } from '../editing/edit-hooks.ts';
@@ -15,9 +15,40 @@ import { formatNextEpisode } from '../episodes/episode-text.ts';
 import { ProgressCard } from './ProgressCard.tsx';
 import { ProgressShelf } from './ProgressShelf.tsx';
 
+interface SeriesCardProps {
+  entry: ContinueWatchingEntry;
+  width: number;
+  onMark: () => void;
+}
+
+const SeriesCard = memo(function SeriesCard({
+  entry: { title, progress },
+  width,
+  onMark,
+}: SeriesCardProps): ReactElement {
+  const editWithUndo = useUndoableEdit();
+  const { nextEpisode } = progress;
+  const episodeName = `${title.title} ${formatEpisode(nextEpisode)}`;
+
+  function markNextEpisode(): void {
+    onMark();
+    editWithUndo(title, (context) => markEpisode(context, nextEpisode), `${episodeName} watched`);
+  }
+
+  return (
+    <ProgressCard
+      title={title}
+      width={width}
+      headline={formatNextEpisode(nextEpisode)}
+      caption={`${formatNumber(progress.airedCount - progress.markedCount)} left`}
+      percent={progress.percent}
+      action={{ label: `Mark ${episodeName} watched`, icon: 'check', onPress: markNextEpisode }}
+    />
+  );
+});
+
 export function ContinueWatching(): ReactElement | null {
   const libraryEntries = useLibraryEntries();
-  const editWithUndo = useUndoableEdit();
   // A mark would move its card to the front, and a second tap would then mark another series.
   // So the order is pinned from the first mark until the screen loses focus.
   const [pinnedIndexes, setPinnedIndexes] = useState<Map<TitleKey, number>>();
@@ -30,39 +61,23 @@ export function ContinueWatching(): ReactElement | null {
       : recentFirst;
   }, [libraryEntries, pinnedIndexes]);
 
-  function markNextEpisode({ title, progress: { nextEpisode } }: ContinueWatchingEntry): void {
-    setPinnedIndexes(
-      pinnedIndexes ?? new Map(entries.map((entry, index) => [entry.title.id, index])),
-    );
-    editWithUndo(
-      title,
-      (context) => markEpisode(context, nextEpisode),
-      `${title.title} ${formatEpisode(nextEpisode)} watched`,
-    );
-  }
-
-  function renderCard(entry: ContinueWatchingEntry, width: number): ReactElement {
-    const { title, progress } = entry;
-    return (
-      <ProgressCard
-        title={title}
-        width={width}
-        headline={formatNextEpisode(progress.nextEpisode)}
-        caption={`${formatNumber(progress.airedCount - progress.markedCount)} left`}
-        percent={progress.percent}
-        action={{
-          label: `Mark ${title.title} ${formatEpisode(progress.nextEpisode)} watched`,
-          icon: 'check',
-          onPress: () => markNextEpisode(entry),
-        }}
-      />
-    );
-  }
+  // Read through a ref, so that pinOrder keeps its identity and a mark renders only its own card.
+  const entriesRef = useRef(entries);
+  useEffect(() => {
+    entriesRef.current = entries;
+  });
+  const pinOrder = useCallback(() => {
+    const shownIndexes = new Map(entriesRef.current.map(({ title }, index) => [title.id, index]));
+    setPinnedIndexes((indexes) => indexes ?? shownIndexes);
+  }, []);
 
   if (entries.length === 0) return null;
   return (
     <Section title="Continue watching">
-      <ProgressShelf entries={entries} renderCard={renderCard} />
+      <ProgressShelf
+        entries={entries}
+        renderCard={(entry, width) => <SeriesCard entry={entry} width={width} onMark={pinOrder} />}
+      />
     </Section>
   );
 }
