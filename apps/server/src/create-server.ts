@@ -1,5 +1,5 @@
 import type { FastifyInstance } from 'fastify';
-import { authenticateToken, createAccountFeature } from './features/account/index.ts';
+import { createAccountFeature, createTokenAuthenticator } from './features/account/index.ts';
 import { createCalendarFeature } from './features/calendar/index.ts';
 import {
   createCatalogue,
@@ -63,7 +63,7 @@ function createFeatures(parts: ServerParts): Feature[] {
 }
 
 function registerRoutes(app: FastifyInstance, platform: Platform, features: Feature[]): void {
-  const router = createRouter(app, (token) => authenticateToken(platform, token));
+  const router = createRouter(app, createTokenAuthenticator(platform));
   registerHealthRoute(router, platform.db);
   for (const feature of features) feature.registerRoutes(router);
 }

@@ -3,8 +3,8 @@ import { DAY_MS } from '@tracker/core/common';
 import { sql } from 'kysely';
 import { afterAll, describe, expect, test } from 'vitest';
 import {
-  authenticateToken,
   createSession,
+  createTokenAuthenticator,
 } from '../../../../apps/server/src/features/account/index.ts';
 import { applyPatches } from '../../../../apps/server/src/features/library/index.ts';
 import { SAMPLE_KEYS } from '../../../../dev/sample-catalogue/index.ts';
@@ -148,7 +148,7 @@ describe('deleting an account', () => {
     await member.api.callRoute(deleteAccountRoute, {});
     server.advanceClock(1_000 * DAY_MS);
     await server.runJob('delete_expired_sign_ins');
-    await expect(authenticateToken(server.platform, tabletToken)).rejects.toMatchObject({
+    await expect(createTokenAuthenticator(server.platform)(tabletToken)).rejects.toMatchObject({
       code: 'account_deleted',
     });
   });

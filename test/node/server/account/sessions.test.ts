@@ -2,8 +2,8 @@ import { deleteAllSessionsRoute, deleteSessionRoute, getAccountRoute } from '@tr
 import { DAY_MS } from '@tracker/core/common';
 import { afterAll, expect, test } from 'vitest';
 import {
-  authenticateToken,
   createSession,
+  createTokenAuthenticator,
 } from '../../../../apps/server/src/features/account/index.ts';
 import { computeSha256 } from '../../../../apps/server/src/platform/hash.ts';
 import { startTestServer } from '../../../support/test-server.ts';
@@ -31,8 +31,8 @@ test('a token is stored as its hash', async () => {
   expect(rows).toEqual([{ token_hash: computeSha256(member.token) }]);
 });
 
-test('authentication runs one query', async () => {
-  const member = await server.createMember();
+test('simultaneous authentications run one query', async () => {
+  const members = [await server.createMember(), await server.createMember()];
   let queryCount = 0;
   const db = server.db.withPlugin({
     transformQuery: ({ node }) => node,
@@ -41,8 +41,21 @@ test('authentication runs one query', async () => {
       return result;
     },
   });
-  await authenticateToken({ ...server.platform, db }, member.token);
+  const authenticateToken = createTokenAuthenticator({ ...server.platform, db });
+  await Promise.all(members.map(({ token }) => authenticateToken(token)));
   expect(queryCount).toBe(1);
+});
+
+test('each of several simultaneous tokens opens only its own session', async () => {
+  const [first, second] = [await server.createMember(), await server.createMember()];
+  const tokens = [first.token, 'unknown', second.token];
+  expect(
+    await Promise.allSettled(tokens.map(createTokenAuthenticator(server.platform))),
+  ).toMatchObject([
+    { value: { userId: first.id } },
+    { reason: { code: 'unauthenticated' } },
+    { value: { userId: second.id } },
+  ]);
 });
 
 test('a session expires after 180 days without use', async () => {

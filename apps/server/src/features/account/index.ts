@@ -1,4 +1,4 @@
 export { deleteAvatar } from './avatar-routes.ts';
 export { createAccountFeature } from './feature.ts';
 export { findProfile } from './profiles.ts';
-export { authenticateToken, createSession } from './sessions.ts';
+export { createSession, createTokenAuthenticator } from './sessions.ts';

@@ -1,26 +1,32 @@
 import { randomBytes } from 'node:crypto';
 import { ApiError, DAY_MS } from '@tracker/core/common';
+import { createBatchedLookup } from '../../platform/database/batched-lookup.ts';
 import type { Database } from '../../platform/database/connection.ts';
 import { executePrepared } from '../../platform/database/prepared.ts';
 import { computeSha256 } from '../../platform/hash.ts';
-import type { LibraryVersions, Session } from '../../platform/http/router.ts';
+import type { LibraryVersions, Session, TokenAuthenticator } from '../../platform/http/router.ts';
 import type { Platform } from '../../platform/platform.ts';
 
 const SESSION_LIFETIME_MS = 180 * DAY_MS;
 const RENEWAL_INTERVAL_MS = DAY_MS;
 
-const FIND_SESSION_SQL = `
-  select user_id, expires_at, suspended_at, region, time_zone,
-    coalesce(version, 0) as version, coalesce(token, '') as token,
-    coalesce(inbox_version, 0) as inbox_version
-  from sessions
-  left join libraries using (user_id)
-  join accounts on accounts.id = sessions.user_id
-  left join profiles on profiles.id = sessions.user_id
-  where token_hash = $1
+// OFFSET keeps this one index look-up per hash, whatever number of hashes the planner expects.
+const FIND_SESSIONS_SQL = `
+  select hex_hash, session.* from json_array_elements_text($1) as hex_hash, lateral (
+    select user_id, expires_at, suspended_at, region, time_zone,
+      coalesce(version, 0) as version, coalesce(token, '') as token,
+      coalesce(inbox_version, 0) as inbox_version
+    from sessions
+    left join libraries using (user_id)
+    join accounts on accounts.id = sessions.user_id
+    left join profiles on profiles.id = sessions.user_id
+    where token_hash = decode(hex_hash, 'hex')
+    offset 0
+  ) as session
 `;
 
 interface SessionRow extends LibraryVersions {
+  hex_hash: string;
   user_id: string;
   expires_at: Date;
   suspended_at: Date | null;
@@ -54,14 +60,22 @@ async function createInvalidTokenError(db: Database, tokenHash: Buffer): Promise
     : new ApiError('unauthenticated', 'Sign in again');
 }
 
-/** Runs on every request: one query, plus one renewal per session per RENEWAL_INTERVAL_MS. */
-export async function authenticateToken({ db, getNow }: Platform, token: string): Promise<Session> {
+async function readSessionRows(
+  db: Database,
+  hexHashes: string[],
+): Promise<Map<string, SessionRow>> {
+  const parameters = [JSON.stringify(hexHashes)];
+  const rows = await executePrepared<SessionRow>(db, { sql: FIND_SESSIONS_SQL, parameters });
+  return new Map(rows.map((row) => [row.hex_hash, row]));
+}
+
+/** Rejects unless `row` is a valid session, and renews it once per RENEWAL_INTERVAL_MS. */
+async function resumeSession(
+  { db, getNow }: Platform,
+  tokenHash: Buffer,
+  row: SessionRow | undefined,
+): Promise<Session> {
   const now = getNow();
-  const tokenHash = computeSha256(token);
-  const [row] = await executePrepared<SessionRow>(db, {
-    sql: FIND_SESSION_SQL,
-    parameters: [tokenHash],
-  });
   if (!row || row.expires_at.getTime() <= now) throw await createInvalidTokenError(db, tokenHash);
   if (row.suspended_at) throw new ApiError('account_suspended', 'This account is suspended');
 
@@ -78,6 +92,17 @@ export async function authenticateToken({ db, getNow }: Platform, token: string)
   const member = region && timeZone ? { id: userId, region, timeZone } : null;
   const library = { version: row.version, token: row.token, inbox_version: row.inbox_version };
   return { userId, tokenHash, member, library };
+}
+
+/** The result runs on every request. Requests that arrive together share one query. */
+export function createTokenAuthenticator(platform: Platform): TokenAuthenticator {
+  const findSessionRow = createBatchedLookup((hexHashes) =>
+    readSessionRows(platform.db, hexHashes),
+  );
+  return async (token) => {
+    const tokenHash = computeSha256(token);
+    return resumeSession(platform, tokenHash, await findSessionRow(tokenHash.toString('hex')));
+  };
 }
 
 export async function deleteSession(db: Database, tokenHash: Buffer): Promise<void> {
