@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { memoizeBounded } from './memoize.ts';
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
@@ -14,33 +15,45 @@ export const localDateSchema = z.iso
 /** Milliseconds since the Unix epoch. */
 export const timestampSchema = z.int().min(0).max(Date.UTC(9999, 0));
 
-// Constructing an Intl.DateTimeFormat costs far more than using one.
-const dateFormatsByTimeZone = new Map<string, Intl.DateTimeFormat>();
+type DateFormatter = (timestamp: number) => LocalDate;
 
-function getDateFormat(timeZone: string): Intl.DateTimeFormat {
+/** One edit formats the same few stamps about ten times. */
+const CACHED_TIMESTAMP_COUNT = 16;
+
+function createDateFormatter(timeZone: string): DateFormatter {
+  const format = new Intl.DateTimeFormat('en-US', {
+    timeZone,
+    year: 'numeric',
+    month: '2-digit',
+    day: '2-digit',
+  });
+  return memoizeBounded((timestamp: number) => {
+    const [month, day, year] = format.format(timestamp).split('/');
+    return `${year}-${month}-${day}`;
+  }, CACHED_TIMESTAMP_COUNT);
+}
+
+// Constructing an Intl.DateTimeFormat costs far more than using one.
+const dateFormattersByTimeZone = new Map<string, DateFormatter>();
+
+function getDateFormatter(timeZone: string): DateFormatter {
   const cacheKey = timeZone.toLowerCase();
-  let format = dateFormatsByTimeZone.get(cacheKey);
-  if (!format) {
-    format = new Intl.DateTimeFormat('en-US', {
-      timeZone,
-      year: 'numeric',
-      month: '2-digit',
-      day: '2-digit',
-    });
-    dateFormatsByTimeZone.set(cacheKey, format);
+  let formatDate = dateFormattersByTimeZone.get(cacheKey);
+  if (!formatDate) {
+    formatDate = createDateFormatter(timeZone);
+    dateFormattersByTimeZone.set(cacheKey, formatDate);
   }
-  return format;
+  return formatDate;
 }
 
 /** The only definition of a member's "today": the date of `timestamp` in `timeZone`. */
 export function getLocalDate(timestamp: number, timeZone: string): LocalDate {
-  const [month, day, year] = getDateFormat(timeZone).format(timestamp).split('/');
-  return `${year}-${month}-${day}`;
+  return getDateFormatter(timeZone)(timestamp);
 }
 
 export function isTimeZone(name: string): boolean {
   try {
-    getDateFormat(name);
+    getDateFormatter(name);
     return true;
   } catch {
     return false;

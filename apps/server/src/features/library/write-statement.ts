@@ -1,4 +1,4 @@
-import { groupBy } from 'es-toolkit';
+import { groupBy, memoize } from 'es-toolkit';
 import { CompiledQuery, type Selectable } from 'kysely';
 import type { Database } from '../../platform/database/connection.ts';
 import { executePrepared } from '../../platform/database/prepared.ts';
@@ -52,6 +52,7 @@ const GUARD_SQL = `guard as (
   where libraries.token = $6
   returning user_id
 )`;
+const GUARD_PARAMETER_COUNT = 6;
 
 function createChangeSql({ operation, table, row }: RowChange, parameterIndex: number): string {
   const columns = Object.keys(row);
@@ -77,6 +78,19 @@ function getGroupKey({ operation, table, row }: RowChange): string {
 /** A tap changes at most this many groups. Larger combinations are too many to keep prepared. */
 const MAX_PREPARED_GROUP_COUNT = 4;
 
+/** `firstChanges` holds one change of each group, in the order of the groups' parameters. */
+function createWriteSql(firstChanges: RowChange[]): string {
+  const clauses = firstChanges.map(
+    (change, index) =>
+      `change_${index} as (${createChangeSql(change, GUARD_PARAMETER_COUNT + index + 1)})`,
+  );
+  return `with ${[GUARD_SQL, ...clauses].join()} select from guard`;
+}
+
+const getPreparedWriteSql = memoize(createWriteSql, {
+  getCacheKey: (firstChanges) => firstChanges.map(getGroupKey).join(';'),
+});
+
 /**
  * Moves the library from `previousHead` to `head` and applies `changes`, in one atomic statement.
  * Returns false, and writes nothing, when another write has replaced `previousHead`.
@@ -87,29 +101,20 @@ export async function writeChanges(
   { previousHead, head }: { previousHead: LibraryHead; head: LibraryHead },
   changes: RowChange[],
 ): Promise<boolean> {
-  const clauses = [GUARD_SQL];
-  const parameters: unknown[] = [
+  const groups = Object.values(groupBy(changes, getGroupKey));
+  const firstChanges = groups.flatMap((group) => group.slice(0, 1));
+  const parameters = [
     userId,
     head.version,
     head.token,
     head.member_record_version,
     head.record_count,
     previousHead.token,
+    ...groups.map((group) => JSON.stringify(group.map(({ row }) => row))),
   ];
-  const groups = Object.values(groupBy(changes, getGroupKey));
-  for (const group of groups) {
-    const [firstChange] = group;
-    if (!firstChange) continue;
-    parameters.push(JSON.stringify(group.map(({ row }) => row)));
-    clauses.push(
-      `change_${clauses.length} as (${createChangeSql(firstChange, parameters.length)})`,
-    );
-  }
-
-  const query = CompiledQuery.raw(`with ${clauses.join()} select user_id from guard`, parameters);
   const rows =
     groups.length <= MAX_PREPARED_GROUP_COUNT
-      ? await executePrepared(db, query)
-      : (await db.executeQuery(query)).rows;
+      ? await executePrepared(db, { sql: getPreparedWriteSql(firstChanges), parameters })
+      : (await db.executeQuery(CompiledQuery.raw(createWriteSql(firstChanges), parameters))).rows;
   return rows.length > 0;
 }

@@ -1,12 +1,12 @@
 import compress from '@fastify/compress';
 import { ApiError, MINUTE_MS } from '@tracker/core/common';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
-import { validatorCompiler } from 'fastify-type-provider-zod';
 import { sendErrorReply, sendParserErrorReply } from './error-handler.ts';
 import { serveOpenApiDocument } from './openapi.ts';
 import { RequestLogController } from './request-log.ts';
 import { addSecurityHeaders } from './security-headers.ts';
 import { compileSerializer } from './serializer.ts';
+import { compileValidator } from './validator.ts';
 
 const DEFAULT_BODY_LIMIT_BYTES = 100_000;
 /** For receiving a whole request. The largest avatar takes two minutes at 1 Mbit/s. */
@@ -19,7 +19,8 @@ const COMPRESSION_OPTIONS = {
   syncThreshold: 32_768,
   // A low memLevel makes short blocks, each with a Huffman code that suits its part of a sync
   // page. The result is as small as with the defaults, in half the time.
-  zlibOptions: { level: 3, memLevel: 5 },
+  // Each chunk of output is one round trip to the thread pool and one write to the socket.
+  zlibOptions: { level: 3, memLevel: 5, chunkSize: 131_072 },
 };
 
 /** Otherwise a connection that is busy when closing begins delays it by the keep-alive timeout. */
@@ -50,7 +51,7 @@ export async function createHttpApp(
     frameworkErrors: sendErrorReply,
     clientErrorHandler: sendParserErrorReply,
   });
-  app.setValidatorCompiler(validatorCompiler);
+  app.setValidatorCompiler(compileValidator);
   app.setSerializerCompiler(compileSerializer);
   app.setErrorHandler(sendErrorReply);
   app.setNotFoundHandler((request) => {
