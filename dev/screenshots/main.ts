@@ -6,12 +6,13 @@ import { getChromiumLaunchOptions } from '../../test/support/chromium.ts';
 import { startDemoApp, type DemoApp } from './demo-app.ts';
 import { listScreens } from './screens.ts';
 import { createStrip } from './strip.ts';
-import { COLOR_SCHEMES, visitScreens, waitForRender } from './visit-screens.ts';
+import { visitScreens, waitForRender } from './visit-screens.ts';
 
 const README_IMAGE_PATH = 'docs/images/screens.png';
 const README_SCREEN_NAMES = ['home', 'title-film', 'episodes', 'roulette-pick', 'profile'];
 const PHONE_VIEWPORT = { width: 390, height: 844 };
 const VIEWPORTS = [{ width: 320, height: 568 }, { width: 1280, height: 800 }, PHONE_VIEWPORT];
+const COLOR_SCHEMES = ['dark', 'light'] as const;
 const MAX_CAPTURE_HEIGHT = 2_400;
 
 function openPage(browser: Browser, deviceScaleFactor: number): Promise<Page> {

@@ -3,8 +3,6 @@ import { openAppAs } from '../../test/e2e/support/sign-in.ts';
 import type { DemoApp } from './demo-app.ts';
 import type { Screen } from './screens.ts';
 
-export const COLOR_SCHEMES = ['dark', 'light'] as const;
-
 /** `name` identifies the screen or the sheet that `page` shows. */
 type Visitor = (page: Page, name: string) => Promise<void>;
 

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { previewRouletteRoute } from '@tracker/core/discover';
 import { SAMPLE_KEYS } from '../../dev/sample-catalogue/index.ts';
+import { waitForRender } from '../../dev/screenshots/visit-screens.ts';
 import { addToWatchlist, createList, rateTitles } from '../support/discover.ts';
 import { createFriendship } from '../support/friends.ts';
 import { expect, test } from './support/fixtures.ts';
@@ -53,6 +54,21 @@ test('a solo spin lands on its pick, and says why and where it plays', async ({
 
 test.describe('with reduced motion', () => {
   test.beforeEach(({ page }) => page.emulateMedia({ reducedMotion: 'reduce' }));
+
+  test('the pick stays centred when the window is resized', async ({ page, backend }) => {
+    const member = await backend.createMember();
+    await addToWatchlist(member, FILM_KEYS);
+    await openAppAs(page, member, '/roulette');
+    await getButton(page, 'Spin').click();
+    const reel = page.getByTestId('roulette-reel');
+    await expect(reel.getByText('Tonight')).toBeInViewport();
+
+    await page.setViewportSize({ width: 320, height: 568 });
+
+    await expect(reel).toHaveCSS('width', '320px');
+    await waitForRender(page);
+    await expect(reel.getByText('Tonight')).toBeInViewport({ ratio: 0.95 });
+  });
 
   test('a spin for three skips what one has finished', async ({ page, backend }) => {
     const member = await backend.createMember();
