@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Card, ListRow, sizes } from '../../ui/index.ts';
+import { Card, ListRow } from '../../ui/index.ts';
 import { useIsFirstSyncComplete, useHasLibraryEntries } from '../sync/index.ts';
 import { IMPORT_HREF } from './hrefs.ts';
 
@@ -11,7 +10,7 @@ export function ImportPrompt(): ReactElement | null {
   const hasEntries = useHasLibraryEntries();
   if (!isLibraryKnown || hasEntries) return null;
   return (
-    <Card variant="rows" style={styles.card}>
+    <Card variant="rows">
       <ListRow
         icon="download"
         title="Import your history"
@@ -21,7 +20,3 @@ export function ImportPrompt(): ReactElement | null {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { alignSelf: 'center', width: '100%', maxWidth: sizes.dialog },
-});

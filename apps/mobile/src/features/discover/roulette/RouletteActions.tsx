@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useIsOnline } from '../../../platform/connectivity.ts';
-import { Button, Notice, Row, spacing } from '../../../ui/index.ts';
+import { Button, Icon, Notice, Row, sizes, spacing, Text } from '../../../ui/index.ts';
 import { getTitleHref, useAddToWatchlist } from '../../library/index.ts';
 import { useLibraryEntry } from '../../sync/index.ts';
 import type { Roulette } from './roulette-state.ts';
@@ -11,14 +11,22 @@ import type { Roulette } from './roulette-state.ts';
 function WatchlistButton({ title }: { title: TitleSummary }): ReactElement {
   const addToWatchlist = useAddToWatchlist();
   const entry = useLibraryEntry(title.id);
-  const addedLabel = entry?.status === 'watchlist' ? 'On your watchlist' : 'In your library';
+  if (entry) {
+    return (
+      <Row role="status" gap="sm" justify="center" style={styles.addedStatus}>
+        <Icon name="check" size={18} color="success" />
+        <Text variant="label" color="textMuted">
+          {entry.status === 'watchlist' ? 'On your watchlist' : 'In your library'}
+        </Text>
+      </Row>
+    );
+  }
   return (
     <Button
-      label={entry ? addedLabel : 'Add to watchlist'}
-      icon={entry ? 'check' : 'bookmark-plus'}
+      label="Add to watchlist"
+      icon="bookmark-plus"
       variant="ghost"
       size="small"
-      isDisabled={Boolean(entry)}
       onPress={() => addToWatchlist(title)}
     />
   );
@@ -55,4 +63,7 @@ export function RouletteActions({ roulette }: { roulette: Roulette }): ReactElem
   );
 }
 
-const styles = StyleSheet.create({ button: { flex: 1, paddingHorizontal: spacing.md } });
+const styles = StyleSheet.create({
+  addedStatus: { minHeight: sizes.touchTarget },
+  button: { flex: 1, paddingHorizontal: spacing.md },
+});

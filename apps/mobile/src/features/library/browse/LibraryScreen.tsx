@@ -12,7 +12,7 @@ import {
 import { useHeldTitleKeys } from '../../media-servers/index.ts';
 import { useLibraryEntries, useSyncNow } from '../../sync/index.ts';
 import { TitleCard } from '../cards/TitleCard.tsx';
-import { EmptyLibrary } from '../EmptyLibrary.tsx';
+import { EmptyLibrary } from './EmptyLibrary.tsx';
 import { updateLibraryView, useLibraryViewStore } from './library-view-store.ts';
 import { LibraryFilters } from './LibraryFilters.tsx';
 import { LibraryList } from './LibraryList.tsx';
@@ -46,11 +46,7 @@ export function LibraryScreen({ links }: { links?: ReactNode }): ReactElement {
     return (
       <Screen variant="tab" title="Library" onRefresh={syncNow}>
         {links}
-        <EmptyLibrary
-          icon="library-big"
-          title="Nothing here yet"
-          message="The films, series and books that you add line up here."
-        />
+        <EmptyLibrary />
       </Screen>
     );
   }

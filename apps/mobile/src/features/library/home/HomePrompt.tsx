@@ -1,32 +1,29 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Button, Card, sizes, Text } from '../../../ui/index.ts';
-import { useLibraryEntries } from '../../sync/index.ts';
+import { Button, Card, Row, Text } from '../../../ui/index.ts';
+import { useHasLibraryEntries } from '../../sync/index.ts';
 import { FirstSyncGate } from '../FirstSyncGate.tsx';
 
 /** Renders only while the library is empty. It is compact, so that posters show below it. */
 export function HomePrompt(): ReactElement | null {
-  const hasEntries = useLibraryEntries().length > 0;
+  const hasEntries = useHasLibraryEntries();
   if (hasEntries) return null;
   return (
     <FirstSyncGate>
-      <Card style={styles.card}>
+      <Card>
         <Text variant="title">Search for something you've seen</Text>
         <Text color="textMuted">
           Rate a few films, series or books, and this page fills with what to watch next.
         </Text>
-        <Button
-          label="Go to Search"
-          icon="search"
-          size="small"
-          onPress={() => router.navigate('/search')}
-        />
+        <Row>
+          <Button
+            label="Go to Search"
+            icon="search"
+            size="small"
+            onPress={() => router.navigate('/search')}
+          />
+        </Row>
       </Card>
     </FirstSyncGate>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { alignSelf: 'center', width: '100%', maxWidth: sizes.dialog },
-});

@@ -47,8 +47,12 @@ export function ImportStatus({ record }: { record: ImportRecord }): ReactElement
           onPress={() => router.push(getReviewHref(record.id))}
         />
       )}
-      {isComplete && reviewCount === 0 && (
-        <Button label="Go to Library" onPress={() => router.dismissTo('/library')} />
+      {isComplete && (
+        <Button
+          label="Go to Library"
+          variant={reviewCount > 0 ? 'secondary' : 'primary'}
+          onPress={() => router.dismissTo('/library')}
+        />
       )}
     </Card>
   );
