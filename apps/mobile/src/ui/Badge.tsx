@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ICONS, type IconName } from './icon-set.ts';
 import { Text } from './Text.tsx';
@@ -18,7 +18,12 @@ interface BadgeProps {
 const SOLID_ICONS: IconName[] = ['star', 'bookmark', 'play', 'pause', 'heart'];
 const MAX_DISPLAYED_COUNT = 99;
 
-export function Badge({ label, icon, tone = 'accent', isSticker }: BadgeProps): ReactElement {
+export const Badge = memo(function Badge({
+  label,
+  icon,
+  tone = 'accent',
+  isSticker,
+}: BadgeProps): ReactElement {
   const { fill, foreground } = stickerColors[tone];
   const Glyph = icon && ICONS[icon];
   return (
@@ -49,7 +54,7 @@ export function Badge({ label, icon, tone = 'accent', isSticker }: BadgeProps): 
       )}
     </View>
   );
-}
+});
 
 /** Hidden from screen readers: the control that carries it names the count. */
 export function CountBadge({ count }: { count: number }): ReactElement {

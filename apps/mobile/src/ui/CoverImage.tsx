@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useImageUrl } from './image-url.ts';
 
@@ -9,7 +9,10 @@ interface CoverImageProps {
 }
 
 /** Fills its parent, whose own drawing shows while the image is loading, missing or broken. */
-export function CoverImage({ url, blurRadius }: CoverImageProps): ReactElement | null {
+export const CoverImage = memo(function CoverImage({
+  url,
+  blurRadius,
+}: CoverImageProps): ReactElement | null {
   const uri = useImageUrl(url);
   const [failedUri, setFailedUri] = useState<string>();
   if (!uri || uri === failedUri) return null;
@@ -25,7 +28,7 @@ export function CoverImage({ url, blurRadius }: CoverImageProps): ReactElement |
       style={styles.image}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   image: {

@@ -2,9 +2,11 @@ import type { TitleKey, TrackedTitle } from '@tracker/core/catalogue';
 import type { LocalDate } from '@tracker/core/common';
 import type { LibraryEntry, MemberRecord, TitleRecord } from '@tracker/core/library';
 import { getDisplayedTopTen } from '@tracker/core/sync';
-import { useMemo } from 'react';
+import { useMemo, useRef } from 'react';
 import { useShallow } from 'zustand/react/shallow';
+import { shallow } from 'zustand/shallow';
 import type { LibraryEditor } from '../../sync/editor.ts';
+import type { LibraryView } from '../../sync/state.ts';
 import { useSyncEngine, useSyncState } from './engine-context.ts';
 
 /** The member's local date. It changes at midnight. */
@@ -28,11 +30,25 @@ export function useLibraryEntries(): LibraryEntry[] {
   return useMemo(() => [...entries.values()], [entries]);
 }
 
-/** The component renders again only when an item that `selectItems` returns changes. */
+/**
+ * The component renders again only when a selected item changes. `selectItems` runs once for each
+ * change of the entries, so it must depend on nothing else.
+ */
 export function useLibrarySelection<Item>(
   selectItems: (entries: LibraryEntry[]) => Item[],
 ): Item[] {
-  return useSyncState(useShallow((state) => selectItems([...state.entries.values()])));
+  const selectionRef = useRef<{ entries?: LibraryView['entries']; items: Item[] }>({ items: [] });
+  return useSyncState(({ entries }) => {
+    const previous = selectionRef.current;
+    if (entries !== previous.entries) {
+      const items = selectItems([...entries.values()]);
+      selectionRef.current = {
+        entries,
+        items: shallow(items, previous.items) ? previous.items : items,
+      };
+    }
+    return selectionRef.current.items;
+  });
 }
 
 export function useHasLibraryEntries(): boolean {
