@@ -1,5 +1,6 @@
 import type { TitleType } from '@tracker/core/catalogue';
 import { createTitleEdit, type List } from '@tracker/core/library';
+import { saveList } from '@tracker/core/lists';
 import type { DemoSeed } from './context.ts';
 import { replayHistory, type HistoryEvent } from './history.ts';
 
@@ -47,7 +48,7 @@ function createListEvents({ id, titles, ...list }: DemoList): HistoryEvent[] {
       const { stamp } = context;
       return {
         ...createTitleEdit(context, { list_positions: { [id]: { value: index + 1, stamp } } }),
-        memberPatch: { lists: { [id]: { value: list, stamp } } },
+        ...saveList(context, id, list),
       };
     },
   }));

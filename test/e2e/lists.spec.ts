@@ -138,7 +138,7 @@ test('a friend sees a shared list without its private entry', async ({
   await page.getByRole('switch', { name: 'Share with friends' }).click();
   await page.getByRole('button', { name: 'Save list' }).click();
   await expect
-    .poll(async () => (await pullLibrary(owner)).memberRecord.lists?.[LIST_ID]?.value?.is_shared)
+    .poll(async () => (await pullLibrary(owner)).memberRecord.list_sharing?.[LIST_ID]?.value)
     .toBe(true);
 
   const friendPage = await openDevice();

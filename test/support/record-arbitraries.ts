@@ -65,7 +65,8 @@ export const titleRecords: fc.Arbitrary<TitleRecord> = fc.record(
 export const memberRecords: fc.Arbitrary<MemberRecord> = fc.record(
   {
     top_ten: createCells(fc.shuffledSubarray(['film:1', 'film:2', 'series:1', 'book:OL1W'])),
-    lists: createCellMaps(LIST_IDS, createObjects({ name: texts, is_shared: fc.boolean() })),
+    lists: createCellMaps(LIST_IDS, texts),
+    list_sharing: createCellMaps(LIST_IDS, fc.boolean()),
     hides_spoilers: createCells(fc.boolean()),
     reading_goals: createCellMaps(['2023', '2024'], fc.integer({ min: 1, max: 100 })),
   },

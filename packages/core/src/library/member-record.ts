@@ -25,7 +25,10 @@ export type List = z.infer<typeof listSchema>;
 /** The cells that belong to a member's whole library. A patch has the same shape. */
 export const memberRecordSchema = z.object({
   top_ten: createCellSchema(topTenSchema).optional(),
-  lists: z.record(listIdSchema, createCellSchema(listSchema)).optional(),
+  /** Each list's name, by list id. A cleared cell is a deleted list. */
+  lists: z.record(listIdSchema, createCellSchema(listSchema.shape.name)).optional(),
+  /** Whether friends see a list, by list id. A list without a cell is private. */
+  list_sharing: z.record(listIdSchema, createCellSchema(z.boolean())).optional(),
   /** The number of books to read, by year. */
   reading_goals: z
     .record(
@@ -37,6 +40,15 @@ export const memberRecordSchema = z.object({
 });
 export type MemberRecord = z.infer<typeof memberRecordSchema>;
 
+/** The member's lists by id, without deleted lists. */
+export function getListsById({ lists = {}, list_sharing }: MemberRecord): Record<string, List> {
+  const listsById: Record<string, List> = {};
+  for (const [id, { value: name }] of Object.entries(lists)) {
+    if (name !== null) listsById[id] = { name, is_shared: list_sharing?.[id]?.value ?? false };
+  }
+  return listsById;
+}
+
 export function combineMemberCells(
   left: MemberRecord,
   right: MemberRecord,
@@ -45,6 +57,7 @@ export function combineMemberCells(
   const cells = {
     top_ten: combine(left.top_ten, right.top_ten),
     lists: combineCellMaps(left.lists, right.lists, combine),
+    list_sharing: combineCellMaps(left.list_sharing, right.list_sharing, combine),
     reading_goals: combineCellMaps(left.reading_goals, right.reading_goals, combine),
     hides_spoilers: combine(left.hides_spoilers, right.hides_spoilers),
   } satisfies Record<keyof MemberRecord, unknown>;

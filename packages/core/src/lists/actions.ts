@@ -3,13 +3,27 @@ import {
   type Edit,
   type List,
   type MemberActionContext,
+  type MemberRecord,
   type TitleActionContext,
 } from '../library/index.ts';
 import { isOnList, type ListItem } from './lists.ts';
 
-/** Creates the list, or replaces its name and sharing. */
-export function saveList({ stamp }: MemberActionContext, listId: string, list: List): Edit {
-  return { memberPatch: { lists: { [listId]: { value: list, stamp } } } };
+/**
+ * Writes only the fields of `list` that differ from `initialList`, the values that the member began
+ * to edit, so a rename never overwrites another device's sharing. A new list has no `initialList`.
+ */
+export function saveList(
+  { stamp }: MemberActionContext,
+  listId: string,
+  list: List,
+  initialList?: List,
+): Edit {
+  const memberPatch: MemberRecord = {};
+  if (list.name !== initialList?.name)
+    memberPatch.lists = { [listId]: { value: list.name, stamp } };
+  if (list.is_shared !== initialList?.is_shared)
+    memberPatch.list_sharing = { [listId]: { value: list.is_shared, stamp } };
+  return Object.keys(memberPatch).length > 0 ? { memberPatch } : {};
 }
 
 /** Titles keep their positions, so the deletion and its undo each write one cell. */

@@ -2,7 +2,13 @@ import { sortBy } from 'es-toolkit';
 import { z } from 'zod';
 import type { TitleKey } from '../catalogue/index.ts';
 import { normalizeText, removeUnstorableCharacters } from '../common/index.ts';
-import { listSchema, type List, type MemberRecord, type TitleRecord } from '../library/index.ts';
+import {
+  getListsById,
+  listSchema,
+  type List,
+  type MemberRecord,
+  type TitleRecord,
+} from '../library/index.ts';
 
 /** How many of a list's first titles make up its cover. */
 export const LIST_COVER_COUNT = 3;
@@ -35,8 +41,8 @@ export function sortListsByName<Named extends { id: string; name: string }>(
 
 /** In order of name, without deleted lists. */
 export function getMemberLists(memberRecord: MemberRecord): MemberList[] {
-  const cells = Object.entries(memberRecord.lists ?? {});
-  return sortListsByName(cells.flatMap(([id, { value }]) => (value ? { ...value, id } : [])));
+  const lists = Object.entries(getListsById(memberRecord)).map(([id, list]) => ({ ...list, id }));
+  return sortListsByName(lists);
 }
 
 /** Two offline devices can pick the same position, so the key breaks ties on every device. */

@@ -28,6 +28,7 @@ export function isMemberRecordWithinLimits(memberRecord: MemberRecord): boolean 
   const listCells = Object.values(memberRecord.lists ?? {});
   return (
     listCells.length <= MAX_LIST_CELLS &&
+    Object.keys(memberRecord.list_sharing ?? {}).length <= MAX_LIST_CELLS &&
     listCells.filter(({ value }) => value).length <= MAX_LISTS_PER_MEMBER
   );
 }

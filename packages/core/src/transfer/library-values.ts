@@ -4,6 +4,7 @@ import { localDateSchema, timestampSchema } from '../common/index.ts';
 import {
   commentSchema,
   episodeKeySchema,
+  getListsById,
   isInLibrary,
   listIdSchema,
   listSchema,
@@ -61,7 +62,7 @@ export const memberValuesSchema = z.object({
   lists: createBoundedMapSchema(listIdSchema, listSchema, IMPORT_LIMITS.listCount),
   reading_goals: z.record(z.string().regex(/^[1-9]\d{3}$/), z.int().min(1).max(MAX_READING_GOAL)),
   hides_spoilers: z.boolean().optional(),
-} satisfies Record<keyof MemberRecord, unknown>);
+} satisfies Record<Exclude<keyof MemberRecord, 'list_sharing'>, unknown>);
 export type MemberValues = z.infer<typeof memberValuesSchema>;
 
 function getCellValues<Value>(cells: CellMap<Value> = {}): Record<string, Value> {
@@ -89,7 +90,7 @@ export function getTitleValues(record: TitleRecord): TitleValues {
 export function getMemberValues(memberRecord: MemberRecord): MemberValues {
   return {
     top_ten: memberRecord.top_ten?.value ?? [],
-    lists: getCellValues(memberRecord.lists),
+    lists: getListsById(memberRecord),
     reading_goals: getCellValues(memberRecord.reading_goals),
     hides_spoilers: memberRecord.hides_spoilers?.value ?? undefined,
   };

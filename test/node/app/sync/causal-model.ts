@@ -8,7 +8,14 @@ export interface ModelTap {
   predecessors: Set<ModelTap>;
 }
 
-const CELL_MAP_FIELDS = ['marks', 'viewings', 'list_positions', 'lists', 'reading_goals'];
+const CELL_MAP_FIELDS = [
+  'marks',
+  'viewings',
+  'list_positions',
+  'lists',
+  'list_sharing',
+  'reading_goals',
+];
 const FIELDS_KEPT_BY_REMOVAL = ['is_private', 'list_positions'];
 
 /** Each cell's value by a path such as `series:1/marks/1:2`. */

@@ -11,6 +11,7 @@ import {
   setRating,
   type TitleAction,
 } from '@tracker/core/library';
+import { getMemberLists, saveList } from '@tracker/core/lists';
 import {
   getDisplayedTopTen,
   MAX_LISTS_PER_MEMBER,
@@ -75,6 +76,23 @@ test('a rating on one device and a comment on another both survive', async () =>
       rating: { value: 8 },
       comment: { value: { text: 'Good' } },
     });
+  }
+});
+
+test('an offline rename does not share a list that another device made private', async () => {
+  const id = createUuid();
+  const list = { name: 'Noir', is_shared: true };
+  phone.editMember((context) => saveList(context, id, list));
+  await syncBothDevices();
+
+  tablet.network = OFFLINE;
+  phone.editMember((context) => saveList(context, id, { ...list, is_shared: false }, list));
+  await phone.reconnect();
+  tablet.editMember((context) => saveList(context, id, { ...list, name: 'Neo-noir' }, list));
+  await syncBothDevices();
+
+  for (const { memberRecord } of [phone.getState(), tablet.getState(), await pullLibrary(member)]) {
+    expect(getMemberLists(memberRecord)).toEqual([{ id, name: 'Neo-noir', is_shared: false }]);
   }
 });
 
@@ -198,7 +216,7 @@ test.each(['rate_limited', 'internal', 'unavailable'] as const)(
 
 test('a refused edit is reported and rolled back, and blocks no other', async () => {
   phone.editMember(({ stamp }) => {
-    const cell = { value: { name: 'A list', is_shared: false }, stamp };
+    const cell = { value: 'A list', stamp };
     const lists = Object.fromEntries(
       range(MAX_LISTS_PER_MEMBER + 1).map(() => [createUuid(), cell]),
     );

@@ -22,6 +22,7 @@ const LIBRARY_TABLES: (keyof LibraryTables)[] = [
   'top_tens',
   'top_ten_items',
   'lists',
+  'list_sharing',
   'list_items',
   'reading_goals',
   'spoiler_settings',

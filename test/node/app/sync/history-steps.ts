@@ -60,10 +60,12 @@ export const ACTIONS = {
     createTitleEdit(context, {
       list_positions: { [LIST_ID]: createCell(context, amount, amount / 3) },
     }),
-  setList(context, amount) {
-    const list = createCell(context, amount, { name: `List ${amount}`, is_shared: false });
-    return { memberPatch: { lists: { [LIST_ID]: list } } };
-  },
+  setListName: (context, amount) => ({
+    memberPatch: { lists: { [LIST_ID]: createCell(context, amount, `List ${amount}`) } },
+  }),
+  setListSharing: (context, amount) => ({
+    memberPatch: { list_sharing: { [LIST_ID]: createCell(context, amount, amount > 4) } },
+  }),
   setReadingGoal: (context, amount) => ({
     memberPatch: { reading_goals: { 2024: createCell(context, amount, amount) } },
   }),

@@ -7,6 +7,7 @@ import {
   listFormSchema,
   planListMove,
   removeFromList,
+  saveList,
   type ListItem,
 } from '@tracker/core/lists';
 import { range } from 'es-toolkit';
@@ -117,9 +118,35 @@ describe('planListMove', () => {
 });
 
 test('lists are in order of name, without deleted ones', () => {
-  const createCell = (name: string) => ({ value: { name, is_shared: false }, stamp: 1 });
+  const createCell = (name: string) => ({ value: name, stamp: 1 });
   const lists = { a: createCell('Zombies'), b: createCell('été'), c: { value: null, stamp: 1 } };
   expect(getMemberLists({ lists }).map(({ name }) => name)).toEqual(['été', 'Zombies']);
+});
+
+test('a list without a sharing cell is private', () => {
+  const lists = { [LIST_ID]: { value: 'Noir', stamp: 1 } };
+  expect(getMemberLists({ lists })).toMatchObject([{ is_shared: false }]);
+});
+
+describe('saveList', () => {
+  const context = { memberRecord: {}, topTen: [], stamp: 1, now: 1, today: '2025-01-01' };
+  const list = { name: 'Noir', is_shared: true };
+
+  test('a rename writes only the name', () => {
+    expect(saveList(context, LIST_ID, { ...list, name: 'Crime' }, list).memberPatch).toEqual({
+      lists: { [LIST_ID]: { value: 'Crime', stamp: 1 } },
+    });
+  });
+
+  test('a sharing change writes only the sharing', () => {
+    expect(saveList(context, LIST_ID, { ...list, is_shared: false }, list).memberPatch).toEqual({
+      list_sharing: { [LIST_ID]: { value: false, stamp: 1 } },
+    });
+  });
+
+  test('an unchanged list writes nothing', () => {
+    expect(saveList(context, LIST_ID, list, list)).toEqual({});
+  });
 });
 
 test('a name of spaces is rejected', () => {

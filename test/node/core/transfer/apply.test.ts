@@ -272,9 +272,17 @@ describe('privacy', () => {
       const lists = { [LIST_ID]: { name: 'Best', is_shared: true } };
       const values = { top_ten: [], reading_goals: {}, lists };
       const patch = applyMemberValues(values, {}, { ...CONTEXT, isListSharingRestored });
-      expect(patch.lists?.[LIST_ID].value?.is_shared).toBe(isListSharingRestored);
+      expect(patch.list_sharing?.[LIST_ID].value).toBe(isListSharingRestored);
     },
   );
+
+  test('an existing list is not shared by an import', () => {
+    const memberRecord = { lists: { [LIST_ID]: { value: 'Best', stamp: MIN_MEMBER_STAMP } } };
+    const lists = { [LIST_ID]: { name: 'Best', is_shared: true } };
+    const values = { top_ten: [], reading_goals: {}, lists };
+    const context = { ...CONTEXT, isListSharingRestored: true };
+    expect(applyMemberValues(values, memberRecord, context)).toEqual({});
+  });
 
   test('the option makes a new entry private', () => {
     expect(importTitle(FILM, {}, { areNewEntriesPrivate: true }).record.is_private?.value).toBe(

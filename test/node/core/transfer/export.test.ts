@@ -103,7 +103,7 @@ test('the spreadsheets hold episodes and lists', async () => {
     lists: [{ list_id: LIST_ID, position: 40 }],
   });
   const files = await exportFiles([record], {
-    lists: { [LIST_ID]: { value: { name: 'Best', is_shared: false }, stamp: 1 } },
+    lists: { [LIST_ID]: { value: 'Best', stamp: 1 } },
   });
   expect(parseRows(files['spreadsheets/episodes.csv'])).toMatchObject([
     { Title: 'Dark', Season: '1', Episode: '2', Date: '' },
@@ -213,7 +213,8 @@ function createLibraryArbitrary() {
         top_ten: cell(
           fc.shuffledSubarray(records.filter(isInLibrary).map(({ title_key }) => title_key)),
         ),
-        lists: fc.dictionary(listId, cell(fc.record({ name: text, is_shared: fc.boolean() }))),
+        lists: fc.dictionary(listId, cell(text)),
+        list_sharing: fc.dictionary(listId, cell(fc.boolean())),
         hides_spoilers: cell(fc.boolean()),
         reading_goals: fc
           .integer({ min: 1, max: 99 })
@@ -231,12 +232,18 @@ const keepValue: CellCombiner = (cell) => {
 };
 
 function getVisibleLibrary(records: TitleRecord[], memberRecord: MemberRecord) {
+  const { list_sharing, ...memberCells } = combineMemberCells(
+    memberRecord,
+    memberRecord,
+    keepValue,
+  );
   return {
     libraryKeys: records.filter(isInLibrary).map(({ title_key }) => title_key),
     records: records
       .map((record) => combineTitleCells(record, record, keepValue))
       .filter((record) => Object.keys(record).length > 1),
-    memberRecord: combineMemberCells(memberRecord, memberRecord, keepValue),
+    memberCells,
+    sharedListIds: Object.keys(memberCells.lists ?? {}).filter((id) => list_sharing?.[id]?.value),
   };
 }
 

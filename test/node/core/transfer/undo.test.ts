@@ -2,6 +2,7 @@ import {
   isInLibrary,
   markEpisode,
   mergeTitleRecords,
+  MIN_MEMBER_STAMP,
   setRating,
   STATUSES,
   titleRecordSchema,
@@ -179,6 +180,15 @@ describe('lists', () => {
   test('stay while they hold a title', () => {
     expect(undoMemberImport(1, memberRecord, new Set([LIST_ID]), [])).toEqual({
       lists: memberRecord.lists,
+      list_sharing: memberRecord.list_sharing,
+    });
+  });
+
+  test('stay when the member has set their sharing', () => {
+    const list_sharing = { [LIST_ID]: { value: true, stamp: MIN_MEMBER_STAMP } };
+    expect(undoMemberImport(1, { ...memberRecord, list_sharing }, new Set(), [])).toEqual({
+      lists: memberRecord.lists,
+      list_sharing,
     });
   });
 

@@ -71,9 +71,10 @@ export async function createScenario(server: TestServer) {
   await editMember(owner, ({ stamp }) => ({
     memberPatch: {
       lists: {
-        [sharedListId]: { value: { name: FRIENDS_ONLY_TEXTS.listName, is_shared: true }, stamp },
-        [privateListId]: { value: { name: OWNER_ONLY_TEXTS.listName, is_shared: false }, stamp },
+        [sharedListId]: { value: FRIENDS_ONLY_TEXTS.listName, stamp },
+        [privateListId]: { value: OWNER_ONLY_TEXTS.listName, stamp },
       },
+      list_sharing: { [sharedListId]: { value: true, stamp } },
     },
   }));
   await editTitle(

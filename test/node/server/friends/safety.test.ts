@@ -6,6 +6,7 @@ import {
   listFriendsRoute,
   type Report,
 } from '@tracker/core/friends';
+import { getMemberLists, saveList } from '@tracker/core/lists';
 import {
   listReceivedRecommendationsRoute,
   sendRecommendationRoute,
@@ -116,12 +117,12 @@ describe('operator commands', () => {
 
   test('unshare-lists makes a shared list private', async () => {
     const listId = crypto.randomUUID();
-    await editMember(author, ({ stamp }) => ({
-      memberPatch: { lists: { [listId]: { value: { name: 'Rude', is_shared: true }, stamp } } },
-    }));
+    await editMember(author, (context) =>
+      saveList(context, listId, { name: 'Rude', is_shared: true }),
+    );
     await runCommand('unshare-lists', author.handle);
     const { memberRecord } = await pullLibrary(author);
-    expect(memberRecord.lists?.[listId].value).toEqual({ name: 'Rude', is_shared: false });
+    expect(getMemberLists(memberRecord)).toEqual([{ id: listId, name: 'Rude', is_shared: false }]);
   });
 
   test('change-handle and reset-name replace both names', async () => {

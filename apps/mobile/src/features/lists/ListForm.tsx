@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { MAX_LIST_NAME_LENGTH, type List } from '@tracker/core/library';
 import { listFormSchema } from '@tracker/core/lists';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { Button, SwitchRow, TextField } from '../../ui/index.ts';
 
@@ -10,17 +10,19 @@ const NEW_LIST: List = { name: '', is_shared: false };
 interface ListFormProps {
   /** Omitted when creating a list. */
   list?: List;
-  onSubmit: (list: List) => void;
+  /** `initialList` is what the form opened with. A sync may have changed `list` since. */
+  onSubmit: (editedList: List, initialList: List) => void;
 }
 
 export function ListForm({ list, onSubmit }: ListFormProps): ReactElement {
+  const [initialList] = useState(list ?? NEW_LIST);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(listFormSchema),
-    defaultValues: list ?? NEW_LIST,
+    defaultValues: initialList,
   });
   const name = useController({ control, name: 'name' });
   const isShared = useController({ control, name: 'is_shared' });
-  const submitForm = (): void => void handleSubmit(onSubmit)();
+  const submitForm = (): void => void handleSubmit((values) => onSubmit(values, initialList))();
   return (
     <>
       <TextField

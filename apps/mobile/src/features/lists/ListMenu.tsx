@@ -16,9 +16,9 @@ export function ListMenu({ listId, list, isEmpty }: ListMenuProps): ReactElement
   const [overlay, setOverlay] = useState<'menu' | 'form' | 'deletion'>();
   const closeOverlay = (): void => setOverlay(undefined);
 
-  function submitList(editedList: List): void {
+  function submitList(editedList: List, initialList: List): void {
     closeOverlay();
-    editMember((context) => saveList(context, listId, editedList));
+    editMember((context) => saveList(context, listId, editedList, initialList));
   }
 
   function confirmDeletion(): void {

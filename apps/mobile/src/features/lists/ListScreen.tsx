@@ -1,4 +1,5 @@
 import type { List } from '@tracker/core/library';
+import { getMemberLists } from '@tracker/core/lists';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -87,7 +88,7 @@ function ExistingListScreen({ listId, list }: { listId: string; list: List }): R
 }
 
 export function ListScreen({ listId }: { listId: string }): ReactElement {
-  const list = useMemberRecord().lists?.[listId]?.value;
+  const list = getMemberLists(useMemberRecord()).find(({ id }) => id === listId);
   if (list) return <ExistingListScreen listId={listId} list={list} />;
   return (
     <Screen title="List" backHref="/lists">

@@ -52,8 +52,12 @@ export async function describeSharedContent(db: Database, memberId: string): Pro
     .execute();
   const lists = await db
     .selectFrom('lists')
+    .innerJoin('list_sharing as sharing', (join) =>
+      join.onRef('sharing.user_id', '=', 'lists.user_id').onRef('sharing.list_id', '=', 'lists.id'),
+    )
     .select('name')
-    .where('user_id', '=', memberId)
+    .where('lists.user_id', '=', memberId)
+    .where('name', 'is not', null)
     .where('is_shared', '=', true)
     .execute();
   return JSON.stringify({ ...profile, reviews, notes, lists }, null, 2);
@@ -86,12 +90,12 @@ export async function removeReview(
 
 export function unshareLists(platform: Platform, memberId: string): Promise<void> {
   return rewriteLibrary(platform, memberId, ({ memberRecord }) => {
-    if (!memberRecord.lists) return { records: [], memberRecord };
+    if (!memberRecord.list_sharing) return { records: [], memberRecord };
     const stamp = createStamp(platform.getNow(), { member: memberRecord });
-    const lists = mapValues(memberRecord.lists, (cell) =>
-      cell.value?.is_shared ? { value: { ...cell.value, is_shared: false }, stamp } : cell,
+    const list_sharing = mapValues(memberRecord.list_sharing, (cell) =>
+      cell.value ? { value: false, stamp } : cell,
     );
-    return { records: [], memberRecord: { ...memberRecord, lists } };
+    return { records: [], memberRecord: { ...memberRecord, list_sharing } };
   });
 }
 

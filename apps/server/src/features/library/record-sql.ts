@@ -20,8 +20,6 @@ const COMMENT = `case when comment is not null
 const MARK = `case when is_watched then coalesce(watched_on::text, 'unknown') end`;
 const VIEWING = `case when not is_deleted
   then json_build_object('viewed_on', viewed_on, 'rating', rating, 'note', note) end`;
-const LIST = `case when name is not null
-  then json_build_object('name', name, 'is_shared', is_shared) end`;
 const TOP_TEN = `case when not is_cleared
   then array(select title_key from top_ten_items ${OF_MEMBER} order by position) end`;
 
@@ -91,7 +89,8 @@ export const RECORD_COLUMNS_SQL = `(select row_to_json(records) from (
 /** An expression for the packed MemberRecord. */
 export const MEMBER_RECORD_SQL = `json_build_object(
   'top_ten', (select json_build_array(${TOP_TEN}, stamp, source) from top_tens ${OF_MEMBER}),
-  'lists', ${selectCellMap('id', LIST, `lists ${OF_MEMBER}`)},
+  'lists', ${selectCellMap('id', 'name', `lists ${OF_MEMBER}`)},
+  'list_sharing', ${selectCellMap('list_id', 'is_shared', `list_sharing ${OF_MEMBER}`)},
   'reading_goals', ${selectCellMap('year', 'book_count', `reading_goals ${OF_MEMBER}`)},
   'hides_spoilers',
     (select json_build_array(hides_spoilers, stamp, source) from spoiler_settings ${OF_MEMBER})

@@ -118,12 +118,12 @@ export function listMemberCellChanges(before: MemberRecord, after: MemberRecord)
   const topTen = isEqual(before.top_ten, after.top_ten) ? [] : listTopTenChanges(after.top_ten);
   const lists = listChangedCells(before.lists, after.lists).map(([id, cell]) => {
     if (!cell) return createDelete('lists', { id });
-    return createUpsert('lists', {
-      id,
-      name: cell.value?.name ?? null,
-      is_shared: cell.value?.is_shared ?? false,
-      ...getCellColumns(cell),
-    });
+    return createUpsert('lists', { id, name: cell.value, ...getCellColumns(cell) });
+  });
+  const sharing = listChangedCells(before.list_sharing, after.list_sharing).map(([id, cell]) => {
+    const key = { list_id: id };
+    if (!cell) return createDelete('list_sharing', key);
+    return createUpsert('list_sharing', { ...key, is_shared: cell.value, ...getCellColumns(cell) });
   });
   const goals = listChangedCells(before.reading_goals, after.reading_goals).map(([year, cell]) => {
     const key = { year: Number(year) };
@@ -137,5 +137,5 @@ export function listMemberCellChanges(before: MemberRecord, after: MemberRecord)
   const spoilerSettings = isEqual(before.hides_spoilers, after.hides_spoilers)
     ? []
     : [createSpoilerChange(after.hides_spoilers)];
-  return [...topTen, ...lists, ...goals, ...spoilerSettings];
+  return [...topTen, ...lists, ...sharing, ...goals, ...spoilerSettings];
 }

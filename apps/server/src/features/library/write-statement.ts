@@ -15,6 +15,7 @@ const PRIMARY_KEYS = {
   top_tens: 'user_id',
   top_ten_items: 'user_id, position',
   lists: 'user_id, id',
+  list_sharing: 'user_id, list_id',
   reading_goals: 'user_id, year',
   spoiler_settings: 'user_id',
 };

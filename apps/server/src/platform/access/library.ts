@@ -133,6 +133,9 @@ export function selectFriendLists(
   return db
     .selectFrom(selectFriendIds(db, viewerId).as('friends'))
     .innerJoin('lists', 'lists.user_id', 'friends.id')
+    .innerJoin('list_sharing as sharing', (join) =>
+      join.onRef('sharing.user_id', '=', 'lists.user_id').onRef('sharing.list_id', '=', 'lists.id'),
+    )
     .select(['lists.user_id', 'lists.id', 'lists.name'])
     .where('is_shared', '=', true)
     .where('name', 'is not', null)

@@ -1,4 +1,4 @@
-import { isUndefined, mapValues, omitBy } from 'es-toolkit';
+import { isUndefined, omitBy } from 'es-toolkit';
 import {
   isInLibrary,
   UNKNOWN_DATE,
@@ -97,10 +97,7 @@ export function applyMemberValues(
   memberRecord: MemberRecord,
   { source, isListSharingRestored }: ImportContext,
 ): MemberRecord {
-  const lists = mapValues(values.lists, (list) => ({
-    ...list,
-    is_shared: list.is_shared && isListSharingRestored,
-  }));
+  const newLists = Object.entries(values.lists).filter(([id]) => !memberRecord.lists?.[id]);
   return omitBy(
     {
       top_ten: fillCell(
@@ -108,7 +105,16 @@ export function applyMemberValues(
         values.top_ten.length > 0 ? values.top_ten : null,
         source,
       ),
-      lists: fillCellMap(memberRecord.lists, Object.entries(lists), source),
+      lists: fillCellMap(
+        memberRecord.lists,
+        newLists.map(([id, list]) => [id, list.name]),
+        source,
+      ),
+      list_sharing: fillCellMap(
+        memberRecord.list_sharing,
+        newLists.map(([id, list]) => [id, list.is_shared && isListSharingRestored]),
+        source,
+      ),
       hides_spoilers: fillCell(memberRecord.hides_spoilers, values.hides_spoilers ?? null, source),
       reading_goals: fillCellMap(
         memberRecord.reading_goals,

@@ -1,4 +1,4 @@
-import { omit } from 'es-toolkit';
+import { omit, pick } from 'es-toolkit';
 import {
   combineMemberCells,
   combineTitleCells,
@@ -102,7 +102,8 @@ export function undoTitleImport(
 
 /**
  * The member record without the import `source`, to replace the stored one. Call it after
- * `undoTitleImport`: a list stays if it is in `usedListIds`, the lists that still hold a title.
+ * `undoTitleImport`: a list stays if it is in `usedListIds`, the lists that still hold a title,
+ * or if the member has set its name or sharing.
  */
 export function undoMemberImport(
   source: number,
@@ -110,12 +111,13 @@ export function undoMemberImport(
   usedListIds: ReadonlySet<string>,
   remainingImports: RemainingMemberValues[],
 ): MemberRecord {
-  const usedLists = Object.fromEntries(
-    Object.entries(memberRecord.lists ?? {}).filter(([listId]) => usedListIds.has(listId)),
+  const { lists = {}, list_sharing = {} } = memberRecord;
+  const keptListIds = Object.keys(lists).filter(
+    (id) => usedListIds.has(id) || isMemberCell(lists[id]) || isMemberCell(list_sharing[id]),
   );
   let record = mergeMemberRecords(
     combineMemberCells(memberRecord, memberRecord, createSourceFilter([source])),
-    { lists: usedLists },
+    { lists: pick(lists, keptListIds), list_sharing: pick(list_sharing, keptListIds) },
   );
   for (const { values, context } of remainingImports) {
     record = mergeMemberRecords(record, applyMemberValues(values, record, context));

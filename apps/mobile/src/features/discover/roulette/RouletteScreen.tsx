@@ -104,8 +104,8 @@ function SpinScreen({ list }: { list?: { id: string; name: string } }): ReactEle
 export function RouletteScreen({ listId }: { listId?: string }): ReactElement {
   const { lists } = useMemberRecord();
   if (!listId) return <SpinScreen />;
-  const name = lists?.[listId]?.value?.name;
-  if (name !== undefined) return <SpinScreen list={{ id: listId, name }} />;
+  const name = lists?.[listId]?.value;
+  if (name) return <SpinScreen list={{ id: listId, name }} />;
   return (
     <Screen variant="modal" title={SCREEN_TITLE}>
       <FirstSyncGate>

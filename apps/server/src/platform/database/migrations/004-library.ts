@@ -121,13 +121,22 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       id uuid not null,
       -- Null for a deleted list.
       name varchar(200),
-      is_shared boolean not null,
       stamp bigint not null,
       source integer,
       primary key (user_id, id)
     );
 
-    -- No foreign key to lists, since patches may arrive in any order.
+    -- list_sharing and list_items have no foreign key to lists: patches may arrive in any order.
+    create table list_sharing (
+      user_id uuid not null references profiles on delete cascade,
+      list_id uuid not null,
+      -- A list is private unless it has a row with true.
+      is_shared boolean,
+      stamp bigint not null,
+      source integer,
+      primary key (user_id, list_id)
+    );
+
     create table list_items (
       user_id uuid not null references profiles on delete cascade,
       title_key text collate "C" not null,

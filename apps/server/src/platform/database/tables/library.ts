@@ -70,7 +70,8 @@ export interface LibraryTables {
     };
   top_tens: CellColumns & { user_id: string; is_cleared: boolean };
   top_ten_items: TitleRow & { position: number };
-  lists: CellColumns & { user_id: string; id: string; name: string | null; is_shared: boolean };
+  lists: CellColumns & { user_id: string; id: string; name: string | null };
+  list_sharing: CellColumns & { user_id: string; list_id: string; is_shared: boolean | null };
   list_items: TitleRow & CellColumns & { list_id: string; position: number | null };
   reading_goals: CellColumns & { user_id: string; year: number; book_count: number | null };
   spoiler_settings: CellColumns & { user_id: string; hides_spoilers: boolean | null };
