@@ -52,11 +52,16 @@ async function startOnPreferredPort<Server>(
 }
 
 /** Starts one server of each kind. They hold overlapping parts of the sample catalogue. */
-export async function startSampleMediaServers({ listenHost: host, apiUrl }: DevAddresses): Promise<SampleMediaServers> {
+export async function startSampleMediaServers({
+  listenHost: host,
+  apiUrl,
+}: DevAddresses): Promise<SampleMediaServers> {
   const getUrl = (server: LocalServer): string =>
     `http://${new URL(apiUrl).hostname}:${new URL(server.url).port}`;
   const items = loadSampleCatalogue()
-    .titles.filter((title) => title.type !== 'book' && Date.parse(title.release_date ?? '') < Date.now())
+    .titles.filter(
+      (title) => title.type !== 'book' && Date.parse(title.release_date ?? '') < Date.now(),
+    )
     .map(convertSampleTitle);
   const takeEvery = (step: number): MediaItem[] => items.filter((_, index) => index % step === 0);
 
@@ -71,7 +76,10 @@ export async function startSampleMediaServers({ listenHost: host, apiUrl }: DevA
   );
   const connections = [{ uri: getUrl(plex), local: true }];
   const plexTv = await startOnPreferredPort({ host, port: PREFERRED_PORTS.plexTv }, (options) =>
-    startPlexTvServer([{ name: 'Living room', serverId: plex.state.serverId, connections }], options),
+    startPlexTvServer(
+      [{ name: 'Living room', serverId: plex.state.serverId, connections }],
+      options,
+    ),
   );
 
   return {

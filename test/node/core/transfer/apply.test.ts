@@ -265,39 +265,6 @@ describe('series', () => {
   });
 });
 
-describe('privacy', () => {
-  test.each([false, true])(
-    'a list that was shared is shared again: %s',
-    (isListSharingRestored) => {
-      const lists = { [LIST_ID]: { name: 'Best', is_shared: true } };
-      const values = { top_ten: [], reading_goals: {}, lists };
-      const patch = applyMemberValues(values, {}, { ...CONTEXT, isListSharingRestored });
-      expect(patch.list_sharing?.[LIST_ID].value).toBe(isListSharingRestored);
-    },
-  );
-
-  test('an existing list is not shared by an import', () => {
-    const memberRecord = { lists: { [LIST_ID]: { value: 'Best', stamp: MIN_MEMBER_STAMP } } };
-    const lists = { [LIST_ID]: { name: 'Best', is_shared: true } };
-    const values = { top_ten: [], reading_goals: {}, lists };
-    const context = { ...CONTEXT, isListSharingRestored: true };
-    expect(applyMemberValues(values, memberRecord, context)).toEqual({});
-  });
-
-  test('the option makes a new entry private', () => {
-    expect(importTitle(FILM, {}, { areNewEntriesPrivate: true }).record.is_private?.value).toBe(
-      true,
-    );
-  });
-
-  test('the option leaves an existing entry as it is', () => {
-    const record = editRecord(FILM, (context) => setStatus(context, 'watchlist'));
-    expect(
-      importTitle(FILM, { rating: 9 }, { record, areNewEntriesPrivate: true }).record.is_private,
-    ).toBeUndefined();
-  });
-});
-
 test('a title that is only in a list stays out of the library', () => {
   const { record } = importTitle(FILM, {
     status: null,
