@@ -5,9 +5,12 @@ import {
   CELL_MAP_FIELDS,
   packRecordColumns,
   packTitleColumns,
+  TITLE_FIELDS,
   type CellColumns,
+  type PackedTitleColumns,
   type RecordColumns,
   type SyncReply,
+  type TitleColumns,
 } from '@tracker/core/sync';
 
 interface CellRow extends Cell<unknown> {
@@ -21,6 +24,11 @@ function createCellColumns(rows: CellRow[]): CellColumns<unknown> {
     stamps: rows.map((row) => row.stamp),
     sources: rows.map((row) => row.source ?? null),
   };
+}
+
+export function packTitles(titles: TrackedTitle[]): PackedTitleColumns {
+  const columns = TITLE_FIELDS.map((field) => [field, titles.map((title) => title[field])]);
+  return packTitleColumns(Object.fromEntries(columns) as TitleColumns);
 }
 
 /** The `records` and `titles` of a reply to POST /sync, for tests that run no server. */
@@ -49,5 +57,5 @@ export function packPage(
     removed_at: records.map((record) => record.removed_at ?? null),
     ...Object.fromEntries([...cellColumns, ...cellMapColumns]),
   };
-  return { records: packRecordColumns(columns), titles: packTitleColumns(titles) };
+  return { records: packRecordColumns(columns), titles: packTitles(titles) };
 }

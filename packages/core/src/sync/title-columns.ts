@@ -28,7 +28,10 @@ export const titleColumnsSchema = z.object({
   release_date: z.array(shape.release_date),
   schedule: z.array(packedScheduleSchema),
 });
-export type TitleColumns = z.infer<typeof titleColumnsSchema>;
+export type PackedTitleColumns = z.infer<typeof titleColumnsSchema>;
+export type TitleColumns = { [Field in keyof PackedTitleColumns]: TrackedTitle[Field][] };
+
+export const TITLE_FIELDS = titleColumnsSchema.keyof().options;
 
 function packSchedule(schedule: Schedule): PackedSchedule {
   return schedule.map(({ season, episodes }) => [
@@ -48,22 +51,11 @@ function unpackSchedule(packedSchedule: PackedSchedule): Schedule {
   });
 }
 
-export function packTitleColumns(titles: readonly TrackedTitle[]): TitleColumns {
-  return {
-    id: titles.map((title) => title.id),
-    title: titles.map((title) => title.title),
-    year: titles.map((title) => title.year),
-    poster_url: titles.map((title) => title.poster_url),
-    genres: titles.map((title) => title.genres),
-    authors: titles.map((title) => title.authors),
-    runtime_min: titles.map((title) => title.runtime_min),
-    page_count: titles.map((title) => title.page_count),
-    release_date: titles.map((title) => title.release_date),
-    schedule: titles.map((title) => packSchedule(title.schedule)),
-  };
+export function packTitleColumns(columns: TitleColumns): PackedTitleColumns {
+  return { ...columns, schedule: columns.schedule.map(packSchedule) };
 }
 
-export function unpackTitleColumns(columns: TitleColumns): TrackedTitle[] {
+export function unpackTitleColumns(columns: PackedTitleColumns): TrackedTitle[] {
   return columns.id.map((id, index) => ({
     id,
     type: getTitleType(id),

@@ -1,16 +1,11 @@
 import { trackedTitleSchema } from '@tracker/core/catalogue';
 import { mergeTitleRecords } from '@tracker/core/library';
-import {
-  createUnknownTitle,
-  packTitleColumns,
-  unpackRecordColumns,
-  unpackTitleColumns,
-} from '@tracker/core/sync';
+import { createUnknownTitle, unpackRecordColumns, unpackTitleColumns } from '@tracker/core/sync';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { loadSampleCatalogue } from '../../../../dev/sample-catalogue/index.ts';
 import { titleRecords } from '../../../support/record-arbitraries.ts';
-import { packPage } from '../../../support/sync-pages.ts';
+import { packPage, packTitles } from '../../../support/sync-pages.ts';
 
 test('any page of records is unchanged by packing and unpacking', () => {
   // Merging drops empty cell maps, which no stored record has.
@@ -41,7 +36,7 @@ test('stamps and watch dates are packed as differences', () => {
 
 test('the sample titles are unchanged by packing and unpacking', () => {
   const titles = loadSampleCatalogue().titles.map((title) => trackedTitleSchema.parse(title));
-  expect(unpackTitleColumns(packTitleColumns(titles))).toEqual(titles);
+  expect(unpackTitleColumns(packTitles(titles))).toEqual(titles);
 });
 
 test('a schedule keeps its gaps, missing dates and dates that are out of order', () => {
@@ -57,5 +52,5 @@ test('a schedule keeps its gaps, missing dates and dates that are out of order',
       ],
     },
   ];
-  expect(unpackTitleColumns(packTitleColumns([title]))).toEqual([title]);
+  expect(unpackTitleColumns(packTitles([title]))).toEqual([title]);
 });

@@ -171,6 +171,24 @@ test('overlapping transactions leave no cursor gap', async () => {
   expect(records.map((record) => record.title_key)).toEqual(['film:2', 'film:3']);
 });
 
+test('a write between the statements of a pull moves no mark to another title', async () => {
+  const member = await server.createMember();
+  const series = createEntryPatch('series:1', {
+    marks: { '1:1': { value: '2024-01-10', stamp: STAMP } },
+  });
+  const film = createEntryPatch('film:1');
+  await pushPatches(member, [series]);
+  const transaction = await server.db.startTransaction().execute();
+  // Blocks only the statement that reads the marks.
+  await sql`lock table episode_marks`.execute(transaction);
+  await applyPatches({ ...server.platform, db: transaction }, member.id, [film]);
+  const pull = sendSync(member, null);
+  await expect.poll(countBlockedConnections, { timeout: 20_000 }).toBe(1);
+  await transaction.commit().execute();
+
+  expect((await pull).records).toEqual([film.title, series.title]);
+});
+
 test('simultaneous marks on one series are all kept', async () => {
   const member = await server.createMember();
   await Promise.all(

@@ -1,26 +1,33 @@
-import type { TrackedTitle } from '@tracker/core/catalogue';
 import type { MemberRecord } from '@tracker/core/library';
-import type { Cursor, PackedRecord, RecordColumns } from '@tracker/core/sync';
+import {
+  TITLE_FIELDS,
+  type Cursor,
+  type PackedRecord,
+  type RecordColumns,
+  type TitleColumns,
+} from '@tracker/core/sync';
 import type { Database } from '../../platform/database/connection.ts';
 import { executePrepared } from '../../platform/database/prepared.ts';
 import type { LibraryVersions } from '../../platform/http/router.ts';
 import { TRACKED_TITLE_COLUMNS } from '../catalogue/index.ts';
 import { IS_ENTRY_TRACKED_SQL } from './queries.ts';
-import { MEMBER_RECORD_SQL, RECORD_COLUMNS_SQL } from './record-sql.ts';
+import { MARK_COLUMNS_SQL, MEMBER_RECORD_SQL, RECORD_COLUMNS_SQL } from './record-sql.ts';
 
 export const PAGE_SIZE = 1_000;
 
 export interface RecordPage extends LibraryVersions {
   is_checkpoint_known: boolean;
   member_record: PackedRecord<MemberRecord> | null;
-  records: RecordColumns | null;
+  records: Omit<RecordColumns, 'marks'> | null;
   /** The highest version in `records`. */
   last_version: number;
 }
 
 export interface TitlePage extends Pick<LibraryVersions, 'token'> {
-  titles: TrackedTitle[] | null;
+  titles: TitleColumns | null;
 }
+
+type MarkPage = Pick<LibraryVersions, 'token'> & Pick<RecordColumns, 'marks'>;
 
 // The first PAGE_SIZE entries of member $1 past version $2. The page's end comes from the index
 // alone: with a plain LIMIT, the planner sorts the whole rest of the library for every page.
@@ -33,9 +40,10 @@ const PAGE_ENTRIES_SQL = `select * from entries
   )
   order by title_key`;
 
-const RECORD_PAGE_SQL = `with page as materialized (
-    select *, row_number() over () - 1 as record_index from (${PAGE_ENTRIES_SQL}) as entries
-  )
+const INDEXED_ENTRIES_SQL = `select *, row_number() over () - 1 as record_index
+  from (${PAGE_ENTRIES_SQL}) as entries`;
+
+const RECORD_PAGE_SQL = `with page as materialized (${INDEXED_ENTRIES_SQL})
   select version, token, inbox_version,
     $3::bigint = 0 or (version, token) = ($3, $4) or exists (
       select from library_checkpoints where (user_id, version, token) = ($1, $3, $4)
@@ -45,12 +53,18 @@ const RECORD_PAGE_SQL = `with page as materialized (
     (select coalesce(max(version), 0) from page) as last_version
   from libraries where user_id = $1`;
 
+const MARK_PAGE_SQL = `with page as (${INDEXED_ENTRIES_SQL})
+  select token, ${MARK_COLUMNS_SQL} from libraries where user_id = $1`;
+
+const PAGE_TITLES_SQL = `select ${TRACKED_TITLE_COLUMNS.join()}
+  from (${PAGE_ENTRIES_SQL}) as entries join titles on titles.key = entries.title_key
+  where title_version > $3 and ${IS_ENTRY_TRACKED_SQL}`;
+
 const TITLE_PAGE_SQL = `select token, (
-    select json_agg(tracked_title) from (
-      select ${TRACKED_TITLE_COLUMNS.join()}
-      from (${PAGE_ENTRIES_SQL}) as entries join titles on titles.key = entries.title_key
-      where title_version > $3 and ${IS_ENTRY_TRACKED_SQL}
-    ) as tracked_title
+    select row_to_json(title_columns) from (
+      select ${TITLE_FIELDS.map((field) => `json_agg(${field}) as ${field}`).join()}
+      from (${PAGE_TITLES_SQL}) as page_titles having count(*) > 0
+    ) as title_columns
   ) as titles
   from libraries where user_id = $1`;
 
@@ -62,6 +76,17 @@ export async function readRecordPage(
 ): Promise<RecordPage | undefined> {
   const parameters = [userId, record_version, checkpoint.version, checkpoint.token];
   const [page] = await executePrepared<RecordPage>(db, { sql: RECORD_PAGE_SQL, parameters });
+  return page;
+}
+
+/** The marks of the page of records that has the same `token`. */
+export async function readMarkPage(
+  db: Database,
+  userId: string,
+  { record_version }: Cursor,
+): Promise<MarkPage | undefined> {
+  const parameters = [userId, record_version];
+  const [page] = await executePrepared<MarkPage>(db, { sql: MARK_PAGE_SQL, parameters });
   return page;
 }
 

@@ -11,7 +11,7 @@ import {
 import pLimit from 'p-limit';
 import type { Database } from '../../platform/database/connection.ts';
 import type { LibraryVersions } from '../../platform/http/router.ts';
-import { PAGE_SIZE, readRecordPage, readTitlePage } from './page-queries.ts';
+import { PAGE_SIZE, readMarkPage, readRecordPage, readTitlePage } from './page-queries.ts';
 import { INITIAL_HEAD } from './queries.ts';
 
 type SyncPage = Omit<SyncReply, 'refusals' | 'server_time'>;
@@ -43,15 +43,16 @@ function createRestoredPage(head: LibraryVersions): SyncPage {
 }
 
 async function pullPage(db: Database, userId: string, cursor: Cursor): Promise<SyncPage> {
-  // The titles arrive first, and are packed while the database is still reading the records.
-  const [row, { token, titles }] = await Promise.all([
+  // The database works on all three at once, and the titles are packed before the others arrive.
+  const [row, markPage, { token, titles }] = await Promise.all([
     readRecordPage(db, userId, cursor),
+    readMarkPage(db, userId, cursor),
     readTitlePage(db, userId, cursor).then((titlePage) => ({
       token: titlePage?.token,
       titles: titlePage?.titles ? packTitleColumns(titlePage.titles) : null,
     })),
   ]);
-  const hasWriteIntervened = token !== row?.token;
+  const hasWriteIntervened = token !== row?.token || token !== markPage?.token;
   if (hasWriteIntervened) return pullPage(db, userId, cursor);
 
   const head = row ?? INITIAL_HEAD;
@@ -69,7 +70,8 @@ async function pullPage(db: Database, userId: string, cursor: Cursor): Promise<S
     };
   }
   page.titles = titles;
-  page.records = row.records && packRecordColumns(row.records);
+  page.records =
+    row.records && packRecordColumns({ ...row.records, marks: markPage?.marks ?? null });
   page.member_record = row.member_record && unpackRecord<MemberRecord>(row.member_record);
   return page;
 }

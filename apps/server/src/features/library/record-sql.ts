@@ -34,17 +34,17 @@ const CELLS = Object.entries({
   is_private: { prefix: 'privacy', value: 'privacy_choice' },
 } satisfies Record<CellField, unknown>);
 
-const CELL_MAPS = Object.entries({
+const CELL_MAPS = {
   marks: { table: 'episode_marks', key: "season || ':' || episode", value: MARK },
   viewings: { table: 'viewings', key: 'id', value: VIEWING },
   list_positions: { table: 'list_items', key: 'list_id', value: 'position' },
-} satisfies Record<CellMapField, unknown>);
+} satisfies Record<CellMapField, unknown>;
 
 const PACKED_CELLS = CELLS.map(
   ([field, { prefix, value }]) => `case when ${prefix}_stamp is not null
     then json_build_array(${value}, ${prefix}_stamp, ${prefix}_source) end as ${field}`,
 );
-const PACKED_CELL_MAPS = CELL_MAPS.map(
+const PACKED_CELL_MAPS = Object.entries(CELL_MAPS).map(
   ([field, { table, key, value }]) =>
     `${selectCellMap(key, value, `${table} ${OF_ENTRY}`)} as ${field}`,
 );
@@ -66,7 +66,9 @@ const CELL_COLUMNS = CELLS.map(([field, { prefix, value }]) => {
     array_agg(${prefix}_stamp) as stamps, array_agg(${prefix}_source) as sources`;
   return `${selectCellColumns(aggregates, `page where ${prefix}_stamp is not null`)} as ${field}`;
 });
-const CELL_MAP_COLUMNS = CELL_MAPS.map(([field, { table, key, value }]) => {
+
+function selectCellMapColumns(field: CellMapField): string {
+  const { table, key, value } = CELL_MAPS[field];
   const aggregates = `array_agg(key) as keys, array_agg(value) as values,
     array_agg(stamp) as stamps, array_agg(source) as sources`;
   // OFFSET keeps this one index look-up per entry, so a short page never scans the whole library.
@@ -74,17 +76,21 @@ const CELL_MAP_COLUMNS = CELL_MAPS.map(([field, { table, key, value }]) => {
     select ${key} as key, ${value} as value, stamp, source from ${table} ${OF_ENTRY} offset 0
   ) as cell`;
   return `${selectCellColumns(aggregates, rows)} as ${field}`;
-});
+}
 
 /**
- * An expression for the RecordColumns of `page`, or null if it is empty. `page` is a materialized
- * CTE of `entries` rows, with each row's zero-based number in it as `record_index`.
+ * An expression for the RecordColumns of `page` without `marks`, or null if `page` is empty. `page`
+ * is a CTE of `entries` rows, with each row's zero-based number in it as `record_index`.
  */
 export const RECORD_COLUMNS_SQL = `(select row_to_json(records) from (
   select array_agg(title_key) as title_key, array_agg(removed_stamp) as removed_at,
-    ${CELL_COLUMNS.join()}, ${CELL_MAP_COLUMNS.join()}
+    ${CELL_COLUMNS.join()},
+    ${selectCellMapColumns('viewings')}, ${selectCellMapColumns('list_positions')}
   from page having count(*) > 0
 ) as records)`;
+
+/** The output column `marks` that RECORD_COLUMNS_SQL omits. */
+export const MARK_COLUMNS_SQL = selectCellMapColumns('marks');
 
 /** An expression for the packed MemberRecord. */
 export const MEMBER_RECORD_SQL = `json_build_object(
