@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, test } from '@jest/globals';
+import { beforeEach, describe, expect, jest, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import { strToU8, zipSync } from 'fflate';
@@ -43,9 +43,12 @@ describe('file picker', () => {
   });
 
   test("Expo's TextDecoder reads a byte order mark and text beyond ASCII", async () => {
+    jest.useFakeTimers();
     offerFile('watched.csv', strToU8(`\ufeff${WATCHED_CSV}`));
 
-    const { content } = await readChosenFiles(await createDeviceFilePicker().pickFiles(), 'UTC');
+    const reading = readChosenFiles(await createDeviceFilePicker().pickFiles(), 'UTC');
+    await jest.advanceTimersByTimeAsync(1_000);
+    const { content } = await reading;
 
     expect(content.items.map(({ title }) => title)).toEqual(['Amélie', '千と千尋の神隠し']);
   });

@@ -1,4 +1,4 @@
-import { describe, expect, test } from '@jest/globals';
+import { describe, expect, jest, test } from '@jest/globals';
 import { http, HttpResponse } from 'msw';
 import { sendServerRequest } from '../../../apps/mobile/src/features/media-servers/clients/server-request.ts';
 import { sendHttpRequest } from '../../../apps/mobile/src/platform/http.ts';
@@ -8,9 +8,13 @@ const SERVER_URL = 'https://server.example/items';
 
 describe("ofetch on Expo's fetch", () => {
   test('a request without a reply times out', async () => {
+    jest.useFakeTimers();
     addHandlers(http.get(SERVER_URL, () => new Promise<never>(() => undefined)));
 
-    await expect(sendHttpRequest(SERVER_URL, { timeoutMs: 1 })).rejects.toThrow('No reply within');
+    const reply = sendHttpRequest(SERVER_URL, { timeoutMs: 500 }).catch(String);
+    await jest.advanceTimersByTimeAsync(500);
+
+    expect(await reply).toBe('NetworkError: No reply within 500 ms');
   });
 
   test('a body that a cancellation cut short is not taken for a reply', async () => {

@@ -32,7 +32,8 @@ configure({ asyncUtilTimeout: 5_000 });
 
 afterEach(async () => {
   await cleanupAsync();
-  jest.useRealTimers();
+  // Timers stay fake: a query that settles late would start a real one and keep Jest running.
+  jest.clearAllTimers();
 });
 
 /** Leaves in the keychain and AsyncStorage what an earlier sign-in would have left. */
