@@ -8,6 +8,7 @@ import {
   Icon,
   Notice,
   radii,
+  Row,
   spacing,
   Text,
   Touchable,
@@ -15,7 +16,7 @@ import {
 import { useChooseStatus } from '../editing/edit-hooks.ts';
 import { STATUS_DISPLAY } from '../status-display.ts';
 import { useTitleEntry } from '../title-entry.ts';
-import { MENU_STATUSES } from './TitleMenuButton.tsx';
+import { MENU_STATUSES, TitleMenuButton } from './TitleMenuButton.tsx';
 
 const BUTTON_STATUSES: Status[] = ['watchlist', 'in_progress', 'done'];
 
@@ -47,9 +48,12 @@ export function StatusControl({ title }: { title: TrackedTitle }): ReactElement 
 
   return (
     <Column gap="sm">
-      <View role="radiogroup" aria-label="Status" style={styles.group}>
-        {BUTTON_STATUSES.map(renderStatusButton)}
-      </View>
+      <Row gap="sm">
+        <View role="radiogroup" aria-label="Status" style={styles.group}>
+          {BUTTON_STATUSES.map(renderStatusButton)}
+        </View>
+        <TitleMenuButton title={title} />
+      </Row>
       {entry && MENU_STATUSES.includes(entry.status) && (
         <Notice
           icon={STATUS_DISPLAY[entry.status].icon}
@@ -64,6 +68,7 @@ const BUTTON_HEIGHT = 60;
 
 const useStyles = createStylesHook(({ colors }) => ({
   group: {
+    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     borderRadius: radii.lg,
@@ -78,7 +83,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     padding: spacing.xs,
     borderRadius: radii.lg,
   },
-  // Gives the buttons equal widths, and still lets them wrap under large text.
-  label: { minWidth: 80 },
+  // Gives the buttons similar widths, and still lets them wrap under large text.
+  label: { minWidth: 64 },
   selectedButton: { backgroundColor: colors.accent },
 }));

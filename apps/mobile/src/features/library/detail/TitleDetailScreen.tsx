@@ -8,7 +8,6 @@ import { RatingCard } from './RatingCard.tsx';
 import { StatusControl } from './StatusControl.tsx';
 import { TitleActions } from './TitleActions.tsx';
 import { TitleBackdrop, TitleDetailSkeleton, TitleHero } from './TitleHero.tsx';
-import { TitleMenuButton } from './TitleMenuButton.tsx';
 import { TitleSynopsis } from './TitleSynopsis.tsx';
 
 const MIN_TWO_COLUMN_WIDTH = 900;
@@ -38,7 +37,6 @@ export function TitleDetailScreen({
           title={title.title}
           isWide={hasTwoColumns}
           backdrop={<TitleBackdrop title={title} />}
-          actions={<TitleMenuButton title={title} />}
         >
           <TitleHero title={title} />
           <Column gap={hasTwoColumns ? 'xxxl' : 'xl'} style={hasTwoColumns && styles.columns}>

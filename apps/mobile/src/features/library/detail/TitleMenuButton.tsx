@@ -1,6 +1,7 @@
 import type { TrackedTitle } from '@tracker/core/catalogue';
 import type { Status } from '@tracker/core/library';
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { IconButton } from '../../../ui/index.ts';
 import { EntryMenu } from '../editing/EntryMenu.tsx';
 import { RemovalDialog, useEntryRemoval } from '../editing/RemovalDialog.tsx';
@@ -11,7 +12,7 @@ export function TitleMenuButton({ title }: { title: TrackedTitle }): ReactElemen
   const { requestRemoval, dialogProps } = useEntryRemoval();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   return (
-    <>
+    <View>
       <IconButton
         label="More options"
         icon="ellipsis"
@@ -26,6 +27,6 @@ export function TitleMenuButton({ title }: { title: TrackedTitle }): ReactElemen
         onRemove={requestRemoval}
       />
       <RemovalDialog {...dialogProps} />
-    </>
+    </View>
   );
 }
