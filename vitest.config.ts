@@ -1,4 +1,5 @@
 import { defineConfig } from 'vitest/config';
+import { TEST_WORKER_COUNT } from './test/support/worker-count.ts';
 
 const sharedOptions = {
   testTimeout: 60_000,
@@ -8,6 +9,7 @@ const sharedOptions = {
 
 export default defineConfig({
   test: {
+    maxWorkers: TEST_WORKER_COUNT,
     projects: [
       {
         test: {
