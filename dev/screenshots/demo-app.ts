@@ -97,16 +97,21 @@ export async function startDemoApp(): Promise<DemoApp> {
   const database = await createTestDatabase();
   let server: DevServer | undefined;
 
-  async function stop(): Promise<void> {
+  async function stopDemoApp(): Promise<void> {
     await server?.stop();
     await database.drop();
   }
 
   try {
     server = await startDevServer(settings, addresses, database.url, WEB_DIRECTORY);
-    return { ...(await seedData(server, url)), url, platform: server.demoContext.platform, stop };
+    return {
+      ...(await seedData(server, url)),
+      url,
+      platform: server.demoContext.platform,
+      stop: stopDemoApp,
+    };
   } catch (error) {
-    await stop();
+    await stopDemoApp();
     throw error;
   }
 }

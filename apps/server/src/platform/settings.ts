@@ -30,7 +30,7 @@ const certificateFingerprint = z.string().regex(/^[0-9A-F]{2}(:[0-9A-F]{2}){31}$
 
 export const settingsSchema = z.object({
   DATABASE_URL: requiredText.regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
-  DATABASE_POOL_SIZE: createIntegerSchema(5, 1000).default(10),
+  DATABASE_POOL_SIZE: createIntegerSchema(8, 1000).default(10),
   SERVER_ROLE: z.enum(['all', 'web', 'worker'], 'must be all, web or worker').default('all'),
   HOST: z.string().default('127.0.0.1'),
   PORT: createIntegerSchema(0, 65_535).default(3000),

@@ -1,3 +1,4 @@
+import { ApiError } from '@tracker/core/common';
 import type { MemberRecord } from '@tracker/core/library';
 import {
   createEndCursor,
@@ -20,6 +21,8 @@ type SyncPage = Omit<SyncReply, 'refusals' | 'server_time'>;
 const LARGE_PULL_VERSION_COUNT = 100;
 /** Bounds the memory and the connections that first syncs take from other requests. */
 const limitLargePulls = pLimit(2);
+/** A longer queue would serve devices whose requests have already timed out. */
+const MAX_QUEUED_PULL_COUNT = 100;
 
 export function createEmptyPage(head: LibraryVersions): SyncPage {
   return {
@@ -53,7 +56,13 @@ async function pullPage(db: Database, userId: string, cursor: Cursor): Promise<S
     })),
   ]);
   const hasWriteIntervened = token !== row?.token || token !== markPage?.token;
-  if (hasWriteIntervened) return pullPage(db, userId, cursor);
+  if (hasWriteIntervened) {
+    // In one snapshot the statements run in sequence, and no write can come between them.
+    return db
+      .transaction()
+      .setIsolationLevel('repeatable read')
+      .execute((transaction) => pullPage(transaction, userId, cursor));
+  }
 
   const head = row ?? INITIAL_HEAD;
   const isCheckpointKnown = row?.is_checkpoint_known ?? cursor.checkpoint.version === 0;
@@ -76,12 +85,16 @@ async function pullPage(db: Database, userId: string, cursor: Cursor): Promise<S
   return page;
 }
 
-export function schedulePull(
+export async function schedulePull(
   db: Database,
   userId: string,
   cursor: Cursor,
   head: LibraryVersions,
 ): Promise<SyncPage> {
   const isLarge = head.version - cursor.record_version >= LARGE_PULL_VERSION_COUNT;
-  return isLarge ? limitLargePulls(pullPage, db, userId, cursor) : pullPage(db, userId, cursor);
+  if (!isLarge) return pullPage(db, userId, cursor);
+  if (limitLargePulls.pendingCount >= MAX_QUEUED_PULL_COUNT) {
+    throw new ApiError('unavailable', 'The server is busy, try again');
+  }
+  return limitLargePulls(pullPage, db, userId, cursor);
 }
