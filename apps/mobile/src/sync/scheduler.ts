@@ -21,24 +21,29 @@ export interface Scheduler {
 export function createScheduler(syncLibrary: () => Promise<void>): Scheduler {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let latestRun: Promise<void> | undefined;
-  let failureCount = 0;
+  /** Counts timed retries only, so a burst of offline edits does not lengthen the delay. */
+  let retryCount = 0;
   let isPolling = false;
   let isSignedOut = false;
 
-  function scheduleSync(delayMs: number): void {
+  function scheduleSync(startSync: () => void, delayMs: number): void {
     clearTimeout(timer);
-    if (isPolling) timer = setTimeout(requestSync, delayMs);
+    if (isPolling) timer = setTimeout(startSync, delayMs);
+  }
+
+  function retrySync(): void {
+    retryCount += 1;
+    requestSync();
   }
 
   function handleSuccess(): void {
-    failureCount = 0;
-    scheduleSync(POLL_INTERVAL_MS);
+    retryCount = 0;
+    scheduleSync(requestSync, POLL_INTERVAL_MS);
   }
 
   function handleFailure(error: unknown): void {
     isSignedOut = isSessionEndedError(error);
-    failureCount += 1;
-    scheduleSync(getRetryDelay(failureCount, Math.random()));
+    scheduleSync(retrySync, getRetryDelay(retryCount + 1, Math.random()));
   }
 
   function syncNow(): Promise<void> {

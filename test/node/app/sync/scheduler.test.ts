@@ -3,7 +3,7 @@ import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { createScheduler, getRetryDelay } from '../../../../apps/mobile/src/sync/scheduler.ts';
 
 beforeEach(() => void vi.useFakeTimers());
-afterEach(() => void vi.useRealTimers());
+afterEach(() => void vi.useRealTimers().restoreAllMocks());
 
 function startPolling(syncLibrary = vi.fn(async () => {})) {
   const scheduler = createScheduler(syncLibrary);
@@ -28,6 +28,23 @@ test('it retries a first failure within a second', async () => {
   const { syncLibrary } = startPolling(vi.fn(async () => {}).mockRejectedValueOnce(new Error()));
   await vi.advanceTimersByTimeAsync(1_000);
   expect(syncLibrary).toHaveBeenCalledTimes(2);
+});
+
+test('a burst of failed requests does not lengthen the retry delay', async () => {
+  const { scheduler, syncLibrary } = startPolling(vi.fn(() => Promise.reject(new Error())));
+  for (let requestCount = 0; requestCount < 6; requestCount += 1) {
+    await expect(scheduler.syncNow()).rejects.toThrow();
+  }
+  syncLibrary.mockClear();
+  await vi.advanceTimersByTimeAsync(1_000);
+  expect(syncLibrary).toHaveBeenCalledOnce();
+});
+
+test('failed retries back off', async () => {
+  vi.spyOn(Math, 'random').mockReturnValue(0);
+  const { syncLibrary } = startPolling(vi.fn(() => Promise.reject(new Error())));
+  await vi.advanceTimersByTimeAsync(500 + 1_000 + 2_000 + 4_000);
+  expect(syncLibrary).toHaveBeenCalledTimes(5);
 });
 
 test('a 401 pauses it', async () => {
