@@ -1,4 +1,4 @@
-import { createEntryEdit } from '@tracker/core/library';
+import { createEntryPatch } from '@tracker/core/library';
 import type { DemoSeed } from './context.ts';
 import { createStatusEvent } from './events.ts';
 import { replayHistory, type HistoryEvent } from './history.ts';
@@ -11,7 +11,7 @@ function createRewatchEvent(name: string, daysAgo: number, note: string): Histor
     action(context) {
       const { today, stamp } = context;
       const viewing = { viewed_on: today, rating: null, note };
-      return createEntryEdit(context, { viewings: { [today]: { value: viewing, stamp } } });
+      return createEntryPatch(context, { viewings: { [today]: { value: viewing, stamp } } });
     },
   };
 }
@@ -22,7 +22,7 @@ function createReadingEvent(name: string, daysAgo: number, page: number): Histor
     name,
     daysAgo,
     action: (context) =>
-      createEntryEdit(context, {
+      createEntryPatch(context, {
         reading_progress: { value: { unit: 'page', amount: page }, stamp: context.stamp },
       }),
   };

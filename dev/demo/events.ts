@@ -5,11 +5,11 @@ import {
   setComment,
   setRating,
   setStatus,
-  type Edit,
   type Status,
   type TitleAction,
   type TitleActionContext,
 } from '@tracker/core/library';
+import type { Patch } from '@tracker/core/sync';
 import type { HistoryEvent } from './history.ts';
 
 export type RatingRow = [name: string, daysAgo: number, rating: number, comment?: string];
@@ -39,7 +39,7 @@ export function createStatusEvent(
   return { type, name, daysAgo, action: (context) => setStatus(context, status) };
 }
 
-function markFirstEpisodes(context: TitleActionContext, episodeCount: number): Edit {
+function markFirstEpisodes(context: TitleActionContext, episodeCount: number): Patch {
   const lastEpisode = listAiredRegularEpisodes(context.title.schedule, context.today)
     .slice(0, episodeCount)
     .at(-1);

@@ -7,12 +7,7 @@ import {
   type TitleAction,
   type TitleRecord,
 } from '@tracker/core/library';
-import {
-  convertEditToPatch,
-  createTitleActionContext,
-  type ActionTime,
-  type Patch,
-} from '@tracker/core/sync';
+import { createTitleActionContext, type ActionTime, type Patch } from '@tracker/core/sync';
 import { applyPatches, readLibrary } from '../../apps/server/src/features/library/index.ts';
 import type { DemoContext, DemoMember } from './context.ts';
 
@@ -38,10 +33,10 @@ function applyAction(
 ): Patch {
   const { records, memberRecord } = library;
   const context = createTitleActionContext(library, title, time);
-  const edit = action(context);
-  if (edit.titlePatch) records.set(title.id, mergeTitleRecords(context.record, edit.titlePatch));
-  if (edit.memberPatch) library.memberRecord = mergeMemberRecords(memberRecord, edit.memberPatch);
-  return convertEditToPatch(edit);
+  const patch = action(context);
+  if (patch.title) records.set(title.id, mergeTitleRecords(context.record, patch.title));
+  if (patch.member) library.memberRecord = mergeMemberRecords(memberRecord, patch.member);
+  return patch;
 }
 
 /** Writes `events`, oldest first, skipping titles that the catalogue in use lacks. */

@@ -1,5 +1,5 @@
 import type { TitleType } from '@tracker/core/catalogue';
-import { createTitleEdit, type List } from '@tracker/core/library';
+import { createTitlePatch, type List } from '@tracker/core/library';
 import { saveList } from '@tracker/core/lists';
 import type { DemoSeed } from './context.ts';
 import { replayHistory, type HistoryEvent } from './history.ts';
@@ -47,7 +47,7 @@ function createListEvents({ id, titles, ...list }: DemoList): HistoryEvent[] {
     action(context) {
       const { stamp } = context;
       return {
-        ...createTitleEdit(context, { list_positions: { [id]: { value: index + 1, stamp } } }),
+        ...createTitlePatch(context, { list_positions: { [id]: { value: index + 1, stamp } } }),
         ...saveList(context, id, list),
       };
     },

@@ -9,7 +9,6 @@ import {
   type TitleRecord,
 } from '@tracker/core/library';
 import {
-  convertEditToPatch,
   createMemberActionContext,
   createTitleActionContext,
   createUnknownTitle,
@@ -72,7 +71,7 @@ export async function editTitles(member: Member, edits: TitleEdit[]) {
         : titleOrKey;
     for (const action of actions) {
       const context = createTitleActionContext(library, title, time);
-      const patch = convertEditToPatch(action(context));
+      const patch = action(context);
       if (patch.title)
         library.records.set(title.id, mergeTitleRecords(context.record, patch.title));
       library.memberRecord = mergeMemberRecords(library.memberRecord, patch.member ?? {});
@@ -90,5 +89,5 @@ export function editTitle(member: Member, ...edit: TitleEdit) {
 export async function editMember(member: Member, action: MemberAction) {
   const library = await pullLibrary(member);
   const time = { now: library.serverTime, today: getLocalDate(library.serverTime, 'UTC') };
-  await pushPatches(member, [convertEditToPatch(action(createMemberActionContext(library, time)))]);
+  await pushPatches(member, [action(createMemberActionContext(library, time))]);
 }

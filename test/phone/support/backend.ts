@@ -19,7 +19,6 @@ import {
   type TitleRecord,
 } from '@tracker/core/library';
 import {
-  convertEditToPatch,
   createEndCursor,
   createTitleActionContext,
   syncRoute,
@@ -89,7 +88,7 @@ export function startBackend(profile: Profile | null = PROFILE) {
     editTitle(title: TrackedTitle, ...actions: TitleAction[]) {
       const time = { now: START_TIME, today: getLocalDate(START_TIME, PROFILE.time_zone) };
       for (const action of actions) {
-        applyPatch(convertEditToPatch(action(createTitleActionContext(library, title, time))));
+        applyPatch(action(createTitleActionContext(library, title, time)));
       }
     },
   };

@@ -1,18 +1,13 @@
 import { titleSummarySchema, type TitleSummary, type TrackedTitle } from '@tracker/core/catalogue';
 import type { LocalDate } from '@tracker/core/common';
+import { createUndoPatch, type MemberAction, type TitleAction } from '@tracker/core/library';
 import {
-  createUndoEdit,
-  type Edit,
-  type MemberAction,
-  type TitleAction,
-} from '@tracker/core/library';
-import {
-  convertEditToPatch,
   createMemberActionContext,
   createTitleActionContext,
   isTitleRecordWithinLimits,
   patchSchema,
   type ActionTime,
+  type Patch,
 } from '@tracker/core/sync';
 import { noop } from 'es-toolkit';
 import type { LocalLibrary } from './local-library.ts';
@@ -48,10 +43,10 @@ export function createEditor(library: LocalLibrary, options: EditorOptions): Lib
     return { ...titleSummarySchema.parse(title), schedule };
   }
 
-  /** Returns whether `edit` changed anything. */
-  function queueEdit(edit: Edit, stamp: number, title?: TrackedTitle): boolean {
-    if (!edit.titlePatch && !edit.memberPatch) return false;
-    const patch = patchSchema.safeParse(convertEditToPatch(edit)).data;
+  /** Returns whether `actionPatch` changed anything. */
+  function queueEdit(actionPatch: Patch, stamp: number, title?: TrackedTitle): boolean {
+    if (!actionPatch.title && !actionPatch.member) return false;
+    const patch = patchSchema.safeParse(actionPatch).data;
     // Checked here as well as on the server, so that no stored patch is unreadable or unsendable.
     if (!patch || (patch.title && !isTitleRecordWithinLimits(patch.title))) {
       options.onRefusal();
@@ -68,19 +63,19 @@ export function createEditor(library: LocalLibrary, options: EditorOptions): Lib
       resolveTitle(title),
       getActionTime(),
     );
-    const edit = action(context);
-    if (!queueEdit(edit, context.stamp, context.title)) return noop;
+    const patch = action(context);
+    if (!queueEdit(patch, context.stamp, context.title)) return noop;
     return () => {
-      editTitle(title, (currentContext) => createUndoEdit(context, edit, currentContext));
+      editTitle(title, (currentContext) => createUndoPatch(context, patch, currentContext));
     };
   }
 
   function editMember(action: MemberAction): UndoEdit {
     const context = createMemberActionContext(store.getState(), getActionTime());
-    const edit = action(context);
-    if (!queueEdit(edit, context.stamp)) return noop;
+    const patch = action(context);
+    if (!queueEdit(patch, context.stamp)) return noop;
     return () => {
-      editMember((currentContext) => createUndoEdit(context, edit, currentContext));
+      editMember((currentContext) => createUndoPatch(context, patch, currentContext));
     };
   }
 

@@ -5,19 +5,19 @@ import {
   type LocalDate,
 } from '../common/index.ts';
 import {
-  createEntryEdit,
+  createEntryPatch,
   createEpisodeKey,
-  createTitleEdit,
+  createTitlePatch,
   getStatusChoice,
   isEpisodeMarked,
   UNKNOWN_DATE,
   type CellMap,
-  type Edit,
   type EpisodeNumber,
   type TitleActionContext,
   type TitleRecord,
   type Viewing,
 } from '../library/index.ts';
+import type { Patch } from '../sync/index.ts';
 import { listViewings } from './viewings.ts';
 
 type ImpliedCells = Pick<TitleRecord, 'status' | 'reading_progress' | 'rating'>;
@@ -91,12 +91,12 @@ function normalizeViewing(draft: Viewing, today: LocalDate): Viewing {
 }
 
 /** Logs or replaces a viewing, and writes the status and rating that it implies. */
-export function saveViewing(context: TitleActionContext, viewingId: string, draft: Viewing): Edit {
+export function saveViewing(context: TitleActionContext, viewingId: string, draft: Viewing): Patch {
   const { record, today, stamp } = context;
   const viewing = normalizeViewing(draft, today);
   const viewings = { [viewingId]: { value: viewing, stamp } };
   const isNew = !record.viewings?.[viewingId]?.value;
-  return createEntryEdit(context, {
+  return createEntryPatch(context, {
     viewings,
     ...createFinishDateCells(context, viewings),
     ...(isNew && createFinishingCells(context, viewing)),
@@ -109,9 +109,9 @@ export function saveViewingDraft(
   context: TitleActionContext,
   viewingId: string,
   draft: Viewing,
-): Edit {
+): Patch {
   const cell = { value: normalizeViewing(draft, context.today), stamp: context.stamp };
-  return createEntryEdit(context, { viewings: { [viewingId]: cell } });
+  return createEntryPatch(context, { viewings: { [viewingId]: cell } });
 }
 
 /** Saves the stored draft as one change from `initialViewing`, which is null for a new viewing. */
@@ -119,7 +119,7 @@ export function commitViewingDraft(
   context: TitleActionContext,
   viewingId: string,
   initialViewing: Viewing | null,
-): Edit {
+): Patch {
   const { record } = context;
   const draftCell = record.viewings?.[viewingId];
   if (!draftCell?.value) return {};
@@ -128,9 +128,9 @@ export function commitViewingDraft(
 }
 
 /** The title keeps its status and rating. */
-export function deleteViewing(context: TitleActionContext, viewingId: string): Edit {
+export function deleteViewing(context: TitleActionContext, viewingId: string): Patch {
   const viewings = { [viewingId]: { value: null, stamp: context.stamp } };
-  return createTitleEdit(context, { viewings, ...createFinishDateCells(context, viewings) });
+  return createTitlePatch(context, { viewings, ...createFinishDateCells(context, viewings) });
 }
 
 /** Moves the marked ones among `episodes` to `date`, which is null when unknown. */
@@ -138,11 +138,11 @@ export function setEpisodeDates(
   context: TitleActionContext,
   episodes: readonly EpisodeNumber[],
   date: LocalDate | null,
-): Edit {
+): Patch {
   const { record, today, stamp } = context;
   const cell = { value: limitToToday(date, today) ?? UNKNOWN_DATE, stamp };
   const marks = episodes
     .filter((episode) => isEpisodeMarked(record, episode))
     .map(({ season, episode }) => [createEpisodeKey(season, episode), cell]);
-  return marks.length > 0 ? createEntryEdit(context, { marks: Object.fromEntries(marks) }) : {};
+  return marks.length > 0 ? createEntryPatch(context, { marks: Object.fromEntries(marks) }) : {};
 }

@@ -1,13 +1,8 @@
 import type { TitleKey, TrackedTitle } from '../catalogue/index.ts';
 import type { LocalDate } from '../common/index.ts';
+import type { Patch } from '../sync/index.ts';
 import type { MemberRecord } from './member-record.ts';
 import type { TitleRecord } from './title-record.ts';
-
-/** The patches that one tap produces. */
-export interface Edit {
-  titlePatch?: TitleRecord;
-  memberPatch?: MemberRecord;
-}
 
 export interface MemberActionContext {
   memberRecord: MemberRecord;
@@ -24,27 +19,27 @@ export interface TitleActionContext extends MemberActionContext {
   record: TitleRecord;
 }
 
-export type MemberAction = (context: MemberActionContext) => Edit;
-export type TitleAction = (context: TitleActionContext) => Edit;
+export type MemberAction = (context: MemberActionContext) => Patch;
+export type TitleAction = (context: TitleActionContext) => Patch;
 
 type TitleCells = Omit<TitleRecord, 'title_key'>;
 
-/** An edit that writes `cells` and does not add the title to the library. */
-export function createTitleEdit({ record }: TitleActionContext, cells: TitleCells): Edit {
-  return { titlePatch: { title_key: record.title_key, ...cells } };
+/** A patch that writes `cells` and does not add the title to the library. */
+export function createTitlePatch({ record }: TitleActionContext, cells: TitleCells): Patch {
+  return { title: { title_key: record.title_key, ...cells } };
 }
 
 /**
- * An edit that writes `cells` and puts the title in the library. It restamps `added_at`, so the
+ * A patch that writes `cells` and puts the title in the library. It restamps `added_at`, so the
  * entry survives an earlier removal that this device has not received yet. It also restamps privacy
  * that an import set, so the entry stays private if that import has been undone meanwhile.
  */
-export function createEntryEdit(context: TitleActionContext, cells: TitleCells): Edit {
+export function createEntryPatch(context: TitleActionContext, cells: TitleCells): Patch {
   const { record, now, stamp } = context;
   const addedAt = record.added_at ? record.added_at.value : now;
   const entryCells: TitleCells = { added_at: { value: addedAt, stamp } };
   if (record.is_private?.value && record.is_private.source !== undefined) {
     entryCells.is_private = { value: true, stamp };
   }
-  return createTitleEdit(context, { ...entryCells, ...cells });
+  return createTitlePatch(context, { ...entryCells, ...cells });
 }

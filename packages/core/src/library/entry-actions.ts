@@ -1,5 +1,6 @@
 import { removeUnstorableCharacters } from '../common/index.ts';
-import { createEntryEdit, createTitleEdit, type Edit, type TitleActionContext } from './action.ts';
+import type { Patch } from '../sync/index.ts';
+import { createEntryPatch, createTitlePatch, type TitleActionContext } from './action.ts';
 import { markAllAiredEpisodes } from './episode-actions.ts';
 import { getStatusChoice } from './status.ts';
 import type { EntryComment, Status, TitleRecord } from './title-record.ts';
@@ -34,14 +35,14 @@ export function createFinishedCells({
 }
 
 /** Writes no status cell, so it cannot override a status that another device has set. */
-export function addToLibrary(context: TitleActionContext): Edit {
-  return createEntryEdit(context, {});
+export function addToLibrary(context: TitleActionContext): Patch {
+  return createEntryPatch(context, {});
 }
 
-export function setStatus(context: TitleActionContext, status: Status): Edit {
-  if (status !== 'done') return createEntryEdit(context, createUnfinishedCells(context, status));
+export function setStatus(context: TitleActionContext, status: Status): Patch {
+  if (status !== 'done') return createEntryPatch(context, createUnfinishedCells(context, status));
   if (context.title.type === 'series') return markAllAiredEpisodes(context);
-  return createEntryEdit(context, createFinishedCells(context));
+  return createEntryPatch(context, createFinishedCells(context));
 }
 
 function createCellsImpliedByRating(context: TitleActionContext): StatusCells {
@@ -53,39 +54,39 @@ function createCellsImpliedByRating(context: TitleActionContext): StatusCells {
   return choice === 'dropped' ? {} : createFinishedCells(context);
 }
 
-export function setRating(context: TitleActionContext, rating: number): Edit {
-  return createEntryEdit(context, {
+export function setRating(context: TitleActionContext, rating: number): Patch {
+  return createEntryPatch(context, {
     ...createCellsImpliedByRating(context),
     rating: { value: rating, stamp: context.stamp },
   });
 }
 
-export function clearRating(context: TitleActionContext): Edit {
-  return createTitleEdit(context, { rating: { value: null, stamp: context.stamp } });
+export function clearRating(context: TitleActionContext): Patch {
+  return createTitlePatch(context, { rating: { value: null, stamp: context.stamp } });
 }
 
 /** Blank text clears the comment. */
-export function setComment(context: TitleActionContext, comment: EntryComment): Edit {
+export function setComment(context: TitleActionContext, comment: EntryComment): Patch {
   const { stamp } = context;
   const text = removeUnstorableCharacters(comment.text).trim();
   if (text !== '') {
-    return createEntryEdit(context, { comment: { value: { ...comment, text }, stamp } });
+    return createEntryPatch(context, { comment: { value: { ...comment, text }, stamp } });
   }
   // Clearing an absent comment would erase one that this device has not received yet.
   if (!context.record.comment?.value) return {};
-  return createTitleEdit(context, { comment: { value: null, stamp } });
+  return createTitlePatch(context, { comment: { value: null, stamp } });
 }
 
-export function setPrivacy(context: TitleActionContext, isPrivate: boolean): Edit {
-  return createTitleEdit(context, { is_private: { value: isPrivate, stamp: context.stamp } });
+export function setPrivacy(context: TitleActionContext, isPrivate: boolean): Patch {
+  return createTitlePatch(context, { is_private: { value: isPrivate, stamp: context.stamp } });
 }
 
-export function removeEntry(context: TitleActionContext): Edit {
+export function removeEntry(context: TitleActionContext): Patch {
   const { title, memberRecord, stamp } = context;
   // `context.topTen` lacks the titles whose records have not been pulled yet.
   const topTen = memberRecord.top_ten?.value ?? [];
-  const edit = createTitleEdit(context, { removed_at: stamp });
-  if (!topTen.includes(title.id)) return edit;
+  const patch = createTitlePatch(context, { removed_at: stamp });
+  if (!topTen.includes(title.id)) return patch;
   const remainingKeys = topTen.filter((titleKey) => titleKey !== title.id);
-  return { ...edit, memberPatch: { top_ten: { value: remainingKeys, stamp } } };
+  return { ...patch, member: { top_ten: { value: remainingKeys, stamp } } };
 }

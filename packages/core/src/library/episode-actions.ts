@@ -1,4 +1,5 @@
-import { createEntryEdit, createTitleEdit, type Edit, type TitleActionContext } from './action.ts';
+import type { Patch } from '../sync/index.ts';
+import { createEntryPatch, createTitlePatch, type TitleActionContext } from './action.ts';
 import type { CellMap } from './cell.ts';
 import {
   compareEpisodes,
@@ -19,18 +20,18 @@ function createMarks(context: TitleActionContext, episodes: EpisodeNumber[]): Ce
 }
 
 /** Also ends a choice of Watchlist, paused or dropped, so that the status follows the marks. */
-function markRegularEpisodes(context: TitleActionContext, episodes: EpisodeNumber[]): Edit {
-  return createEntryEdit(context, {
+function markRegularEpisodes(context: TitleActionContext, episodes: EpisodeNumber[]): Patch {
+  return createEntryPatch(context, {
     status: { value: { choice: 'in_progress', finished_at: null }, stamp: context.stamp },
     marks: createMarks(context, episodes),
   });
 }
 
 /** Specials never count, so marking only specials leaves the status unchanged. */
-function markEpisodes(context: TitleActionContext, episodes: EpisodeNumber[]): Edit {
+function markEpisodes(context: TitleActionContext, episodes: EpisodeNumber[]): Patch {
   return episodes.some(({ season }) => season !== SPECIALS_SEASON)
     ? markRegularEpisodes(context, episodes)
-    : createEntryEdit(context, { marks: createMarks(context, episodes) });
+    : createEntryPatch(context, { marks: createMarks(context, episodes) });
 }
 
 function listAiredEpisodesOfSeason(context: TitleActionContext, season: number): EpisodeNumber[] {
@@ -38,25 +39,25 @@ function listAiredEpisodesOfSeason(context: TitleActionContext, season: number):
   return listAiredEpisodes(seasons, context.today);
 }
 
-export function markEpisode(context: TitleActionContext, episode: EpisodeNumber): Edit {
+export function markEpisode(context: TitleActionContext, episode: EpisodeNumber): Patch {
   return markEpisodes(context, [episode]);
 }
 
 export function unmarkEpisode(
   context: TitleActionContext,
   { season, episode }: EpisodeNumber,
-): Edit {
-  return createTitleEdit(context, {
+): Patch {
+  return createTitlePatch(context, {
     marks: { [createEpisodeKey(season, episode)]: { value: null, stamp: context.stamp } },
   });
 }
 
-export function markSeason(context: TitleActionContext, season: number): Edit {
+export function markSeason(context: TitleActionContext, season: number): Patch {
   return markEpisodes(context, listAiredEpisodesOfSeason(context, season));
 }
 
 /** Covers earlier regular seasons. On a special it covers earlier specials only. */
-export function markEpisodesUpTo(context: TitleActionContext, lastEpisode: EpisodeNumber): Edit {
+export function markEpisodesUpTo(context: TitleActionContext, lastEpisode: EpisodeNumber): Patch {
   const candidates =
     lastEpisode.season === SPECIALS_SEASON
       ? listAiredEpisodesOfSeason(context, SPECIALS_SEASON)
@@ -65,7 +66,7 @@ export function markEpisodesUpTo(context: TitleActionContext, lastEpisode: Episo
   return markEpisodes(context, episodes);
 }
 
-export function markAllAiredEpisodes(context: TitleActionContext): Edit {
+export function markAllAiredEpisodes(context: TitleActionContext): Patch {
   const episodes = listAiredRegularEpisodes(context.title.schedule, context.today);
   return markRegularEpisodes(context, episodes);
 }

@@ -1,4 +1,5 @@
-import type { Edit, MemberActionContext } from './action.ts';
+import type { Patch } from '../sync/index.ts';
+import type { MemberActionContext } from './action.ts';
 import type { MemberRecord } from './member-record.ts';
 
 /** Whether the names of unmarked episodes are hidden. */
@@ -6,6 +7,6 @@ export function areSpoilersHidden(memberRecord: MemberRecord): boolean {
   return memberRecord.hides_spoilers?.value ?? false;
 }
 
-export function setSpoilersHidden({ stamp }: MemberActionContext, areHidden: boolean): Edit {
-  return { memberPatch: { hides_spoilers: { value: areHidden, stamp } } };
+export function setSpoilersHidden({ stamp }: MemberActionContext, areHidden: boolean): Patch {
+  return { member: { hides_spoilers: { value: areHidden, stamp } } };
 }

@@ -1,5 +1,6 @@
 import type { TitleKey } from '../catalogue/index.ts';
-import type { Edit, MemberActionContext, TitleActionContext } from './action.ts';
+import type { Patch } from '../sync/index.ts';
+import type { MemberActionContext, TitleActionContext } from './action.ts';
 import { addToLibrary } from './entry-actions.ts';
 import { TOP_TEN_SIZE, type MemberRecord } from './member-record.ts';
 
@@ -11,12 +12,12 @@ export function getTopTen(
   return (memberRecord.top_ten?.value ?? []).filter(isTitleInLibrary);
 }
 
-function setTopTen({ stamp }: MemberActionContext, titleKeys: TitleKey[]): Edit {
-  return { memberPatch: { top_ten: { value: titleKeys, stamp } } };
+function setTopTen({ stamp }: MemberActionContext, titleKeys: TitleKey[]): Patch {
+  return { member: { top_ten: { value: titleKeys, stamp } } };
 }
 
 /** Throws when the Top 10 is full: the caller asks which item to replace first. */
-export function addToTopTen(context: TitleActionContext): Edit {
+export function addToTopTen(context: TitleActionContext): Patch {
   const { title, topTen } = context;
   if (topTen.includes(title.id)) return {};
   if (topTen.length >= TOP_TEN_SIZE) {
@@ -25,14 +26,14 @@ export function addToTopTen(context: TitleActionContext): Edit {
   return { ...addToLibrary(context), ...setTopTen(context, [...topTen, title.id]) };
 }
 
-export function replaceInTopTen(context: TitleActionContext, replacedKey: TitleKey): Edit {
+export function replaceInTopTen(context: TitleActionContext, replacedKey: TitleKey): Patch {
   const { title, topTen } = context;
   if (topTen.includes(title.id)) return {};
   const titleKeys = topTen.map((titleKey) => (titleKey === replacedKey ? title.id : titleKey));
   return { ...addToLibrary(context), ...setTopTen(context, titleKeys) };
 }
 
-export function removeFromTopTen(context: MemberActionContext, removedKey: TitleKey): Edit {
+export function removeFromTopTen(context: MemberActionContext, removedKey: TitleKey): Patch {
   const titleKeys = context.topTen.filter((titleKey) => titleKey !== removedKey);
   return setTopTen(context, titleKeys);
 }
@@ -41,7 +42,7 @@ export function moveInTopTen(
   context: MemberActionContext,
   movedKey: TitleKey,
   targetIndex: number,
-): Edit {
+): Patch {
   if (!context.topTen.includes(movedKey)) return {};
   const titleKeys = context.topTen.filter((titleKey) => titleKey !== movedKey);
   titleKeys.splice(Math.max(0, targetIndex), 0, movedKey);

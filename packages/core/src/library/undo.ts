@@ -1,5 +1,6 @@
+import type { Patch } from '../sync/index.ts';
 import { isEqual, omit } from 'es-toolkit';
-import type { Edit } from './action.ts';
+import type {} from './action.ts';
 import type { CellCombiner } from './cell.ts';
 import { combineMemberCells, type MemberRecord } from './member-record.ts';
 import { combineTitleCells, isInLibrary, type TitleRecord } from './title-record.ts';
@@ -48,18 +49,18 @@ function revertTitlePatch(
 }
 
 /**
- * A new edit that restores the cells of `edit` to their values in `before`. Title cells that a
+ * A new patch that restores the cells of `patch` to their values in `before`. Title cells that a
  * later edit or another device has written stay, and keep their entry in the library.
  */
-export function createUndoEdit(before: UndoContext, edit: Edit, current: UndoContext): Edit {
+export function createUndoPatch(before: UndoContext, patch: Patch, current: UndoContext): Patch {
   const { stamp } = current;
-  const undoEdit: Edit = {};
-  if (edit.titlePatch && before.record && current.record) {
-    undoEdit.titlePatch = revertTitlePatch(before.record, edit.titlePatch, current.record, stamp);
+  const undoPatch: Patch = {};
+  if (patch.title && before.record && current.record) {
+    undoPatch.title = revertTitlePatch(before.record, patch.title, current.record, stamp);
   }
-  if (edit.memberPatch) {
+  if (patch.member) {
     const revertCell = createCellReverter(stamp);
-    undoEdit.memberPatch = combineMemberCells(before.memberRecord, edit.memberPatch, revertCell);
+    undoPatch.member = combineMemberCells(before.memberRecord, patch.member, revertCell);
   }
-  return undoEdit;
+  return undoPatch;
 }

@@ -1,11 +1,11 @@
 import {
-  createTitleEdit,
-  type Edit,
+  createTitlePatch,
   type List,
   type MemberActionContext,
   type MemberRecord,
   type TitleActionContext,
 } from '../library/index.ts';
+import type { Patch } from '../sync/index.ts';
 import { isOnList, type ListItem } from './lists.ts';
 
 /**
@@ -17,27 +17,26 @@ export function saveList(
   listId: string,
   list: List,
   initialList?: List,
-): Edit {
-  const memberPatch: MemberRecord = {};
-  if (list.name !== initialList?.name)
-    memberPatch.lists = { [listId]: { value: list.name, stamp } };
+): Patch {
+  const member: MemberRecord = {};
+  if (list.name !== initialList?.name) member.lists = { [listId]: { value: list.name, stamp } };
   if (list.is_shared !== initialList?.is_shared)
-    memberPatch.list_sharing = { [listId]: { value: list.is_shared, stamp } };
-  return Object.keys(memberPatch).length > 0 ? { memberPatch } : {};
+    member.list_sharing = { [listId]: { value: list.is_shared, stamp } };
+  return Object.keys(member).length > 0 ? { member } : {};
 }
 
 /** Titles keep their positions, so the deletion and its undo each write one cell. */
-export function deleteList({ stamp }: MemberActionContext, listId: string): Edit {
-  return { memberPatch: { lists: { [listId]: { value: null, stamp } } } };
+export function deleteList({ stamp }: MemberActionContext, listId: string): Patch {
+  return { member: { lists: { [listId]: { value: null, stamp } } } };
 }
 
 export function setListPosition(
   context: TitleActionContext,
   listId: string,
   position: number | null,
-): Edit {
+): Patch {
   const cell = { value: position, stamp: context.stamp };
-  return createTitleEdit(context, { list_positions: { [listId]: cell } });
+  return createTitlePatch(context, { list_positions: { [listId]: cell } });
 }
 
 /** Appends the title to the list's ordered `items`. It does not add the title to the library. */
@@ -45,11 +44,11 @@ export function addToList(
   context: TitleActionContext,
   listId: string,
   items: readonly ListItem[],
-): Edit {
+): Patch {
   if (isOnList(context.record, listId)) return {};
   return setListPosition(context, listId, (items.at(-1)?.position ?? 0) + 1);
 }
 
-export function removeFromList(context: TitleActionContext, listId: string): Edit {
+export function removeFromList(context: TitleActionContext, listId: string): Patch {
   return setListPosition(context, listId, null);
 }

@@ -1,14 +1,14 @@
 import type { TitleSummary } from '../catalogue/index.ts';
 import {
-  createEntryEdit,
+  createEntryPatch,
   createFinishedCells,
   getStatusChoice,
-  type Edit,
   type LibraryEntry,
   type ReadingProgress,
   type TitleActionContext,
   type TitleRecord,
 } from '../library/index.ts';
+import type { Patch } from '../sync/index.ts';
 
 interface Book {
   title: TitleSummary;
@@ -54,7 +54,7 @@ export function isAtEnd(title: TitleSummary, { unit, amount, pageCount }: Readin
 }
 
 /** Sets the book to Reading, or finishes it when the update reaches its end. */
-export function updateReading(context: TitleActionContext, update: ReadingUpdate): Edit {
+export function updateReading(context: TitleActionContext, update: ReadingUpdate): Patch {
   const { title, record, stamp } = context;
   const { unit, amount, pageCount } = update;
   const cells: Pick<TitleRecord, 'page_count' | 'status'> = {};
@@ -64,12 +64,12 @@ export function updateReading(context: TitleActionContext, update: ReadingUpdate
     cells.page_count = { value: correction, stamp };
   }
   if (isAtEnd(title, update)) {
-    return createEntryEdit(context, { ...cells, ...createFinishedCells(context) });
+    return createEntryPatch(context, { ...cells, ...createFinishedCells(context) });
   }
   if (getStatusChoice(record) !== 'in_progress') {
     cells.status = { value: { choice: 'in_progress', finished_at: null }, stamp };
   }
-  return createEntryEdit(context, {
+  return createEntryPatch(context, {
     ...cells,
     reading_progress: { value: { unit, amount }, stamp },
   });

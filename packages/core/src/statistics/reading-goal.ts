@@ -1,5 +1,6 @@
 import { countDaysBetween, type LocalDate } from '../common/index.ts';
-import type { Edit, MemberActionContext, MemberRecord } from '../library/index.ts';
+import type { MemberActionContext, MemberRecord } from '../library/index.ts';
+import type { Patch } from '../sync/index.ts';
 
 export function getReadingGoal(memberRecord: MemberRecord, year: number): number | null {
   return memberRecord.reading_goals?.[year]?.value ?? null;
@@ -10,8 +11,8 @@ export function setReadingGoal(
   { stamp }: MemberActionContext,
   year: number,
   bookCount: number | null,
-): Edit {
-  return { memberPatch: { reading_goals: { [year]: { value: bookCount, stamp } } } };
+): Patch {
+  return { member: { reading_goals: { [year]: { value: bookCount, stamp } } } };
 }
 
 /** How many books an even pace towards this year's `goal` has finished by the end of `today`. */

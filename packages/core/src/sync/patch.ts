@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { memberRecordSchema, titleRecordSchema, type Edit } from '../library/index.ts';
+import { memberRecordSchema, titleRecordSchema } from '../library/index.ts';
 
 /** What one tap writes. The server accepts or refuses both parts together. */
 export const patchSchema = z.strictObject({
@@ -14,7 +14,3 @@ export const refusalSchema = z.object({
   reason: z.enum(['invalid', 'future_stamp', 'limit_exceeded']),
 });
 export type Refusal = z.infer<typeof refusalSchema>;
-
-export function convertEditToPatch({ titlePatch, memberPatch }: Edit): Patch {
-  return { title: titlePatch, member: memberPatch };
-}

@@ -1,4 +1,5 @@
-import type { Cell, Edit, MemberRecord, TitleRecord } from '@tracker/core/library';
+import type { Cell, MemberRecord, TitleRecord } from '@tracker/core/library';
+import type { Patch } from '@tracker/core/sync';
 
 /** One tap, described without stamps, so that the model shares no rule with the merge. */
 export interface ModelTap {
@@ -33,10 +34,10 @@ export function flattenRecords(records: (TitleRecord | MemberRecord | undefined)
   return valuesByPath;
 }
 
-export function createModelTap(edit: Edit, knownTaps: Set<ModelTap>): ModelTap {
+export function createModelTap(patch: Patch, knownTaps: Set<ModelTap>): ModelTap {
   return {
-    valuesByPath: flattenRecords([edit.titlePatch, edit.memberPatch]),
-    removedTitleKey: edit.titlePatch?.removed_at ? edit.titlePatch.title_key : undefined,
+    valuesByPath: flattenRecords([patch.title, patch.member]),
+    removedTitleKey: patch.title?.removed_at ? patch.title.title_key : undefined,
     predecessors: new Set(knownTaps),
   };
 }

@@ -1,4 +1,4 @@
-import { createEntryEdit, createTitleEdit, setComment, setRating } from '@tracker/core/library';
+import { createEntryPatch, createTitlePatch, setComment, setRating } from '@tracker/core/library';
 import { getMemberLists, saveList } from '@tracker/core/lists';
 import { v4 as createUuid } from 'uuid';
 import { afterAll, beforeEach, expect, test } from 'vitest';
@@ -57,7 +57,7 @@ test('an offline rename does not share a list that another device made private',
 test('two offline devices that add to one list both keep their title', async () => {
   const listId = createUuid();
   const addToList: TitleAction = (context) =>
-    createTitleEdit(context, { list_positions: { [listId]: { value: 1, stamp: context.stamp } } });
+    createTitlePatch(context, { list_positions: { [listId]: { value: 1, stamp: context.stamp } } });
   phone.editTitle(FILM, addToList);
   tablet.editTitle(BOOK, addToList);
   await syncBothDevices();
@@ -68,7 +68,7 @@ test('two offline devices that add to one list both keep their title', async () 
 test('two offline devices that each log a viewing both keep it', async () => {
   const value = { viewed_on: '2024-01-01', rating: null, note: null };
   const logViewing: TitleAction = (context) =>
-    createEntryEdit(context, { viewings: { [createUuid()]: { value, stamp: context.stamp } } });
+    createEntryPatch(context, { viewings: { [createUuid()]: { value, stamp: context.stamp } } });
   phone.editTitle(FILM, logViewing);
   tablet.editTitle(FILM, logViewing);
   await syncBothDevices();

@@ -166,7 +166,7 @@ test('a refused edit is reported and rolled back, and blocks no other', async ()
     const lists = Object.fromEntries(
       range(MAX_LISTS_PER_MEMBER + 1).map(() => [createUuid(), cell]),
     );
-    return { memberPatch: { lists } };
+    return { member: { lists } };
   });
   phone.editTitle(FILM, createRatingAction(8));
   await phone.reconnect();

@@ -49,7 +49,7 @@ export function createHeavyLibrary() {
       const now = Date.UTC(2012, 0) + index * 54_321_987 + actionIndex * (DAY_MS + 1_234_567);
       const today = getLocalDate(now, 'UTC');
       const context = { title, record, memberRecord: {}, topTen: [], stamp: now, now, today };
-      record = mergeTitleRecords(record, action(context).titlePatch ?? record);
+      record = mergeTitleRecords(record, action(context).title ?? record);
     }
     return record;
   });

@@ -3,8 +3,8 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@tracker/core/common';
 import {
   addToTopTen,
   clearRating,
-  createEntryEdit,
-  createTitleEdit,
+  createEntryPatch,
+  createTitlePatch,
   markEpisode,
   markSeason,
   moveInTopTen,
@@ -16,9 +16,9 @@ import {
   setStatus,
   STATUSES,
   unmarkEpisode,
-  type Edit,
   type TitleActionContext,
 } from '@tracker/core/library';
+import type { Patch } from '@tracker/core/sync';
 import fc from 'fast-check';
 import { LIST_IDS } from '../../../support/record-arbitraries.ts';
 import { BOOK, FILM, SERIES } from './fixtures.ts';
@@ -47,30 +47,30 @@ export const ACTIONS = {
   moveInTopTen: (context) => moveInTopTen(context, context.title.id, 0),
   setViewing(context, amount) {
     const viewing = { viewed_on: context.today, rating: amount, note: null };
-    return createEntryEdit(context, {
+    return createEntryPatch(context, {
       viewings: { [amount % 2]: createCell(context, amount, viewing) },
     });
   },
   setProgress: (context, amount) =>
-    createEntryEdit(context, {
+    createEntryPatch(context, {
       reading_progress: createCell(context, amount, { unit: 'page', amount } as const),
       page_count: createCell(context, amount, 100 * amount),
     }),
   setListPosition: (context, amount) =>
-    createTitleEdit(context, {
+    createTitlePatch(context, {
       list_positions: { [LIST_ID]: createCell(context, amount, amount / 3) },
     }),
   setListName: (context, amount) => ({
-    memberPatch: { lists: { [LIST_ID]: createCell(context, amount, `List ${amount}`) } },
+    member: { lists: { [LIST_ID]: createCell(context, amount, `List ${amount}`) } },
   }),
   setListSharing: (context, amount) => ({
-    memberPatch: { list_sharing: { [LIST_ID]: createCell(context, amount, amount > 4) } },
+    member: { list_sharing: { [LIST_ID]: createCell(context, amount, amount > 4) } },
   }),
   setReadingGoal: (context, amount) => ({
-    memberPatch: { reading_goals: { 2024: createCell(context, amount, amount) } },
+    member: { reading_goals: { 2024: createCell(context, amount, amount) } },
   }),
   setSpoilersHidden: (context, amount) => setSpoilersHidden(context, amount > 5),
-} satisfies Record<string, (context: TitleActionContext, amount: number) => Edit>;
+} satisfies Record<string, (context: TitleActionContext, amount: number) => Patch>;
 
 export const TITLES = { FILM, SERIES, BOOK } satisfies Record<string, TrackedTitle>;
 

@@ -164,7 +164,7 @@ test('one tick rewrites under 100 kB for a member with the most lists', async ()
   device.editMember(({ stamp }) => {
     const cell = { value: '書'.repeat(MAX_LIST_NAME_LENGTH), stamp };
     const lists = Object.fromEntries(range(MAX_LISTS_PER_MEMBER).map(() => [createUuid(), cell]));
-    return { memberPatch: { lists } };
+    return { member: { lists } };
   });
   await device.reconnect();
 

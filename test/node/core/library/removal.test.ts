@@ -1,7 +1,7 @@
 import { DAY_MS } from '@tracker/core/common';
 import {
   addToLibrary,
-  createTitleEdit,
+  createTitlePatch,
   markEpisode,
   needsRemovalConfirmation,
   removeEntry,
@@ -39,7 +39,7 @@ test('a removal keeps privacy and list positions', () => {
   const listPositions = { '7b0c2c0e-5f0a-4a52-9d53-0d6a3f1f8a11': { value: 1, stamp: NOW } };
   const library = createTestLibrary();
   library.runAction(film, setPrivacy, true);
-  library.runAction(film, createTitleEdit, { list_positions: listPositions });
+  library.runAction(film, createTitlePatch, { list_positions: listPositions });
   library.runAction(film, removeEntry);
   expect(library.getRecord(film)).toMatchObject({
     is_private: { value: true },

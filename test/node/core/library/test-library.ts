@@ -2,17 +2,16 @@ import type { Schedule, TrackedTitle } from '@tracker/core/catalogue';
 import { getLocalDate } from '@tracker/core/common';
 import {
   createLibraryEntry,
-  createUndoEdit,
+  createUndoPatch,
   getTopTen,
   isInLibrary,
   mergeMemberRecords,
   mergeTitleRecords,
-  type Edit,
   type MemberRecord,
   type TitleActionContext,
   type TitleRecord,
 } from '@tracker/core/library';
-import { createUnknownTitle } from '@tracker/core/sync';
+import { createUnknownTitle, type Patch } from '@tracker/core/sync';
 
 export const NOW = Date.parse('2026-03-10T10:30:00Z');
 export const YESTERDAY = '2026-03-09';
@@ -44,18 +43,18 @@ export function createTestLibrary(timeZone = 'UTC') {
   const listTopTen = () =>
     getTopTen(memberRecord, (titleKey) => isInLibrary(records.get(titleKey)));
 
-  function applyEdit({ titlePatch, memberPatch }: Edit) {
-    if (titlePatch) {
-      const id = titlePatch.title_key;
-      records.set(id, mergeTitleRecords(getRecord({ id }), titlePatch));
+  function applyPatch(patch: Patch) {
+    if (patch.title) {
+      const id = patch.title.title_key;
+      records.set(id, mergeTitleRecords(getRecord({ id }), patch.title));
     }
-    if (memberPatch) memberRecord = mergeMemberRecords(memberRecord, memberPatch);
+    if (patch.member) memberRecord = mergeMemberRecords(memberRecord, patch.member);
   }
 
   return {
     getRecord,
     listTopTen,
-    applyEdit,
+    applyPatch,
     getEntry: (title: TrackedTitle) =>
       createLibraryEntry(getRecord(title), title, getLocalDate(now, timeZone)),
     listMarkedKeys: (title: TrackedTitle) =>
@@ -69,7 +68,7 @@ export function createTestLibrary(timeZone = 'UTC') {
     /** Returns a function that undoes the action. */
     runAction<Arguments extends unknown[]>(
       title: TrackedTitle,
-      action: (context: TitleActionContext, ...actionArguments: Arguments) => Edit,
+      action: (context: TitleActionContext, ...actionArguments: Arguments) => Patch,
       ...actionArguments: Arguments
     ) {
       const context = {
@@ -81,11 +80,15 @@ export function createTestLibrary(timeZone = 'UTC') {
         now,
         today: getLocalDate(now, timeZone),
       };
-      const edit = action(context, ...actionArguments);
-      applyEdit(edit);
+      const patch = action(context, ...actionArguments);
+      applyPatch(patch);
       return () =>
-        applyEdit(
-          createUndoEdit(context, edit, { record: getRecord(title), memberRecord, stamp: ++stamp }),
+        applyPatch(
+          createUndoPatch(context, patch, {
+            record: getRecord(title),
+            memberRecord,
+            stamp: ++stamp,
+          }),
         );
     },
   };

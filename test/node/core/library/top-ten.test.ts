@@ -54,7 +54,7 @@ test('removing an entry closes its gap, also once the title is added again', () 
 
 test('a title that another device removed is hidden', () => {
   const library = createLibraryWithTopTen(3);
-  library.applyEdit({ titlePatch: { title_key: 'film:2', removed_at: NOW + 1_000 } });
+  library.applyPatch({ title: { title_key: 'film:2', removed_at: NOW + 1_000 } });
   expect(library.listTopTen()).toEqual(createKeys(1, 3));
 });
 
@@ -83,8 +83,8 @@ test('removing an entry keeps the Top 10 items whose records have not been pulle
   const library = createTestLibrary();
   const [pulledFilm, unpulledFilm] = [createTitle('film:1'), createTitle('film:2')];
   library.runAction(pulledFilm, addToLibrary);
-  library.applyEdit({
-    memberPatch: { top_ten: { value: [pulledFilm.id, unpulledFilm.id], stamp: 1 } },
+  library.applyPatch({
+    member: { top_ten: { value: [pulledFilm.id, unpulledFilm.id], stamp: 1 } },
   });
   library.runAction(pulledFilm, removeEntry);
   library.runAction(unpulledFilm, addToLibrary);

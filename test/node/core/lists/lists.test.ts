@@ -133,13 +133,13 @@ describe('saveList', () => {
   const list = { name: 'Noir', is_shared: true };
 
   test('a rename writes only the name', () => {
-    expect(saveList(context, LIST_ID, { ...list, name: 'Crime' }, list).memberPatch).toEqual({
+    expect(saveList(context, LIST_ID, { ...list, name: 'Crime' }, list).member).toEqual({
       lists: { [LIST_ID]: { value: 'Crime', stamp: 1 } },
     });
   });
 
   test('a sharing change writes only the sharing', () => {
-    expect(saveList(context, LIST_ID, { ...list, is_shared: false }, list).memberPatch).toEqual({
+    expect(saveList(context, LIST_ID, { ...list, is_shared: false }, list).member).toEqual({
       list_sharing: { [LIST_ID]: { value: false, stamp: 1 } },
     });
   });

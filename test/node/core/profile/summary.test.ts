@@ -19,7 +19,7 @@ const TITLES = [FILM, BOOK, SERIES];
 function createImportEdit(titleKey: string, addedAt: number) {
   const importedCell = { stamp: 1, source: 1 };
   return {
-    titlePatch: {
+    title: {
       title_key: titleKey,
       added_at: { ...importedCell, value: addedAt },
       rating: { ...importedCell, value: 7.5 },
@@ -59,8 +59,8 @@ test('rated titles are listed with the latest rating first', () => {
 
 test('imported ratings are ordered by the dates of their entries', () => {
   const library = createTestLibrary();
-  library.applyEdit(createImportEdit(FILM.id, NOW - 2 * DAY_MS));
-  library.applyEdit(createImportEdit(BOOK.id, NOW - DAY_MS));
+  library.applyPatch(createImportEdit(FILM.id, NOW - 2 * DAY_MS));
+  library.applyPatch(createImportEdit(BOOK.id, NOW - DAY_MS));
   expect(listRatedTitles(TITLES.map(library.getEntry)).map(({ title }) => title)).toEqual([
     BOOK,
     FILM,
@@ -83,8 +83,8 @@ test('an edit that is not activity does not displace newer activity', () => {
   const library = createTestLibrary();
   library.runAction(FILM, setStatus, 'done');
   library.runAction(BOOK, setStatus, 'done');
-  library.applyEdit({
-    titlePatch: { title_key: FILM.id, added_at: { value: NOW, stamp: NOW + DAY_MS } },
+  library.applyPatch({
+    title: { title_key: FILM.id, added_at: { value: NOW, stamp: NOW + DAY_MS } },
   });
   expect(listRecentActivity(TITLES.map(library.getEntry), 'UTC', 1)).toMatchObject([
     { title: BOOK },
@@ -93,6 +93,6 @@ test('an edit that is not activity does not displace newer activity', () => {
 
 test('an import is not activity', () => {
   const library = createTestLibrary();
-  library.applyEdit(createImportEdit(FILM.id, NOW));
+  library.applyPatch(createImportEdit(FILM.id, NOW));
   expect(listRecentActivity([library.getEntry(FILM)], 'UTC', 5)).toEqual([]);
 });

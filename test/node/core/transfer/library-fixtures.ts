@@ -71,7 +71,7 @@ export function importTitle(
 
 export function createPatch(title: TrackedTitle, action: TitleAction, record: TitleRecord) {
   const { today } = CONTEXT;
-  const { titlePatch } = action({
+  const patch = action({
     title,
     record,
     memberRecord: {},
@@ -80,7 +80,7 @@ export function createPatch(title: TrackedTitle, action: TitleAction, record: Ti
     now: Date.parse(today),
     today,
   });
-  return titlePatch ?? { title_key: title.id };
+  return patch.title ?? { title_key: title.id };
 }
 
 /** Applies an action of the member, and returns the merged record. */

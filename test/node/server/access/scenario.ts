@@ -39,7 +39,7 @@ export const OWNER_ONLY_TEXTS = {
 function createListAndDiaryAction(listId: string): TitleAction {
   const viewing = { viewed_on: '2024-03-01', rating: null, note: OWNER_ONLY_TEXTS.diaryNote };
   return ({ title, stamp }) => ({
-    titlePatch: {
+    title: {
       title_key: title.id,
       list_positions: { [listId]: { value: title.id === PRIVATE_TITLE_KEY ? 1 : 2, stamp } },
       viewings: { [viewing.viewed_on]: { value: viewing, stamp } },
@@ -69,7 +69,7 @@ export async function createScenario(server: TestServer) {
     PRIVATE_WATCHLIST_KEY,
   ]);
   await editMember(owner, ({ stamp }) => ({
-    memberPatch: {
+    member: {
       lists: {
         [sharedListId]: { value: FRIENDS_ONLY_TEXTS.listName, stamp },
         [privateListId]: { value: OWNER_ONLY_TEXTS.listName, stamp },

@@ -164,7 +164,7 @@ describe('activities', () => {
     server.advanceClock(5 * DAY_MS);
     await editTitle(member, FILM_KEY, removeEntry);
     await editTitle(member, FILM_KEY, ({ stamp }) => ({
-      titlePatch: restampPatch({ title: record }, stamp).title,
+      title: restampPatch({ title: record }, stamp).title,
     }));
     expect(await readActivities()).toMatchObject([{ kind: 'finished', local_date: '2024-01-20' }]);
   });
