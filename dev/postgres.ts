@@ -13,7 +13,7 @@ export function getDatabaseUrl(databaseName: string): string {
   return url.href;
 }
 
-async function runAdminQuery(text: string, values: string[] = []): Promise<pg.QueryResult> {
+export async function runAdminQuery(text: string, values: string[] = []): Promise<pg.QueryResult> {
   const client = new pg.Client({
     connectionString: getServerUrl(),
     connectionTimeoutMillis: 10_000,
@@ -50,6 +50,11 @@ export async function createDatabaseIfMissing(
   return getDatabaseUrl(databaseName);
 }
 
+/** Ends this role's sessions first. `with (force)` needs more privileges while autovacuum runs. */
 export async function dropDatabase(databaseName: string): Promise<void> {
-  await runAdminQuery(`drop database if exists ${pg.escapeIdentifier(databaseName)} with (force)`);
+  await runAdminQuery(
+    'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = current_user',
+    [databaseName],
+  );
+  await runAdminQuery(`drop database if exists ${pg.escapeIdentifier(databaseName)}`);
 }
