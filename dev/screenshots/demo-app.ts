@@ -9,7 +9,7 @@ import type { Platform } from '../../apps/server/src/platform/platform.ts';
 import { createTestDatabase } from '../../test/support/database.ts';
 import { fetchReport, startImport } from '../../test/support/imports.ts';
 import type { TestMember } from '../../test/support/members.ts';
-import { findFreePort } from '../../test/support/server-process.ts';
+import { reservePort } from '../../test/support/ports.ts';
 import { waitUntil } from '../../test/support/wait-until.ts';
 import type { DemoContext } from '../demo/context.ts';
 import { DEMO_EMAIL } from '../demo/demo-email.ts';
@@ -91,7 +91,7 @@ async function seedData(server: DevServer, url: string): Promise<DemoData> {
 
 /** The production web build on the development server, with a seeded temporary database. */
 export async function startDemoApp(): Promise<DemoApp> {
-  const settings = devSettingsSchema.parse({ PORT: await findFreePort() });
+  const settings = devSettingsSchema.parse({ PORT: await reservePort() });
   const addresses = getDevAddresses(settings, false);
   const url = addresses.apiUrl;
   const database = await createTestDatabase();

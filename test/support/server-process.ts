@@ -1,24 +1,16 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { createServer, type AddressInfo } from 'node:net';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
+import { reservePort } from './ports.ts';
 
 export const SERVER_BUNDLE = fileURLToPath(
   new URL('../../apps/server/dist/main.js', import.meta.url),
 );
 
-export async function findFreePort() {
-  const server = createServer().listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const { port } = server.address() as AddressInfo;
-  await new Promise((resolve) => server.close(resolve));
-  return port;
-}
-
 /** Runs the built production server, as `npm start` does, and waits until it listens. */
 export async function startServerProcess(environment: Record<string, string>) {
-  const port = environment.PORT ?? String(await findFreePort());
+  const port = environment.PORT ?? String(await reservePort());
   const url = `http://127.0.0.1:${port}`;
   const child = spawn(process.execPath, [SERVER_BUNDLE], {
     env: { ...process.env, ...environment, HOST: '127.0.0.1', PORT: port, PUBLIC_URL: url },

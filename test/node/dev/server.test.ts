@@ -3,7 +3,6 @@ import { getOffersRoute } from '@tracker/core/catalogue';
 import { listFeedRoute, listFriendsRoute } from '@tracker/core/friends';
 import { listReceivedRecommendationsRoute } from '@tracker/core/recommendations';
 import { NOTIFICATION_KINDS } from '@tracker/core/notifications';
-import { syncRoute, unpackSyncReply } from '@tracker/core/sync';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { createApiClient } from '../../../apps/mobile/src/platform/api-client.ts';
 import { DEMO_EMAIL } from '../../../dev/demo/demo-email.ts';
@@ -13,9 +12,10 @@ import { SAMPLE_KEYS } from '../../../dev/sample-catalogue/index.ts';
 import { startDevServer } from '../../../dev/server.ts';
 import { devSettingsSchema, getDevDatabaseName } from '../../../dev/settings.ts';
 import { createTestDatabase } from '../../support/database.ts';
+import { pullLibrary } from '../../support/library.ts';
 import { listNotifications } from '../../support/notifications.ts';
 import { startOutsideServices } from '../../support/outside-services.ts';
-import { findFreePort } from '../../support/server-process.ts';
+import { reservePort } from '../../support/ports.ts';
 
 async function signInAsDemo(baseUrl: string) {
   const api = createApiClient({ baseUrl });
@@ -27,13 +27,10 @@ async function signInAsDemo(baseUrl: string) {
 }
 
 async function startSignedInServer(databaseUrl: string, environment: Record<string, string> = {}) {
-  const settings = devSettingsSchema.parse({ ...environment, PORT: await findFreePort() });
+  const settings = devSettingsSchema.parse({ ...environment, PORT: await reservePort() });
   const addresses = getDevAddresses(settings, false);
   const server = await startDevServer(settings, addresses, databaseUrl);
-  const api = await signInAsDemo(addresses.apiUrl);
-  const pullLibrary = () =>
-    api.callRoute(syncRoute, { body: { cursor: null, patches: [] } }).then(unpackSyncReply);
-  return { ...server, ...addresses, api, pullLibrary };
+  return { ...server, ...addresses, api: await signInAsDemo(addresses.apiUrl) };
 }
 
 type SignedInServer = Awaited<ReturnType<typeof startSignedInServer>>;
@@ -80,7 +77,7 @@ describe('with the sample catalogue', () => {
   });
 
   test('the demo account has a full Top 10 and two lists', async () => {
-    const { member_record: memberRecord } = await server.pullLibrary();
+    const { memberRecord } = await pullLibrary(server);
     expect(memberRecord?.top_ten?.value).toHaveLength(10);
     expect(Object.keys(memberRecord?.lists ?? {})).toHaveLength(2);
   });
@@ -99,9 +96,9 @@ describe('with the sample catalogue', () => {
   });
 
   test('seeding again leaves the library unchanged', async () => {
-    const { records: expectedRecords } = await server.pullLibrary();
+    const { records: expectedRecords } = await pullLibrary(server);
     await server.seedDemo();
-    expect((await server.pullLibrary()).records).toEqual(expectedRecords);
+    expect((await pullLibrary(server)).records).toEqual(expectedRecords);
   });
 });
 
@@ -121,7 +118,7 @@ describe('with TMDB_TOKEN', () => {
   });
   beforeAll(async () => {
     await server.seedDemo();
-    titleKeys = (await server.pullLibrary()).records.map((record) => record.title_key);
+    titleKeys = [...(await pullLibrary(server)).records.keys()];
   });
   afterAll(() => server.stop());
 

@@ -4,6 +4,7 @@ import { afterAll, beforeEach, expect, test } from 'vitest';
 import { createExpoPushSender } from '../../../../apps/server/src/features/notifications/index.ts';
 import { createDataSetTitle } from '../../../../dev/sample-catalogue/index.ts';
 import { PUSH_SEND_PATH, startExpoPushServer } from '../../../support/expo-push-server.ts';
+import { reservePort } from '../../../support/ports.ts';
 
 const expoPush = await startExpoPushServer();
 const sender = createExpoPushSender(expoPush.url);
@@ -55,9 +56,8 @@ test.each([
 });
 
 test('a refused connection is retryable', async () => {
-  const stoppedServer = await startExpoPushServer();
-  await stoppedServer.stop();
-  const tickets = await createExpoPushSender(stoppedServer.url).sendMessages([createMessage()]);
+  const closedPortUrl = `http://127.0.0.1:${await reservePort()}`;
+  const tickets = await createExpoPushSender(closedPortUrl).sendMessages([createMessage()]);
   expect(tickets).toEqual([{ status: 'retryable', reason: 'NetworkError' }]);
 });
 
