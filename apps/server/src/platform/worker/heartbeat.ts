@@ -11,9 +11,16 @@ async function recordHeartbeat(db: Database, runnerId: string): Promise<void> {
   `.execute(db);
 }
 
-async function unlockAbandonedJobs(db: Database, lockTimeoutMs: number): Promise<void> {
+/** `runnerId` is alive however old its heartbeat is, so it keeps its own locks. */
+async function unlockAbandonedJobs(
+  db: Database,
+  runnerId: string,
+  lockTimeoutMs: number,
+): Promise<void> {
   const expiry = sql`now() - make_interval(secs => ${lockTimeoutMs / 1000})`;
-  await sql`delete from job_runners where heartbeat_at < ${expiry}`.execute(db);
+  await sql`delete from job_runners where heartbeat_at < ${expiry} and id <> ${runnerId}`.execute(
+    db,
+  );
   await sql`
     select graphile_worker.force_unlock_workers(array_agg(distinct locked_by))
     from graphile_worker.jobs
@@ -35,7 +42,7 @@ export function startHeartbeat(
   async function sendHeartbeat(): Promise<void> {
     try {
       await recordHeartbeat(db, runnerId);
-      await unlockAbandonedJobs(db, lockTimeoutMs);
+      await unlockAbandonedJobs(db, runnerId, lockTimeoutMs);
     } catch (error) {
       logger.warn({ err: error }, 'Job runner heartbeat failed');
     }
