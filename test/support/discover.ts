@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { TitleKey } from '@tracker/core/catalogue';
+import { getOffersRoute, type TitleKey } from '@tracker/core/catalogue';
 import { addToLibrary, setRating, type TitleAction } from '@tracker/core/library';
 import { saveList, setListPosition } from '@tracker/core/lists';
 import { cacheTitles } from './friends.ts';
@@ -24,6 +24,13 @@ export function addToWatchlist(member: TestMember, titleKeys: TitleKey[]) {
 
 export function rateTitles(member: TestMember, titleKeys: TitleKey[], rating: number) {
   return applyToTitles(member, titleKeys, (context) => setRating(context, rating));
+}
+
+/** The roulette waits only briefly for offers that are not cached. */
+export async function cacheFilmOffers({ api }: TestMember, filmKeys: TitleKey[]) {
+  for (const id of filmKeys) {
+    await api.callRoute(getOffersRoute, { params: { type: 'film', id }, query: {} });
+  }
 }
 
 /** Resolves to the list's id. */

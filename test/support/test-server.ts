@@ -11,6 +11,7 @@ import { createLogger } from '../../apps/server/src/platform/logger.ts';
 import { parseSettings, settingsSchema } from '../../apps/server/src/platform/settings.ts';
 import { createWorkerLogger } from '../../apps/server/src/platform/worker/runner-options.ts';
 import { createProductionParts } from '../../apps/server/src/production-parts.ts';
+import { disableSynchronousCommit } from './database.ts';
 import { createTestMember } from './members.ts';
 import { startOutsideServices } from './outside-services.ts';
 
@@ -21,6 +22,7 @@ export async function startTestServer(
   prepareDatabase?: (databaseUrl: string) => Promise<void>,
 ) {
   const outside = await startOutsideServices();
+  await disableSynchronousCommit(outside.database.name);
   await prepareDatabase?.(outside.database.url);
   await migrateDatabase(outside.database.url, logger);
   const pool = createPool(outside.database.url, logger);

@@ -11,6 +11,7 @@ import { SAMPLE_KEYS } from '../../../../dev/sample-catalogue/index.ts';
 import {
   addToWatchlist,
   applyToTitles,
+  cacheFilmOffers,
   createList,
   rateTitles,
 } from '../../../support/discover.ts';
@@ -146,8 +147,10 @@ describe('"Available to me"', () => {
 
   test("keeps titles on the member's subscriptions, and not rentals or other services", async () => {
     const includedKeys = await addWatchlistFilms(member, 3, [SUBSCRIPTION_ID]);
-    await addWatchlistFilms(member, 1, [RENTAL_SHOP_ID, 2]);
-    expect(await listPoolKeys(FILTER)).toEqual(includedKeys);
+    const excludedKeys = await addWatchlistFilms(member, 1, [RENTAL_SHOP_ID, 2]);
+    await cacheFilmOffers(member, excludedKeys);
+    // The preview fetches the other offers, and waits for them only briefly.
+    await expect.poll(() => listPoolKeys(FILTER)).toEqual(includedKeys);
   });
 
   test("keeps titles on the member's servers", async () => {
@@ -159,7 +162,7 @@ describe('"Available to me"', () => {
 
   test('uses cached offers while the catalogue is down', async () => {
     const includedKeys = await addWatchlistFilms(member, 3, [SUBSCRIPTION_ID]);
-    await previewPool(FILTER);
+    await cacheFilmOffers(member, includedKeys);
     await addWatchlistFilms(member, 1, [SUBSCRIPTION_ID]);
     server.advanceClock(2 * DAY_MS);
     server.tmdb.failRequests(401);
@@ -172,7 +175,7 @@ describe('"Available to me"', () => {
     await server.runQueuedJobs();
     const countCalls = () =>
       server.tmdb.requests.filter(({ path }) => path.endsWith('/providers')).length;
-    await expect.poll(countCalls, { timeout: 10_000 }).toBe(43);
+    await expect.poll(countCalls).toBe(43);
   });
 });
 
@@ -211,7 +214,7 @@ describe('a group spin', () => {
     await rateTitles(friend, [SAMPLE_KEYS.duneFilm], 9);
     // A spin waits only briefly for a catalogue list that is not cached yet.
     await expect
-      .poll(() => spinRoulette({ friend_ids: [friend.id] }), { timeout: 10_000 })
+      .poll(() => spinRoulette({ friend_ids: [friend.id] }))
       .toMatchObject({ outcome: 'picked', reason: { kind: 'group', friend_names: [] } });
   });
 
