@@ -1,31 +1,17 @@
 import { createEntryPatch, createTitlePatch, setComment, setRating } from '@tracker/core/library';
 import { getMemberLists, saveList } from '@tracker/core/lists';
 import { v4 as createUuid } from 'uuid';
-import { afterAll, beforeEach, expect, test } from 'vitest';
+import { expect } from 'vitest';
 import { pullLibrary } from '../../../support/library.ts';
-import type { TestMember } from '../../../support/members.ts';
-import { OFFLINE, openDevice, type TestDevice } from '../../../support/sync-device.ts';
-import { startTestServer } from '../../../support/test-server.ts';
+import { OFFLINE } from '../../../support/sync-device.ts';
 import { BOOK, FILM } from './fixtures.ts';
+import { test } from './two-devices.ts';
 
-const server = await startTestServer();
-afterAll(() => server.stop());
-
-let member: TestMember;
-let phone: TestDevice;
-let tablet: TestDevice;
-
-beforeEach(async () => {
-  member = await server.createMember();
-  phone = await openDevice(member, { network: OFFLINE });
-  tablet = await openDevice(member, { network: OFFLINE });
-});
-
-async function syncBothDevices() {
-  for (const device of [phone, tablet, phone]) await device.reconnect();
-}
-
-test('a rating on one device and a comment on another both survive', async () => {
+test('a rating on one device and a comment on another both survive', async ({
+  phone,
+  tablet,
+  syncBothDevices,
+}) => {
   phone.editTitle(FILM, (context) => setRating(context, 8));
   tablet.editTitle(FILM, (context) => setComment(context, { text: 'Good', is_spoiler: false }));
   await syncBothDevices();
@@ -37,7 +23,12 @@ test('a rating on one device and a comment on another both survive', async () =>
   }
 });
 
-test('an offline rename does not share a list that another device made private', async () => {
+test('an offline rename does not share a list that another device made private', async ({
+  member,
+  phone,
+  tablet,
+  syncBothDevices,
+}) => {
   const id = createUuid();
   const list = { name: 'Noir', is_shared: true };
   phone.editMember((context) => saveList(context, id, list));
@@ -54,7 +45,11 @@ test('an offline rename does not share a list that another device made private',
   }
 });
 
-test('two offline devices that add to one list both keep their title', async () => {
+test('two offline devices that add to one list both keep their title', async ({
+  phone,
+  tablet,
+  syncBothDevices,
+}) => {
   const listId = createUuid();
   const addToList: TitleAction = (context) =>
     createTitlePatch(context, { list_positions: { [listId]: { value: 1, stamp: context.stamp } } });
@@ -65,7 +60,11 @@ test('two offline devices that add to one list both keep their title', async () 
   expect(records.map((record) => record.list_positions?.[listId]?.value)).toEqual([1, 1]);
 });
 
-test('two offline devices that each log a viewing both keep it', async () => {
+test('two offline devices that each log a viewing both keep it', async ({
+  phone,
+  tablet,
+  syncBothDevices,
+}) => {
   const value = { viewed_on: '2024-01-01', rating: null, note: null };
   const logViewing: TitleAction = (context) =>
     createEntryPatch(context, { viewings: { [createUuid()]: { value, stamp: context.stamp } } });

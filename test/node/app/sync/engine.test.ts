@@ -15,7 +15,7 @@ import {
 } from '@tracker/core/sync';
 import { range } from 'es-toolkit';
 import { v4 as createUuid } from 'uuid';
-import { afterAll, beforeEach, expect, test } from 'vitest';
+import { expect } from 'vitest';
 import { createApiClient } from '../../../../apps/mobile/src/platform/api-client.ts';
 import { createSession } from '../../../../apps/server/src/features/account/index.ts';
 import {
@@ -31,31 +31,14 @@ import {
   openDevice,
   type TestDevice,
 } from '../../../support/sync-device.ts';
-import { startTestServer } from '../../../support/test-server.ts';
 import { backUpLibrary, BOOK, FILM, SERIES } from './fixtures.ts';
-
-const server = await startTestServer();
-afterAll(() => server.stop());
-
-let member: TestMember;
-let phone: TestDevice;
-let tablet: TestDevice;
-
-beforeEach(async () => {
-  member = await server.createMember();
-  phone = await openDevice(member, { network: OFFLINE });
-  tablet = await openDevice(member, { network: OFFLINE });
-});
+import { test } from './two-devices.ts';
 
 function createRatingAction(rating: number): TitleAction {
   return (context) => setRating(context, rating);
 }
 
-async function syncBothDevices() {
-  for (const device of [phone, tablet, phone]) await device.reconnect();
-}
-
-async function readServerRating() {
+async function readServerRating(member: TestMember) {
   return (await pullLibrary(member)).records.get(FILM.id)?.rating?.value;
 }
 
@@ -63,7 +46,7 @@ function listEntryKeys(device: TestDevice) {
   return [...device.getState().entries.keys()].sort();
 }
 
-test('an offline mark shows with its title after a restart', async () => {
+test('an offline mark shows with its title after a restart', async ({ member, phone }) => {
   phone.editTitle(SERIES, (context) => markEpisode(context, { season: 1, episode: 1 }));
   phone.stop();
   const restartedPhone = await openDevice(member, { storedValues: phone.storedValues });
@@ -73,7 +56,7 @@ test('an offline mark shows with its title after a restart', async () => {
   });
 });
 
-test('a summary does not replace a known schedule', () => {
+test('a summary does not replace a known schedule', ({ phone }) => {
   const { schedule, ...summary } = SERIES;
   phone.editTitle(SERIES, addToLibrary);
   phone.editTitle(summary, (context) => markSeason(context, 1));
@@ -83,13 +66,13 @@ test('a summary does not replace a known schedule', () => {
   });
 });
 
-test('an entry whose title the server has not cached still shows', async () => {
+test('an entry whose title the server has not cached still shows', async ({ member, phone }) => {
   await editTitle(member, FILM.id, addToLibrary);
   await phone.reconnect();
   expect(phone.getState().entries.get(FILM.id)?.title.title).toBe('Unknown film');
 });
 
-test('an edit and its reply leave other entries identical', async () => {
+test('an edit and its reply leave other entries identical', async ({ phone }) => {
   phone.editTitle(BOOK, addToLibrary);
   const bookEntry = phone.getState().entries.get(BOOK.id);
   phone.editTitle(FILM, createRatingAction(8));
@@ -97,7 +80,11 @@ test('an edit and its reply leave other entries identical', async () => {
   expect(phone.getState().entries.get(BOOK.id)).toBe(bookEntry);
 });
 
-test('undoing a synced removal brings back the rating and the Top 10 item', async () => {
+test('undoing a synced removal brings back the rating and the Top 10 item', async ({
+  phone,
+  tablet,
+  syncBothDevices,
+}) => {
   phone.editTitle(FILM, createRatingAction(8));
   phone.editTitle(FILM, addToTopTen);
   const undoRemoval = phone.editTitle(FILM, removeEntry);
@@ -108,7 +95,9 @@ test('undoing a synced removal brings back the rating and the Top 10 item', asyn
   expect(getDisplayedTopTen(tablet.getState())).toEqual([FILM.id]);
 });
 
-test('a done series is in progress again when the date of its next episode comes', async () => {
+test('a done series is in progress again when the date of its next episode comes', async ({
+  member,
+}) => {
   let deviceTime = Date.UTC(2024, 0, 7, 23, 59);
   const device = await openDevice(member, { network: OFFLINE, getDeviceTime: () => deviceTime });
   const series = { ...SERIES, schedule: [createSeason(1, '2024-01-01', 2)] };
@@ -119,7 +108,9 @@ test('a done series is in progress again when the date of its next episode comes
   expect(device.getState().entries.get(SERIES.id)?.status).toBe('in_progress');
 });
 
-test('a retry from a device with a fast clock does not overwrite a later edit', async () => {
+test('a retry from a device with a fast clock does not overwrite a later edit', async ({
+  member,
+}) => {
   const fastPhone = await openDevice(member, {
     network: OFFLINE,
     getDeviceTime: () => Date.now() + DAY_MS,
@@ -128,14 +119,16 @@ test('a retry from a device with a fast clock does not overwrite a later edit', 
   fastPhone.network = (deliverRequest, request) =>
     request.patches.length > 0 ? LOSING_REPLIES(deliverRequest, request) : deliverRequest();
   await fastPhone.attemptSync();
-  expect(await readServerRating()).toBe(3);
+  expect(await readServerRating(member)).toBe(3);
 
   await editTitle(member, FILM, createRatingAction(9));
   await fastPhone.reconnect();
-  expect(await readServerRating()).toBe(9);
+  expect(await readServerRating(member)).toBe(9);
 });
 
-test('a reply that waited while the app was suspended does not set its clock back', async () => {
+test('a reply that waited while the app was suspended does not set its clock back', async ({
+  member,
+}) => {
   let suspendedMs = 0;
   const device = await openDevice(member, {
     getDeviceTime: () => Date.now() + suspendedMs,
@@ -148,19 +141,22 @@ test('a reply that waited while the app was suspended does not set its clock bac
   expect(device.getState().records.get(FILM.id)?.added_at?.stamp).toBeGreaterThanOrEqual(resumedAt);
 });
 
-test.each(['rate_limited', 'internal', 'unavailable'] as const)(
+test.for(['rate_limited', 'internal', 'unavailable'] as const)(
   'a reply of %s drops nothing',
-  async (code) => {
+  async (code, { member, phone }) => {
     phone.network = () => Promise.reject(new ApiError(code, 'Try again'));
     phone.editTitle(FILM, createRatingAction(8));
     await phone.attemptSync();
     expect(phone.getState()).toMatchObject({ unsentEditCount: 1, hasSyncFailed: true });
     await phone.reconnect();
-    expect(await readServerRating()).toBe(8);
+    expect(await readServerRating(member)).toBe(8);
   },
 );
 
-test('a refused edit is reported and rolled back, and blocks no other', async () => {
+test('a refused edit is reported and rolled back, and blocks no other', async ({
+  member,
+  phone,
+}) => {
   phone.editMember(({ stamp }) => {
     const cell = { value: 'A list', stamp };
     const lists = Object.fromEntries(
@@ -172,16 +168,16 @@ test('a refused edit is reported and rolled back, and blocks no other', async ()
   await phone.reconnect();
   expect(phone.refusalCount).toBe(1);
   expect(phone.getState().memberRecord).toEqual({});
-  expect(await readServerRating()).toBe(8);
+  expect(await readServerRating(member)).toBe(8);
 });
 
-test('an invalid edit is refused before it is queued', () => {
+test('an invalid edit is refused before it is queued', ({ phone }) => {
   phone.editTitle(FILM, createRatingAction(11));
   expect(phone.refusalCount).toBe(1);
   expect(phone.getState().unsentEditCount).toBe(0);
 });
 
-test('an outbox too large for one request is sent in batches', async () => {
+test('an outbox too large for one request is sent in batches', async ({ member, phone }) => {
   const editCount = MAX_PATCHES_PER_REQUEST + 1;
   for (const index of range(editCount))
     phone.editTitle({ ...FILM, id: `film:${index + 1}` }, addToLibrary);
@@ -189,7 +185,11 @@ test('an outbox too large for one request is sent in batches', async () => {
   expect((await pullLibrary(member)).records.size).toBe(editCount);
 });
 
-test('an expired sign-in keeps the queue, and the next sign-in sends it', async () => {
+test('an expired sign-in keeps the queue, and the next sign-in sends it', async ({
+  server,
+  member,
+  phone,
+}) => {
   phone.editTitle(FILM, createRatingAction(8));
   await server.db
     .updateTable('sessions')
@@ -202,10 +202,13 @@ test('an expired sign-in keeps the queue, and the next sign-in sends it', async 
   const token = await createSession(server.platform, member.id);
   member.api = createApiClient({ baseUrl: server.url, token });
   await (await openDevice(member, { storedValues: phone.storedValues })).syncNow();
-  expect(await readServerRating()).toBe(8);
+  expect(await readServerRating(member)).toBe(8);
 });
 
-test('a second account on the phone sees and sends nothing of the first', async () => {
+test('a second account on the phone sees and sends nothing of the first', async ({
+  server,
+  phone,
+}) => {
   phone.editTitle(BOOK, addToLibrary);
   await phone.reconnect();
   phone.editTitle(FILM, createRatingAction(8));
@@ -218,7 +221,7 @@ test('a second account on the phone sees and sends nothing of the first', async 
   expect((await pullLibrary(secondMember)).records.size).toBe(0);
 });
 
-test('cells that the server deletes leave the device', async () => {
+test('cells that the server deletes leave the device', async ({ server, member, phone }) => {
   const importedCell = { value: null, stamp: 1, source: 1 };
   await applyPatches(server.platform, member.id, [
     { title: { title_key: FILM.id, added_at: importedCell } },
@@ -233,7 +236,13 @@ test('cells that the server deletes leave the device', async () => {
   expect(listEntryKeys(phone)).toEqual([]);
 });
 
-test('after a restore each device brings back what the backup lacks, even once versions have passed its cursor', async () => {
+test('after a restore each device brings back what the backup lacks, even once versions have passed its cursor', async ({
+  server,
+  member,
+  phone,
+  tablet,
+  syncBothDevices,
+}) => {
   await editTitle(member, SERIES, addToLibrary);
   const restoreBackup = await backUpLibrary(server.db, member.id);
   phone.editTitle(FILM, addToLibrary);
