@@ -10,9 +10,7 @@ import {
   Row,
   Sheet,
   showToast,
-  sizes,
   StarRatingInput,
-  Text,
   TextField,
 } from '../../ui/index.ts';
 import { useViewingDraft } from './viewing-draft.ts';
@@ -64,27 +62,13 @@ export function ViewingSheet({ title, viewingId, onClose }: ViewingSheetProps): 
         date={viewing.viewed_on}
         onChange={(date) => changeViewing({ viewed_on: date })}
       />
-      <Column>
-        <Row justify="space-between" style={styles.ratingHeader}>
-          <Text aria-hidden variant="label" color="textMuted">
-            Rating this time
-          </Text>
-          {viewing.rating !== null && (
-            <Button
-              label="Clear"
-              accessibilityLabel="Clear this rating"
-              variant="ghost"
-              size="small"
-              onPress={() => changeViewing({ rating: null })}
-            />
-          )}
-        </Row>
-        <StarRatingInput
-          label="Rating this time"
-          rating={viewing.rating}
-          onChange={(rating) => changeViewing({ rating })}
-        />
-      </Column>
+      <StarRatingInput
+        label="Rating this time"
+        clearLabel="Clear this rating"
+        rating={viewing.rating}
+        onChange={(rating) => changeViewing({ rating })}
+        onClear={() => changeViewing({ rating: null })}
+      />
       <TextField
         label="Note"
         placeholder="Where, with whom, what stayed with you"
@@ -110,6 +94,5 @@ export function ViewingSheet({ title, viewingId, onClose }: ViewingSheetProps): 
 }
 
 const styles = StyleSheet.create({
-  ratingHeader: { minHeight: sizes.touchTarget },
   note: { height: 168 },
 });
