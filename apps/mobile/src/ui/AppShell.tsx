@@ -6,9 +6,10 @@ import { DarkTheme, DefaultTheme, ThemeProvider, type Theme as NavigationTheme }
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { enableScreens } from 'react-native-screens';
+import { FontScaleContext } from './font-scale.ts';
 import { ThemeContext, useDeviceTheme, type Theme } from './theme.ts';
 import { ToastHost } from './ToastHost.tsx';
 import { FONT_NAMES } from './typography.ts';
@@ -53,6 +54,7 @@ function createNavigationTheme({ scheme, colors }: Theme): NavigationTheme {
 /** What every screen needs above it: gestures, fonts, system colours and the toast host. */
 export function AppShell({ children }: { children: ReactNode }): ReactElement {
   const theme = useDeviceTheme();
+  const { fontScale } = useWindowDimensions();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   const areFontsSettled = useAreFontsSettled();
   const backgroundColor = theme.colors.background;
@@ -61,13 +63,15 @@ export function AppShell({ children }: { children: ReactNode }): ReactElement {
   }, [backgroundColor]);
   return (
     <ThemeContext value={theme}>
-      <GestureHandlerRootView style={{ flex: 1, overflow: 'hidden', backgroundColor }}>
-        <StatusBar style={theme.scheme === 'dark' ? 'light' : 'dark'} />
-        <ThemeProvider value={navigationTheme}>{areFontsSettled && children}</ThemeProvider>
-        <View style={styles.toastLayer}>
-          <ToastHost position="bottom" />
-        </View>
-      </GestureHandlerRootView>
+      <FontScaleContext value={fontScale}>
+        <GestureHandlerRootView style={{ flex: 1, overflow: 'hidden', backgroundColor }}>
+          <StatusBar style={theme.scheme === 'dark' ? 'light' : 'dark'} />
+          <ThemeProvider value={navigationTheme}>{areFontsSettled && children}</ThemeProvider>
+          <View style={styles.toastLayer}>
+            <ToastHost position="bottom" />
+          </View>
+        </GestureHandlerRootView>
+      </FontScaleContext>
     </ThemeContext>
   );
 }

@@ -120,7 +120,8 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     maxWidth: '100%',
     paddingVertical: spacing.sm,
-    borderRadius: radii.pill,
+    // A pill on one line, whose corners stay clear of a label that wraps.
+    borderRadius: radii.xl,
   },
   regular: { minHeight: 52, paddingHorizontal: spacing.xl },
   small: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.lg },

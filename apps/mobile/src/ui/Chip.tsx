@@ -62,6 +62,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     minHeight: sizes.touchTarget,
     maxWidth: '100%',
     justifyContent: 'center',
+    paddingVertical: spacing.xs,
   },
   pill: {
     flexDirection: 'row',

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Column, Row } from './Flex.tsx';
+import { useIsTextLarge } from './font-scale.ts';
 import type { IconName } from './icon-set.ts';
 import { Icon } from './Icon.tsx';
 import { Text } from './Text.tsx';
@@ -10,6 +11,7 @@ import { Touchable } from './Touchable.tsx';
 export interface RowContentProps {
   title: string;
   subtitle?: string;
+  /** Decorative, and left out under large text. */
   icon?: IconName;
   /** An avatar or a poster. */
   leading?: ReactNode;
@@ -25,9 +27,10 @@ export function RowContent({
   isDestructive,
   children,
 }: RowContentProps & { children?: ReactNode }): ReactElement {
+  const isTextLarge = useIsTextLarge();
   return (
     <Row gap="md" style={styles.content}>
-      {icon && <Icon name={icon} color={isDestructive ? 'danger' : 'textMuted'} />}
+      {icon && !isTextLarge && <Icon name={icon} color={isDestructive ? 'danger' : 'textMuted'} />}
       {leading}
       <Column isFlexible>
         <Text variant="strong" color={isDestructive ? 'danger' : 'text'}>

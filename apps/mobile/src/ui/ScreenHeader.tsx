@@ -1,8 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from './Button.tsx';
+import { useFontScale } from './font-scale.ts';
 import { Text } from './Text.tsx';
 import { sizes, spacing } from './tokens.ts';
+import { MAX_HEADER_FONT_SCALE } from './typography.ts';
+
+/** Actions that would leave the title less width move to a line of their own. */
+const MIN_TITLE_WIDTH = 90;
 
 interface ScreenHeaderProps {
   variant: 'tab' | 'stack' | 'modal';
@@ -22,6 +27,7 @@ export function ScreenHeader({
   actions,
   onBack,
 }: ScreenHeaderProps): ReactElement {
+  const titleScale = Math.min(useFontScale(), MAX_HEADER_FONT_SCALE);
   return (
     <View style={styles.header}>
       {variant !== 'tab' && (
@@ -32,13 +38,13 @@ export function ScreenHeader({
           onPress={onBack}
         />
       )}
-      <View style={styles.title}>
+      <View style={[styles.title, { flexBasis: MIN_TITLE_WIDTH * titleScale }]}>
         {title && !isOverBackdrop ? (
           <Text
             role={isHeading ? 'heading' : undefined}
             variant={variant === 'tab' ? 'display' : 'title'}
             numberOfLines={2}
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
           >
             {title}
           </Text>
@@ -53,10 +59,13 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    alignContent: 'center',
+    justifyContent: 'flex-end',
+    flexWrap: 'wrap',
+    columnGap: spacing.md,
     minHeight: sizes.header,
     paddingVertical: spacing.xs,
   },
-  title: { flex: 1 },
+  title: { flexGrow: 1 },
   actions: { flexDirection: 'row', alignItems: 'center' },
 });

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Button } from './Button.tsx';
 import { Column, Row } from './Flex.tsx';
+import { useFontScale } from './font-scale.ts';
 import { Text } from './Text.tsx';
 import { createStylesHook } from './theme.ts';
 import { radii, spacing } from './tokens.ts';
@@ -19,12 +20,16 @@ interface SectionProps {
   children: ReactNode;
 }
 
+/** An action that would leave the heading less width moves below it. */
+const MIN_HEADING_WIDTH = 110;
+
 export function Section({ title, subtitle, action, children }: SectionProps): ReactElement {
   const styles = useStyles();
+  const fontScale = useFontScale();
   return (
     <Column role="region" aria-label={title} gap="md">
-      <Row>
-        <Column isFlexible>
+      <Row gap="sm" isWrapping>
+        <Column style={[styles.heading, { flexBasis: MIN_HEADING_WIDTH * fontScale }]}>
           <Text role="heading" aria-level={2} variant="title">
             {title}
           </Text>
@@ -58,9 +63,11 @@ export function Divider(): ReactElement {
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
+  // With `flexShrink` too, Yoga would ignore `flexBasis` and never wrap the row.
+  heading: { flexGrow: 1, maxWidth: '100%' },
   sectionAction: {
     marginVertical: -spacing.sm,
-    marginRight: -spacing.md,
+    marginHorizontal: -spacing.md,
     paddingHorizontal: spacing.md,
   },
   card: { paddingHorizontal: spacing.lg, borderRadius: radii.lg, backgroundColor: colors.surface },

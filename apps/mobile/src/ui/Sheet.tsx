@@ -9,6 +9,7 @@ import { Overlay } from './Overlay.tsx';
 import { Text } from './Text.tsx';
 import { createStylesHook } from './theme.ts';
 import { radii, sizes, spacing } from './tokens.ts';
+import { MAX_HEADER_FONT_SCALE } from './typography.ts';
 
 export interface SheetProps {
   title: string;
@@ -67,7 +68,8 @@ function SheetPanel({
               aria-level={2}
               variant="title"
               numberOfLines={3}
-              style={styles.flexible}
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+              style={styles.title}
             >
               {title}
             </Text>
@@ -122,6 +124,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.outline,
   },
   titleRow: { flexDirection: 'row', alignItems: 'center', paddingTop: spacing.xs },
+  title: { flex: 1, minWidth: 0 },
   content: { gap: spacing.lg, paddingHorizontal: sizes.gutter, paddingBottom: spacing.lg },
   footer: { gap: spacing.sm, padding: sizes.gutter, paddingTop: spacing.sm },
 }));

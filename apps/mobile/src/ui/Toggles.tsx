@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useIsTextLarge } from './font-scale.ts';
 import { playHaptic } from './haptics.ts';
 import { Icon } from './Icon.tsx';
 import { RowContent, type RowContentProps } from './ListRow.tsx';
 import { createStylesHook } from './theme.ts';
-import { radii } from './tokens.ts';
+import { radii, spacing } from './tokens.ts';
 import { Touchable } from './Touchable.tsx';
 
 interface ToggleProps extends Pick<RowContentProps, 'subtitle' | 'icon' | 'leading'> {
@@ -23,6 +24,8 @@ function ToggleRow({
   isDisabled,
   ...contentProps
 }: ToggleProps & { role: 'checkbox' | 'switch'; indicator: ReactElement }): ReactElement {
+  const styles = useStyles();
+  const isIndicatorBelow = useIsTextLarge() && role === 'switch';
   function toggleValue(): void {
     playHaptic('selection');
     onChange(!isChecked);
@@ -37,8 +40,9 @@ function ToggleRow({
       onPress={toggleValue}
     >
       <RowContent title={label} {...contentProps}>
-        {indicator}
+        {!isIndicatorBelow && indicator}
       </RowContent>
+      {isIndicatorBelow && <View style={styles.indicatorLine}>{indicator}</View>}
     </Touchable>
   );
 }
@@ -75,6 +79,7 @@ export function CheckIndicator({ isChecked }: { isChecked: boolean }): ReactElem
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
+  indicatorLine: { paddingBottom: spacing.md },
   track: {
     width: 52,
     height: 32,

@@ -48,13 +48,15 @@ export function joinDetails(
   return parts.filter(Boolean).join(' · ');
 }
 
-/** "45 min", "2 h", "2 h 35 min". */
+/** "45 min", "2 h", "2 h 35 min". No-break spaces keep each number on the line of its unit. */
 export function formatRuntime(totalMinutes: number): string {
   const roundedMinutes = Math.round(totalMinutes);
   const hours = Math.floor(roundedMinutes / 60);
   const minutes = roundedMinutes % 60;
-  if (hours === 0) return `${minutes} min`;
-  return minutes === 0 ? `${formatNumber(hours)} h` : `${formatNumber(hours)} h ${minutes} min`;
+  const hoursText = `${formatNumber(hours)}\u00A0h`;
+  const minutesText = `${minutes}\u00A0min`;
+  if (hours === 0) return minutesText;
+  return minutes === 0 ? hoursText : `${hoursText} ${minutesText}`;
 }
 
 function getMonthName(date: string): string {

@@ -12,6 +12,7 @@ export { CrashScreen } from './CrashScreen.tsx';
 export { Dialog } from './Dialog.tsx';
 export { DiscardChangesGuard } from './DiscardChangesGuard.tsx';
 export { Column, Row } from './Flex.tsx';
+export { useFontScale, useIsTextLarge, usePosterScale } from './font-scale.ts';
 export * from './format.ts';
 export { playHaptic } from './haptics.ts';
 export type { IconName } from './icon-set.ts';

@@ -14,6 +14,9 @@ function getFontFamily(fontName: string): string {
 
 export const fonts = mapValues(FONT_NAMES, getFontFamily);
 
+/** A pinned heading grows less than the content, as in the platforms' own navigation bars. */
+export const MAX_HEADER_FONT_SCALE = 1.4;
+
 export const textStyles = {
   display: { fontFamily: fonts.heavy, fontSize: 30, lineHeight: 35, letterSpacing: -0.6 },
   title: { fontFamily: fonts.heavy, fontSize: 20, lineHeight: 25, letterSpacing: -0.2 },

@@ -27,9 +27,9 @@ test.each([
 });
 
 test.each([
-  [45, '45 min'],
-  [119.6, '2 h'],
-  [155, '2 h 35 min'],
+  [45, '45\u00A0min'],
+  [119.6, '2\u00A0h'],
+  [155, '2\u00A0h 35\u00A0min'],
 ])('a runtime of %d minutes reads %j', (minutes, expected) => {
   expect(formatRuntime(minutes)).toBe(expected);
 });

@@ -1,12 +1,14 @@
 import type { LocalDate } from '@tracker/core/common';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Column, formatWeekday, Text } from '../../ui/index.ts';
+import { Column, formatWeekday, spacing, Text, useFontScale } from '../../ui/index.ts';
+
+const WEEKDAY_WIDTH = 26;
 
 /** The day column of a dated row, whose own label names the date. A null `date` leaves it blank. */
 export function DayLabel({ date }: { date: LocalDate | null }): ReactElement {
+  const minWidth = WEEKDAY_WIDTH * useFontScale() + spacing.sm;
   return (
-    <Column aria-hidden align="center" style={styles.column}>
+    <Column aria-hidden align="center" style={{ minWidth }}>
       {date !== null && (
         <>
           <Text variant="title">{Number(date.slice(8))}</Text>
@@ -18,5 +20,3 @@ export function DayLabel({ date }: { date: LocalDate | null }): ReactElement {
     </Column>
   );
 }
-
-const styles = StyleSheet.create({ column: { minWidth: 34 } });

@@ -1,7 +1,16 @@
 import type { PublicMember } from '@tracker/core/account';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Avatar, Column, joinDetails, Row, spacing, Text, Touchable } from '../../ui/index.ts';
+import {
+  Avatar,
+  Column,
+  joinDetails,
+  Row,
+  spacing,
+  Text,
+  Touchable,
+  useFontScale,
+} from '../../ui/index.ts';
 import { openMemberProfile } from './navigation.ts';
 
 interface MemberRowProps {
@@ -12,17 +21,22 @@ interface MemberRowProps {
   trailing?: ReactNode;
 }
 
+const MIN_LINK_WIDTH = 170;
+
 /** A member's avatar and name, which open their profile. */
 export function MemberRow({ member, caption, trailing }: MemberRowProps): ReactElement {
   const handle = `@${member.handle}`;
   const details = caption ?? (member.display_name && handle);
+  const fontScale = useFontScale();
+  // A display name can wrap between words. A handle cannot, so it keeps its full width.
+  const flexBasis = member.display_name === undefined ? 'auto' : MIN_LINK_WIDTH * fontScale;
   return (
     <Row gap="sm" justify="flex-end" isWrapping style={styles.row}>
       <Touchable
         role="link"
         aria-label={joinDetails([member.display_name ?? handle, details])}
         onPress={() => openMemberProfile(member)}
-        style={[styles.link, member.display_name !== undefined && styles.wrappingLink]}
+        style={[styles.link, { flexBasis }]}
       >
         <Avatar name={member.display_name ?? member.handle} url={member.avatar_url} />
         <Column style={styles.names}>
@@ -41,18 +55,15 @@ export function MemberRow({ member, caption, trailing }: MemberRowProps): ReactE
   );
 }
 
-const MIN_LINK_WIDTH = 170;
-
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.sm },
   link: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
+    // With `flexShrink` too, Yoga would ignore `flexBasis` and never wrap the row.
     flexGrow: 1,
-    flexShrink: 1,
+    maxWidth: '100%',
   },
-  // A display name can wrap between words. A handle cannot, so it keeps its full width.
-  wrappingLink: { flexBasis: MIN_LINK_WIDTH },
   names: { flexShrink: 1 },
 });

@@ -18,7 +18,13 @@ function StrangerProfile({ person }: { person: Person }): ReactElement {
     <>
       <Column align="center" gap="md">
         <Avatar name={person.handle} url={person.avatar_url} size={AVATAR_SIZE} />
-        <Text role="heading" aria-level={2} variant="title" align="center">
+        <Text
+          role="heading"
+          aria-level={2}
+          variant="title"
+          align="center"
+          style={{ alignSelf: 'stretch' }}
+        >
           @{person.handle}
         </Text>
         {description && (

@@ -1,7 +1,7 @@
 import type { Profile } from '@tracker/core/account';
 import { getGenreLabel } from '@tracker/core/catalogue';
 import type { ReactElement } from 'react';
-import { Avatar, Column, joinDetails, Row, Text } from '../../ui/index.ts';
+import { Avatar, Column, joinDetails, Row, Text, useIsTextLarge } from '../../ui/index.ts';
 
 interface ProfileHeaderProps {
   member: Pick<Profile, 'display_name' | 'handle' | 'avatar_url' | 'favourite_genres'>;
@@ -12,11 +12,13 @@ const MAX_LARGE_NAME_LENGTH = 12;
 
 export function ProfileHeader({ member }: ProfileHeaderProps): ReactElement {
   const { display_name: name, favourite_genres: genres } = member;
+  const isTextLarge = useIsTextLarge();
+  const Layout = isTextLarge ? Column : Row;
   return (
     <Column gap="md">
-      <Row gap="lg">
+      <Layout gap="lg">
         <Avatar name={name} url={member.avatar_url} size={AVATAR_SIZE} />
-        <Column isFlexible>
+        <Column isFlexible={!isTextLarge}>
           <Text
             role="heading"
             aria-level={2}
@@ -26,7 +28,7 @@ export function ProfileHeader({ member }: ProfileHeaderProps): ReactElement {
           </Text>
           <Text color="textMuted">@{member.handle}</Text>
         </Column>
-      </Row>
+      </Layout>
       {genres.length > 0 && (
         <Text variant="caption" color="textMuted">
           {joinDetails(genres.map(getGenreLabel))}

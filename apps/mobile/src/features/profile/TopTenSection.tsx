@@ -1,7 +1,13 @@
 import type { TitleSummary } from '@tracker/core/catalogue';
 import { clamp } from 'es-toolkit';
 import type { ReactElement } from 'react';
-import { Notice, Section, useScreenLayout, type LabelledAction } from '../../ui/index.ts';
+import {
+  Notice,
+  Section,
+  usePosterScale,
+  useScreenLayout,
+  type LabelledAction,
+} from '../../ui/index.ts';
 import { TopTenCarousel } from './TopTenCarousel.tsx';
 
 interface TopTenSectionProps {
@@ -16,7 +22,8 @@ const MAX_TITLES_PER_PAGE = 5;
 
 export function TopTenSection({ titles, emptyMessage, action }: TopTenSectionProps): ReactElement {
   const { contentWidth } = useScreenLayout();
-  const titlesPerPage = clamp(Math.floor(contentWidth / MIN_COLUMN_WIDTH), 1, MAX_TITLES_PER_PAGE);
+  const columnWidth = MIN_COLUMN_WIDTH * usePosterScale();
+  const titlesPerPage = clamp(Math.floor(contentWidth / columnWidth), 1, MAX_TITLES_PER_PAGE);
   const pageCount = Math.ceil(titles.length / titlesPerPage);
   return (
     <Section title="Top 10" action={action}>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { radii, spacing, Text, useTheme, type ColorName } from '../../ui/index.ts';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { radii, spacing, Text, useFontScale, useTheme, type ColorName } from '../../ui/index.ts';
 
 export interface ChartPoint {
   /** "March". */
@@ -42,7 +42,7 @@ function estimateLabelWidth({ axisLabel, value }: ColumnPoint): number {
 /** One image for screen readers, whose label lists every value. It scrolls sideways if needed. */
 export function ColumnChart({ label, points, color }: ColumnChartProps): ReactElement {
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const width = fontScale * Math.max(...points.map(estimateLabelWidth));
   const maxValue = Math.max(1, ...points.map(({ value }) => value));
   const description = points.map(({ name, valueText }) => `${name}: ${valueText}`).join(', ');

@@ -12,6 +12,7 @@ import {
   spacing,
   Text,
   TITLE_TYPE_DISPLAY,
+  useFontScale,
 } from '../../ui/index.ts';
 import { MEASURES } from './measures.ts';
 
@@ -24,14 +25,17 @@ interface FigureTileProps {
   type?: TitleType;
 }
 
+const MIN_TILE_WIDTH = 88;
+
 function FigureTile({ value, singular, plural, detail, type }: FigureTileProps): ReactElement {
   const styles = useStyles();
+  const flexBasis = MIN_TILE_WIDTH * useFontScale();
   return (
     <Column
       accessible
       role="group"
       aria-label={[formatCount(value, singular, plural), detail].filter(Boolean).join(', ')}
-      style={[styles.tile, !type && styles.highlightedTile]}
+      style={[styles.tile, type ? { flexBasis } : styles.highlightedTile]}
     >
       <Text variant={type ? 'title' : 'display'} color={type ? 'text' : 'accentText'}>
         {formatNumber(value)}
@@ -102,13 +106,11 @@ export function TotalsSummary({ statistics }: { statistics: Statistics }): React
 const useStyles = createStylesHook(({ colors }) => ({
   tile: {
     flexGrow: 1,
-    flexBasis: 88,
     padding: spacing.md,
     borderRadius: radii.lg,
     backgroundColor: colors.surface,
   },
   highlightedTile: {
-    flexBasis: 'auto',
     minWidth: '45%',
     paddingVertical: spacing.lg,
     backgroundColor: colors.accentSoft,

@@ -1,6 +1,6 @@
 import type { TitleSummary } from '@tracker/core/catalogue';
 import type { ReactElement } from 'react';
-import { PosterButton } from '../../../ui/index.ts';
+import { PosterButton, usePosterScale } from '../../../ui/index.ts';
 import { AddToWatchlistButton, TitleCard } from '../../library/index.ts';
 
 export interface ShelfItem {
@@ -15,11 +15,12 @@ export function SuggestionCard({
   caption,
   onDismiss,
 }: ShelfItem & { onDismiss: () => void }): ReactElement {
+  const width = CARD_WIDTH * usePosterScale();
   const actions = (
     <>
       <AddToWatchlistButton title={title} isOnPoster />
       <PosterButton label={`Not interested in ${title.title}`} icon="x" onPress={onDismiss} />
     </>
   );
-  return <TitleCard title={title} width={CARD_WIDTH} caption={caption} actions={actions} />;
+  return <TitleCard title={title} width={width} caption={caption} actions={actions} />;
 }

@@ -12,6 +12,7 @@ import {
   spacing,
   Text,
   Touchable,
+  useIsTextLarge,
 } from '../../../ui/index.ts';
 import { useChooseStatus } from '../editing/edit-hooks.ts';
 import { STATUS_DISPLAY } from '../status-display.ts';
@@ -24,6 +25,7 @@ export function StatusControl({ title }: { title: TrackedTitle }): ReactElement 
   const styles = useStyles();
   const entry = useTitleEntry(title);
   const chooseStatus = useChooseStatus();
+  const isStacked = useIsTextLarge();
 
   function renderStatusButton(status: Status): ReactElement {
     const isSelected = status === entry?.status;
@@ -36,7 +38,11 @@ export function StatusControl({ title }: { title: TrackedTitle }): ReactElement 
         aria-label={label}
         aria-checked={isSelected}
         onPress={() => chooseStatus(title, entry, status)}
-        style={[styles.button, isSelected && styles.selectedButton]}
+        style={[
+          styles.button,
+          isStacked && styles.stackedButton,
+          isSelected && styles.selectedButton,
+        ]}
       >
         <Icon name={STATUS_DISPLAY[status].icon} color={foreground} />
         <Text variant="label" align="center" style={styles.label} color={foreground}>
@@ -83,7 +89,14 @@ const useStyles = createStylesHook(({ colors }) => ({
     padding: spacing.xs,
     borderRadius: radii.lg,
   },
-  // Gives the buttons similar widths, and still lets them wrap under large text.
-  label: { minWidth: 64 },
+  stackedButton: {
+    width: '100%',
+    flexDirection: 'row',
+    justifyContent: 'flex-start',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+  },
+  // Gives the buttons similar widths, and still lets them wrap on a narrow screen.
+  label: { flexShrink: 1, minWidth: 64 },
   selectedButton: { backgroundColor: colors.accent },
 }));

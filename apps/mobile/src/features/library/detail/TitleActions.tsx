@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 import {
   createStylesHook,
   Icon,
@@ -8,6 +7,7 @@ import {
   spacing,
   Text,
   Touchable,
+  useFontScale,
   type IconName,
 } from '../../../ui/index.ts';
 
@@ -40,7 +40,7 @@ export function TitleActionButton({
   isDisabled,
 }: TitleActionButtonProps): ReactElement {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   return (
     <Touchable
       role="button"

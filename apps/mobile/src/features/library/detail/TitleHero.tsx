@@ -21,6 +21,7 @@ import {
   spacing,
   STATUS_BAR_SHADE,
   Text,
+  useIsTextLarge,
   useTheme,
 } from '../../../ui/index.ts';
 import { useToday } from '../../sync/index.ts';
@@ -97,10 +98,11 @@ export function TitleBackdrop({ title }: { title: LoadedTitle }): ReactElement {
 export function TitleHero({ title }: { title: LoadedTitle }): ReactElement {
   const today = useToday();
   const { isWide, topOffset, posterWidth } = useHeroLayout();
+  const isStacked = useIsTextLarge() && !isWide;
   return (
-    <Row gap="lg" align="flex-end" style={{ marginTop: topOffset }}>
+    <Column gap="lg" style={[!isStacked && styles.sideBySide, { marginTop: topOffset }]}>
       <Poster title={title} width={posterWidth} />
-      <Column isFlexible gap="sm" style={{ paddingTop: spacing.xxxl }}>
+      <Column gap="sm" style={!isStacked && styles.sideText}>
         <Text role="heading" variant={isWide || isShortName(title.title) ? 'display' : 'title'}>
           {title.title}
         </Text>
@@ -114,7 +116,7 @@ export function TitleHero({ title }: { title: LoadedTitle }): ReactElement {
           </Row>
         )}
       </Column>
-    </Row>
+    </Column>
   );
 }
 
@@ -136,3 +138,8 @@ export function TitleDetailSkeleton(): ReactElement {
     </SkeletonGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  sideBySide: { flexDirection: 'row', alignItems: 'flex-end' },
+  sideText: { flex: 1, paddingTop: spacing.xxxl },
+});

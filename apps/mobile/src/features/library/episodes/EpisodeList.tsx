@@ -19,6 +19,8 @@ interface SeasonProps {
   title: TrackedTitle;
   seasonSchedule: Schedule[number];
   areUnwatchedNamesHidden: boolean;
+  /** Scrolls with the rows. */
+  header?: ReactElement;
 }
 
 /** Rows before this index are on or near the first screen, and need no initial scroll. */
@@ -34,6 +36,7 @@ const EpisodeRows = memo(function EpisodeRows({
   title,
   seasonSchedule: { season, episodes },
   areUnwatchedNamesHidden,
+  header,
   initialScrollIndex,
 }: SeasonProps & { initialScrollIndex: number | undefined }): ReactElement {
   const editor = useLibraryEditor();
@@ -68,6 +71,7 @@ const EpisodeRows = memo(function EpisodeRows({
       data={episodes}
       keyExtractor={([episode]) => String(episode)}
       initialScrollIndex={initialScrollIndex}
+      ListHeaderComponent={header}
       renderItem={({ item: [episode, airDate] }) => (
         <EpisodeRow
           titleKey={title.id}

@@ -6,7 +6,7 @@ import {
   markSeason,
 } from '@tracker/core/library';
 import { Redirect } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import {
   Card,
   Chip,
@@ -15,6 +15,7 @@ import {
   ListSkeleton,
   Row,
   Screen,
+  useIsTextLarge,
 } from '../../../ui/index.ts';
 import { useTitleDetails } from '../../catalogue/index.ts';
 import { useIsFirstSyncComplete, useTitleRecord, useToday } from '../../sync/index.ts';
@@ -53,6 +54,16 @@ function SeasonBrowser({
   const record = useTitleRecord(title.id);
   const today = useToday();
   const editWithUndo = useUndoableEdit();
+  const isTextLarge = useIsTextLarge();
+  // Memoised, so that a tick does not render the list that has it as its header.
+  const summary = useMemo(
+    () => (
+      <Card>
+        <SeriesProgressSummary title={title} hasStatus />
+      </Card>
+    ),
+    [title],
+  );
   // Held in state, so that finishing a season does not swap the list under the member's finger.
   const [selectedSeason, setSelectedSeason] = useState(() =>
     getCurrentSeason(record, schedule, today),
@@ -65,9 +76,8 @@ function SeasonBrowser({
   const { airedCount, markedCount } = countSeasonEpisodes(episodes);
   return (
     <>
-      <Card>
-        <SeriesProgressSummary title={title} hasStatus />
-      </Card>
+      {/* Pinned, a large summary would leave the rows less than half of the screen. */}
+      {!isTextLarge && summary}
       <Row justify="space-between" isWrapping>
         <SeasonPicker
           record={record}
@@ -92,6 +102,7 @@ function SeasonBrowser({
         title={title}
         seasonSchedule={seasonSchedule}
         episodes={episodes}
+        header={isTextLarge ? summary : undefined}
         areUnwatchedNamesHidden={areUnwatchedNamesHidden}
       />
     </>

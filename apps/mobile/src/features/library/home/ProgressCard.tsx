@@ -13,6 +13,7 @@ import {
   spacing,
   Text,
   Touchable,
+  useIsTextLarge,
   type IconName,
 } from '../../../ui/index.ts';
 import { getTitleHref } from '../title-href.ts';
@@ -39,6 +40,7 @@ export function ProgressCard({
   action,
 }: ProgressCardProps): ReactElement {
   const styles = useStyles();
+  const posterWidth = useIsTextLarge() ? sizes.posterThumbnail : POSTER_WIDTH;
   return (
     <View style={{ width }}>
       <Touchable
@@ -47,7 +49,7 @@ export function ProgressCard({
         onPress={() => router.push(getTitleHref(title.id))}
         style={styles.card}
       >
-        <Poster title={title} width={POSTER_WIDTH} />
+        <Poster title={title} width={posterWidth} />
         <Column aria-hidden isFlexible gap="sm" justify="space-between">
           <Column gap="xs">
             <Text variant="strong" numberOfLines={2}>
