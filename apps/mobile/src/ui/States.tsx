@@ -1,8 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { getErrorMessage } from '../platform/error-message.ts';
+import { NetworkError } from '../platform/http.ts';
 import { useAnnouncement } from './announcement.ts';
 import { Button } from './Button.tsx';
+import { useFontScale } from './font-scale.ts';
 import type { IconName } from './icon-set.ts';
 import { Icon } from './Icon.tsx';
 import type { LabelledAction } from './Section.tsx';
@@ -19,6 +21,7 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
+/** Scrolls where it lacks height, so that large text or a keyboard cannot hide its action. */
 export function EmptyState({
   icon,
   title,
@@ -28,7 +31,13 @@ export function EmptyState({
 }: EmptyStateProps): ReactElement {
   const styles = useStyles();
   return (
-    <View style={styles.state}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      alwaysBounceVertical={false}
+      scrollsToTop={false}
+      style={styles.stateScroller}
+      contentContainerStyle={styles.state}
+    >
       <View style={styles.emblem}>
         <Icon name={icon} size={30} color="onAccent" />
       </View>
@@ -42,7 +51,7 @@ export function EmptyState({
       ) : null}
       {action && <Button {...action} style={styles.stateAction} />}
       {children}
-    </View>
+    </ScrollView>
   );
 }
 
@@ -53,6 +62,9 @@ interface NoticeProps {
   action?: LabelledAction;
 }
 
+/** An action that would leave the icon and message less width moves below them. */
+const MIN_NOTICE_BODY_WIDTH = 140;
+
 /** A quiet strip: the offline banner, a partial failure, or the empty state of one section. */
 export function Notice({
   message,
@@ -61,15 +73,18 @@ export function Notice({
   action,
 }: NoticeProps): ReactElement {
   const styles = useStyles();
+  const fontScale = useFontScale();
   const isDanger = tone === 'danger';
   useAnnouncement(isDanger ? message : undefined);
   return (
     <View role={isDanger ? 'alert' : 'status'} style={styles.notice}>
-      <Icon name={icon} size={18} color={isDanger ? 'danger' : 'textMuted'} />
-      <Text variant="label" color={isDanger ? 'text' : 'textMuted'} style={styles.noticeMessage}>
-        {message}
-      </Text>
-      {action && <Button {...action} variant="ghost" size="small" style={styles.noticeAction} />}
+      <View style={[styles.noticeBody, { flexBasis: MIN_NOTICE_BODY_WIDTH * fontScale }]}>
+        <Icon name={icon} size={18} color={isDanger ? 'danger' : 'textMuted'} />
+        <Text variant="label" color={isDanger ? 'text' : 'textMuted'} style={styles.noticeMessage}>
+          {message}
+        </Text>
+      </View>
+      {action && <Button {...action} variant="ghost" size="small" />}
     </View>
   );
 }
@@ -82,20 +97,38 @@ interface ErrorStateProps {
   isCompact?: boolean;
 }
 
+/** Being offline is expected in this app, so a NetworkError is not drawn as a fault. */
 export function ErrorState({ error, onRetry, isCompact }: ErrorStateProps): ReactElement {
+  const styles = useStyles();
   const message = typeof error === 'string' ? error : getErrorMessage(error);
   const action = { label: 'Retry', onPress: onRetry };
   useAnnouncement(isCompact ? undefined : message);
-  if (isCompact)
-    return <Notice tone="danger" icon="circle-alert" message={message} action={action} />;
+  const isOffline = error instanceof NetworkError;
+  if (isCompact) {
+    return isOffline ? (
+      <Notice icon="cloud-off" message="Needs a connection" action={action} />
+    ) : (
+      <Notice tone="danger" icon="circle-alert" message={message} action={action} />
+    );
+  }
   return (
-    <View role="alert">
-      <EmptyState icon="triangle-alert" title={message} action={action} />
+    <View role="alert" style={styles.error}>
+      {isOffline ? (
+        <EmptyState
+          icon="cloud-off"
+          title="No connection"
+          message="Your library still works in the meantime."
+          action={action}
+        />
+      ) : (
+        <EmptyState icon="triangle-alert" title={message} action={action} />
+      )}
     </View>
   );
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
+  stateScroller: { flexGrow: 0, alignSelf: 'stretch' },
   state: {
     alignSelf: 'center',
     alignItems: 'center',
@@ -112,14 +145,18 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.accent,
     transform: [{ rotate: '-6deg' }],
   },
+  error: { flexShrink: 1 },
   stateAction: { marginTop: spacing.md },
   notice: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     paddingLeft: spacing.lg,
     borderRadius: radii.lg,
     backgroundColor: colors.surface,
   },
+  // With `flexShrink` too, Yoga would ignore `flexBasis` and never wrap the row.
+  noticeBody: { flexGrow: 1, maxWidth: '100%', flexDirection: 'row', alignItems: 'center' },
   noticeMessage: { flex: 1, padding: spacing.md },
-  noticeAction: { maxWidth: '45%' },
 }));

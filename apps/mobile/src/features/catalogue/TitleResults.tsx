@@ -9,7 +9,6 @@ import {
   TITLE_TYPE_DISPLAY,
 } from '../../ui/index.ts';
 import { useTitleSearch } from './queries.ts';
-import { ScrollableState } from './SearchStates.tsx';
 import { TitleList, type ResultRenderer } from './TitleList.tsx';
 
 interface TitleResultsProps {
@@ -27,11 +26,7 @@ export function TitleResults({ query, type, renderResult }: TitleResultsProps): 
   const retrySearch = (): void => void refetch();
   if (isPending) return <ListSkeleton />;
   if (!data) {
-    return (
-      <ScrollableState>
-        <ErrorState error={error} onRetry={retrySearch} />
-      </ScrollableState>
-    );
+    return <ErrorState error={error} onRetry={retrySearch} />;
   }
 
   const isPartial = data.unavailable_types.length > 0;
@@ -48,13 +43,11 @@ export function TitleResults({ query, type, renderResult }: TitleResultsProps): 
       {data.results.length > 0 ? (
         <TitleList titles={data.results} renderResult={renderResult} />
       ) : (
-        <ScrollableState>
-          <EmptyState
-            icon="search"
-            title={`No ${isPartial ? formatTypes(searchedTypes) : 'results'} for “${query}”`}
-            message="Check the spelling, or try fewer words."
-          />
-        </ScrollableState>
+        <EmptyState
+          icon="search"
+          title={`No ${isPartial ? formatTypes(searchedTypes) : 'results'} for “${query}”`}
+          message="Check the spelling, or try fewer words."
+        />
       )}
     </>
   );

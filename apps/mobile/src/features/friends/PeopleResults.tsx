@@ -1,6 +1,5 @@
 import { MIN_SEARCH_LENGTH } from '@tracker/core/catalogue';
 import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
 import { EmptyState, ErrorState, ListSkeleton, ScreenList } from '../../ui/index.ts';
 import { InviteButton } from './InviteButton.tsx';
 import { PersonRow } from './PersonRow.tsx';
@@ -32,14 +31,12 @@ function MatchingPeople({ query }: { query: string }): ReactElement {
 export function PeopleResults({ query }: { query: string }): ReactElement {
   if (query.length >= MIN_SEARCH_LENGTH) return <MatchingPeople query={query} />;
   return (
-    <ScrollView keyboardShouldPersistTaps="handled">
-      <EmptyState
-        icon="users"
-        title="Find your friends"
-        message={`Type at least the first ${MIN_SEARCH_LENGTH} characters of a handle.`}
-      >
-        <InviteButton />
-      </EmptyState>
-    </ScrollView>
+    <EmptyState
+      icon="users"
+      title="Find your friends"
+      message={`Type at least the first ${MIN_SEARCH_LENGTH} characters of a handle.`}
+    >
+      <InviteButton />
+    </EmptyState>
   );
 }

@@ -5,6 +5,7 @@ import {
 } from '@tracker/core/discover';
 import { router } from 'expo-router';
 import { memo, useMemo, type ReactElement } from 'react';
+import { useIsOnline } from '../../../platform/connectivity.ts';
 import {
   formatRelativeDate,
   joinDetails,
@@ -23,14 +24,21 @@ import { ShelfPlaceholder } from './ShelfPlaceholder.tsx';
 const MAX_CARD_COUNT = 24;
 
 // Memoised, because the shelf renders again after every change to the watchlist.
-const UpcomingCard = memo(function UpcomingCard({ title }: { title: UpcomingTitle }): ReactElement {
+const UpcomingCard = memo(function UpcomingCard({
+  title,
+  width,
+}: {
+  title: UpcomingTitle;
+  width: number;
+}): ReactElement {
   const dateText = formatRelativeDate(title.release_date, useToday());
   const caption = joinDetails([dateText, TITLE_TYPE_DISPLAY[title.type].label]);
-  return <TitleCard title={title} caption={caption} />;
+  return <TitleCard title={title} width={width} caption={caption} />;
 });
 
 function UpcomingShelf(): ReactElement {
   const query = useRegionalReleases();
+  const isOnline = useIsOnline();
   const { favourite_genres: favouriteGenres } = useProfile();
   const watchlist = useLibrarySelection((entries) =>
     entries.filter((entry) => entry.status === 'watchlist').map((entry) => entry.title),
@@ -68,9 +76,9 @@ function UpcomingShelf(): ReactElement {
       <PosterRow
         items={titles.slice(0, MAX_CARD_COUNT)}
         getKey={(title) => title.id}
-        renderItem={(title) => <UpcomingCard title={title} />}
+        renderItem={(title, width) => <UpcomingCard title={title} width={width} />}
       />
-      {query.isLoadingError && <ShelfPlaceholder query={query} />}
+      {isOnline && query.isLoadingError && <ShelfPlaceholder query={query} />}
     </>
   );
 }

@@ -1,4 +1,5 @@
 import { liftConstraint, rouletteRequestSchema } from '@tracker/core/discover';
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useIsOnline } from '../../../platform/connectivity.ts';
 import {
@@ -57,7 +58,16 @@ function SpinScreen({ list }: { list?: { id: string; name: string } }): ReactEle
         />
       );
     }
-    if (!isOnline) return <EmptyState icon="cloud-off" title="Reconnect to see your titles" />;
+    if (!isOnline) {
+      return (
+        <EmptyState
+          icon="cloud-off"
+          title="The roulette is offline"
+          message="You can still choose from your library."
+          action={{ label: 'Go to Library', onPress: () => router.dismissTo('/library') }}
+        />
+      );
+    }
     if (!preview.error) return <ReelSkeleton />;
     return <ErrorState error={preview.error} onRetry={() => void preview.refetch()} />;
   }
