@@ -43,18 +43,18 @@ export function createEditor(library: LocalLibrary, options: EditorOptions): Lib
     return { ...titleSummarySchema.parse(title), schedule };
   }
 
-  /** Returns whether `actionPatch` changed anything. */
-  function queueEdit(actionPatch: Patch, stamp: number, title?: TrackedTitle): boolean {
-    if (!actionPatch.title && !actionPatch.member) return false;
+  /** Returns the key of the queued edit, or null if `actionPatch` is empty or not allowed. */
+  function queueEdit(actionPatch: Patch, stamp: number, title?: TrackedTitle): string | null {
+    if (!actionPatch.title && !actionPatch.member) return null;
     const patch = patchSchema.safeParse(actionPatch).data;
     // Checked here as well as on the server, so that no stored patch is unreadable or unsendable.
     if (!patch || (patch.title && !isTitleRecordWithinLimits(patch.title))) {
       options.onRefusal();
-      return false;
+      return null;
     }
-    library.queuePatch(patch, stamp, title);
+    const key = library.queuePatch(patch, stamp, title);
     options.onEdit();
-    return true;
+    return key;
   }
 
   function editTitle(title: TitleSummary | TrackedTitle, action: TitleAction): UndoEdit {
@@ -64,8 +64,10 @@ export function createEditor(library: LocalLibrary, options: EditorOptions): Lib
       getActionTime(),
     );
     const patch = action(context);
-    if (!queueEdit(patch, context.stamp, context.title)) return noop;
+    const key = queueEdit(patch, context.stamp, context.title);
+    if (!key) return noop;
     return () => {
+      if (library.withdrawEdit(key)) return;
       editTitle(title, (currentContext) => createUndoPatch(context, patch, currentContext));
     };
   }
@@ -73,8 +75,10 @@ export function createEditor(library: LocalLibrary, options: EditorOptions): Lib
   function editMember(action: MemberAction): UndoEdit {
     const context = createMemberActionContext(store.getState(), getActionTime());
     const patch = action(context);
-    if (!queueEdit(patch, context.stamp)) return noop;
+    const key = queueEdit(patch, context.stamp);
+    if (!key) return noop;
     return () => {
+      if (library.withdrawEdit(key)) return;
       editMember((currentContext) => createUndoPatch(context, patch, currentContext));
     };
   }

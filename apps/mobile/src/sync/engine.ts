@@ -20,6 +20,8 @@ export interface SyncEngine extends Scheduler {
   editor: LibraryEditor;
   /** Updates `today`, and the statuses that depend on it, if the local date has changed. */
   refreshToday: () => void;
+  /** Takes the system's report of the network, which can be wrong in either direction. */
+  setHasNetwork: (hasNetwork: boolean) => void;
   /** Unsent edits stay in storage for the member's next sign-in. */
   stop: () => void;
 }
@@ -41,6 +43,9 @@ export async function openSyncEngine(options: SyncEngineOptions): Promise<SyncEn
     store: library.store,
     editor: createEditor(library, { getToday, onRefusal, onEdit: scheduler.requestSync }),
     refreshToday: () => library.store.setState((state) => setViewDate(state, getToday())),
+    setHasNetwork(hasNetwork) {
+      synchronizer.hasNetwork = hasNetwork;
+    },
     stop() {
       scheduler.setIsPolling(false);
       synchronizer.stop();

@@ -8,6 +8,7 @@ import {
   type UnpackedSyncReply,
 } from '@tracker/core/sync';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { takeBatch } from './batch.ts';
 import { Clock } from './clock.ts';
 import { createEditKey, Outbox, type QueuedEdit } from './outbox.ts';
 import { Replica } from './replica.ts';
@@ -49,8 +50,8 @@ export class LocalLibrary {
     });
   }
 
-  /** Shows the patch at once, and starts saving it. */
-  queuePatch(patch: Patch, stamp: number, title?: TrackedTitle): void {
+  /** Shows the patch at once, and starts saving it. Returns the key of its edit. */
+  queuePatch(patch: Patch, stamp: number, title?: TrackedTitle): string {
     const { store, replica, outbox } = this;
     const edit: QueuedEdit = { key: createEditKey(), stamp, patch };
     if (title) {
@@ -64,18 +65,43 @@ export class LocalLibrary {
       ...addPatchToView(state, replica, patch),
       unsentEditCount: outbox.size,
     }));
+    return edit.key;
+  }
+
+  /** Deletes an edit that has never been sent, and returns whether it could. */
+  withdrawEdit(key: string): boolean {
+    const edits = this.outbox.listEdits();
+    const edit = edits.find((candidate) => candidate.key === key);
+    if (!edit || edit.is_sent) return false;
+    // A later edit of the record builds on this one's cells, and on its stored title.
+    const titleKey = edit.patch.title?.title_key;
+    if (edits.findLast(({ patch }) => patch.title?.title_key === titleKey) !== edit) return false;
+    void this.runStorageOperation('saveEdits', () => this.outbox.deleteEdit(key));
+    this.publishTitles(listTitleKeys([edit]));
+    return true;
   }
 
   listSendableEdits(): QueuedEdit[] {
     return this.outbox.listEdits().filter(({ stamp }) => !this.clock.isAhead(stamp));
   }
 
+  /** Resolves to the edits of the next request, once they are saved as sent. */
+  async prepareBatch(): Promise<QueuedEdit[]> {
+    const edits = this.listSendableEdits();
+    const batch = edits.slice(0, takeBatch(edits.map(({ patch }) => patch)).length);
+    for (const edit of batch) if (!edit.is_sent) this.outbox.setEdit({ ...edit, is_sent: true });
+    await this.saveEdits();
+    return batch;
+  }
+
   /** `reply.refusals` holds indexes into `sentEdits`. */
   applyReply(sentEdits: QueuedEdit[], reply: UnpackedSyncReply): void {
-    const refusedIndexes = new Set(reply.refusals.map(({ index }) => index));
+    const reasonsByIndex = new Map(reply.refusals.map(({ index, reason }) => [index, reason]));
     for (const [index, { key, patch }] of sentEdits.entries()) {
-      if (!refusedIndexes.has(index)) this.replica.mergeAcceptedPatch(patch);
-      this.outbox.settleEdit(key);
+      const reason = reasonsByIndex.get(index);
+      if (!reason) this.replica.mergeAcceptedPatch(patch);
+      // After the server's clock has stepped back, the edit waits until the clock reaches its stamp.
+      if (reason !== 'future_stamp') this.outbox.settleEdit(key);
     }
     this.replica.applyPage(reply);
     const pulledKeys = reply.records.map((record) => record.title_key);
@@ -83,20 +109,17 @@ export class LocalLibrary {
     this.store.setState({ inboxVersion: reply.inbox_version });
   }
 
-  /**
-   * Call it after a reply. An edit that is ahead of that reply's time was ahead of every earlier
-   * one too, so it has never been sent, and its stamp may still change.
-   */
+  /** Call it after a reply. It corrects the unsent edits that a fast device clock has stamped. */
   async restampEditsAhead(): Promise<void> {
     const { clock, replica, outbox } = this;
-    const editsAhead = outbox.listEdits().filter(({ stamp }) => clock.isAhead(stamp));
-    if (editsAhead.length === 0) return;
-    await this.runStorageOperation('readEdits', () => outbox.forgetSupersededEdits(editsAhead));
+    const unsentEdits = outbox.listEdits().filter((edit) => !edit.is_sent);
+    if (unsentEdits.length === 0) return;
+    await this.runStorageOperation('readEdits', () => outbox.reloadEdits(unsentEdits));
 
     let previousStamp = 0;
     for (const edit of outbox.listEdits()) {
       let { stamp } = edit;
-      if (clock.isAhead(stamp)) {
+      if (!edit.is_sent && clock.isAhead(stamp)) {
         stamp = createStamp(Math.max(clock.getNow(), previousStamp + 1), {
           title: edit.patch.title && replica.getRecord(edit.patch.title.title_key),
           member: replica.memberRecord,
@@ -105,7 +128,7 @@ export class LocalLibrary {
       }
       previousStamp = stamp;
     }
-    this.publishTitles(listTitleKeys([...editsAhead, ...outbox.listEdits()]));
+    this.publishTitles(listTitleKeys([...unsentEdits, ...outbox.listEdits()]));
   }
 
   saveEdits(): Promise<void> {

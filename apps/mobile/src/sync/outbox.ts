@@ -13,6 +13,8 @@ const queuedEditSchema = z.object({
   patch: patchSchema,
   /** Present when the saved replica may lack the patch's title. */
   title: trackedTitleSchema.optional(),
+  /** Saved before the first request. The server may have the edit, so it can no longer change. */
+  is_sent: z.literal(true).optional(),
 });
 export type QueuedEdit = z.infer<typeof queuedEditSchema>;
 
@@ -61,6 +63,12 @@ export class Outbox {
     this.settledKeys.add(key);
   }
 
+  /** Removes an edit from memory at once. If storage fails, `deleteSettledEdits` tries again. */
+  deleteEdit(key: string): Promise<void> {
+    this.settleEdit(key);
+    return this.storage.deleteValues([key]);
+  }
+
   /** Adds and returns the stored edits that are not in memory: a past run's, or another tab's. */
   async loadEdits(): Promise<QueuedEdit[]> {
     const keys = (await this.storage.listKeys()).filter(
@@ -80,16 +88,18 @@ export class Outbox {
   }
 
   async deleteSettledEdits(): Promise<void> {
-    await this.storage.deleteValues([...this.settledKeys]);
-    this.settledKeys.clear();
+    const keys = [...this.settledKeys];
+    await this.storage.deleteValues(keys);
+    for (const key of keys) this.settledKeys.delete(key);
   }
 
-  /** Forgets those of `edits` that another tab has restamped or sent since they were saved. */
-  async forgetSupersededEdits(edits: QueuedEdit[]): Promise<void> {
+  /** Reads `edits` from storage again, since another tab may have restamped, sent or undone them. */
+  async reloadEdits(edits: QueuedEdit[]): Promise<void> {
     for (const edit of edits) {
       if (this.unsavedEdits.has(edit)) continue;
       const storedEdit = await this.readEdit(edit.key);
-      if (storedEdit?.stamp !== edit.stamp) this.forgetEdit(edit.key);
+      if (storedEdit && this.edits.has(edit.key)) this.edits.set(edit.key, storedEdit);
+      else this.forgetEdit(edit.key);
     }
   }
 

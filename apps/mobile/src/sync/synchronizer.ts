@@ -8,6 +8,7 @@ import {
 import { noop } from 'es-toolkit';
 import { takeBatch } from './batch.ts';
 import type { LocalLibrary } from './local-library.ts';
+import type { QueuedEdit } from './outbox.ts';
 
 export interface SynchronizerOptions {
   /** Calls POST /sync once. */
@@ -18,6 +19,9 @@ export interface SynchronizerOptions {
 
 /** Exchanges edits and records with the server, one request at a time. */
 export class Synchronizer {
+  /** False while the system reports no network. */
+  hasNetwork = true;
+
   private latestRun: Promise<void> = Promise.resolve();
   private isRunQueued = false;
   private isStopped = false;
@@ -46,9 +50,12 @@ export class Synchronizer {
     this.isRunQueued = false;
     try {
       await library.loadStoredEdits();
+      // A request that will probably fail carries no edit, so that Undo can still withdraw them.
+      if (!this.hasNetwork) await this.exchangeEdits([]);
       let reply: UnpackedSyncReply;
       do {
-        reply = await this.exchangeBatch();
+        this.throwIfStopped();
+        reply = await this.exchangeEdits(await library.prepareBatch());
       } while (reply.has_more || library.listSendableEdits().length > 0);
       library.store.setState({ hasSyncFailed: false });
     } catch (error) {
@@ -57,16 +64,11 @@ export class Synchronizer {
     }
   }
 
-  private async exchangeBatch(): Promise<UnpackedSyncReply> {
+  private async exchangeEdits(edits: QueuedEdit[]): Promise<UnpackedSyncReply> {
     const { library } = this;
-    const edits = library.listSendableEdits();
-    const patches = takeBatch(edits.map(({ patch }) => patch));
-    this.throwIfStopped();
-    await library.saveEdits();
-
-    let reply = await this.sendPatches(patches);
+    let reply = await this.sendPatches(edits.map(({ patch }) => patch));
     if (reply.is_restored) reply = { ...(await this.offerReplica()), refusals: reply.refusals };
-    library.applyReply(edits.slice(0, patches.length), reply);
+    library.applyReply(edits, reply);
     await library.restampEditsAhead();
     this.throwIfStopped();
     await Promise.all([library.saveEdits(), library.saveClock(), library.saveReplica()]);
@@ -81,18 +83,28 @@ export class Synchronizer {
     const { replica } = this.library;
     const patches: Patch[] = replica.listRecords().map((record) => ({ title: record }));
     while (patches.length > 0) {
-      await this.sendPatches(patches.splice(0, takeBatch(patches).length));
+      await this.offerPatches(patches.splice(0, takeBatch(patches).length));
     }
-    return this.sendPatches([{ member: replica.memberRecord }]);
+    return this.offerPatches([{ member: replica.memberRecord }]);
+  }
+
+  /** Rejects while the server's clock is behind a stamp, since an offer is not in the outbox. */
+  private async offerPatches(patches: Patch[]): Promise<UnpackedSyncReply> {
+    const reply = await this.sendPatches(patches);
+    if (reply.refusals.some(({ reason }) => reason === 'future_stamp')) {
+      throw new Error(`server_time ${reply.server_time} is behind a confirmed record's stamp`);
+    }
+    return reply;
   }
 
   private async sendPatches(patches: Patch[]): Promise<UnpackedSyncReply> {
     const { replica, clock } = this.library;
+    this.throwIfStopped();
     const reply = await clock.observeRequest(() =>
       this.options.sendRequest({ cursor: replica.cursor, patches }),
     );
     this.throwIfStopped();
-    if (reply.refusals.length > 0) this.options.onRefusal();
+    if (reply.refusals.some(({ reason }) => reason !== 'future_stamp')) this.options.onRefusal();
     return unpackSyncReply(reply);
   }
 

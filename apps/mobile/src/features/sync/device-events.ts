@@ -33,7 +33,8 @@ export function subscribeToDeviceEvents(engine: SyncEngine): Unsubscribe {
   NetInfo.configure({ reachabilityShouldRun: () => false });
   const unsubscribers = [
     () => appStateSubscription.remove(),
-    NetInfo.addEventListener(() => {
+    NetInfo.addEventListener(({ isConnected }) => {
+      engine.setHasNetwork(isConnected !== false);
       const hasUnsentEdits = engine.store.getState().unsentEditCount > 0;
       if (hasUnsentEdits || AppState.currentState !== 'background') engine.requestSync();
     }),
