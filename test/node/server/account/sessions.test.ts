@@ -49,9 +49,8 @@ test('simultaneous authentications run one query', async () => {
 test('each of several simultaneous tokens opens only its own session', async () => {
   const [first, second] = [await server.createMember(), await server.createMember()];
   const tokens = [first.token, 'unknown', second.token];
-  expect(
-    await Promise.allSettled(tokens.map(createTokenAuthenticator(server.platform))),
-  ).toMatchObject([
+  const authenticateToken = createTokenAuthenticator(server.platform);
+  expect(await Promise.allSettled(tokens.map((token) => authenticateToken(token)))).toMatchObject([
     { value: { userId: first.id } },
     { reason: { code: 'unauthenticated' } },
     { value: { userId: second.id } },

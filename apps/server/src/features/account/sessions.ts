@@ -1,37 +1,45 @@
 import { randomBytes } from 'node:crypto';
 import { ApiError, DAY_MS } from '@tracker/core/common';
+import { memoize } from 'es-toolkit';
 import { createBatchedLookup } from '../../platform/database/batched-lookup.ts';
 import type { Database } from '../../platform/database/connection.ts';
 import { executePrepared } from '../../platform/database/prepared.ts';
 import { computeSha256 } from '../../platform/hash.ts';
-import type { LibraryVersions, Session, TokenAuthenticator } from '../../platform/http/router.ts';
+import type {
+  LibraryVersions,
+  Prefetch,
+  Session,
+  TokenAuthenticator,
+} from '../../platform/http/router.ts';
 import type { Platform } from '../../platform/platform.ts';
 
 const SESSION_LIFETIME_MS = 180 * DAY_MS;
 const RENEWAL_INTERVAL_MS = DAY_MS;
 
+const SESSION_COLUMNS = `user_id, expires_at, suspended_at, region, time_zone,
+  coalesce(version, 0) as version, coalesce(token, '') as token,
+  coalesce(inbox_version, 0) as inbox_version`;
+const SESSION_TABLES = `sessions
+  left join libraries using (user_id)
+  join accounts on accounts.id = sessions.user_id
+  left join profiles on profiles.id = sessions.user_id`;
+
 // OFFSET keeps this one index look-up per hash, whatever number of hashes the planner expects.
 const FIND_SESSIONS_SQL = `
   select hex_hash, session.* from json_array_elements_text($1) as hex_hash, lateral (
-    select user_id, expires_at, suspended_at, region, time_zone,
-      coalesce(version, 0) as version, coalesce(token, '') as token,
-      coalesce(inbox_version, 0) as inbox_version
-    from sessions
-    left join libraries using (user_id)
-    join accounts on accounts.id = sessions.user_id
-    left join profiles on profiles.id = sessions.user_id
+    select ${SESSION_COLUMNS} from ${SESSION_TABLES}
     where token_hash = decode(hex_hash, 'hex')
     offset 0
   ) as session
 `;
 
 interface SessionRow extends LibraryVersions {
-  hex_hash: string;
   user_id: string;
   expires_at: Date;
   suspended_at: Date | null;
   region: string | null;
   time_zone: string | null;
+  prefetch_result?: unknown;
 }
 
 /** Returns the Bearer token. Only its hash is stored. */
@@ -65,8 +73,26 @@ async function readSessionRows(
   hexHashes: string[],
 ): Promise<Map<string, SessionRow>> {
   const parameters = [JSON.stringify(hexHashes)];
-  const rows = await executePrepared<SessionRow>(db, { sql: FIND_SESSIONS_SQL, parameters });
+  const rows = await executePrepared<SessionRow & { hex_hash: string }>(db, {
+    sql: FIND_SESSIONS_SQL,
+    parameters,
+  });
   return new Map(rows.map((row) => [row.hex_hash, row]));
+}
+
+const getPrefetchingSql = memoize(
+  (prefetchSql: string) => `select ${SESSION_COLUMNS}, ${prefetchSql} as prefetch_result
+    from ${SESSION_TABLES} where token_hash = $1`,
+);
+
+async function readSessionRowWithPrefetch(
+  db: Database,
+  tokenHash: Buffer,
+  { sql, parameter }: Prefetch,
+): Promise<SessionRow | undefined> {
+  const query = { sql: getPrefetchingSql(sql), parameters: [tokenHash, parameter] };
+  const [row] = await executePrepared<SessionRow>(db, query);
+  return row;
 }
 
 /** Rejects unless `row` is a valid session, and renews it once per RENEWAL_INTERVAL_MS. */
@@ -91,17 +117,20 @@ async function resumeSession(
   const { user_id: userId, region, time_zone: timeZone } = row;
   const member = region && timeZone ? { id: userId, region, timeZone } : null;
   const library = { version: row.version, token: row.token, inbox_version: row.inbox_version };
-  return { userId, tokenHash, member, library };
+  return { userId, tokenHash, member, library, prefetchResult: row.prefetch_result };
 }
 
-/** The result runs on every request. Requests that arrive together share one query. */
+/** The result runs on every request. Those without a prefetch that arrive together share one query. */
 export function createTokenAuthenticator(platform: Platform): TokenAuthenticator {
   const findSessionRow = createBatchedLookup((hexHashes) =>
     readSessionRows(platform.db, hexHashes),
   );
-  return async (token) => {
+  return async (token, prefetch) => {
     const tokenHash = computeSha256(token);
-    return resumeSession(platform, tokenHash, await findSessionRow(tokenHash.toString('hex')));
+    const row = prefetch
+      ? await readSessionRowWithPrefetch(platform.db, tokenHash, prefetch)
+      : await findSessionRow(tokenHash.toString('hex'));
+    return resumeSession(platform, tokenHash, row);
   };
 }
 

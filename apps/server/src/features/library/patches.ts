@@ -12,7 +12,7 @@ import {
 } from '@tracker/core/sync';
 import { isEqual, uniq } from 'es-toolkit';
 import type { Platform } from '../../platform/platform.ts';
-import type { Snapshot } from './queries.ts';
+import type { Snapshot, TitleScope } from './queries.ts';
 import { updateLibrary, type Update, type UpdateResult } from './update-library.ts';
 
 type PatchUpdate = Update & { refusals: Refusal[] };
@@ -54,18 +54,26 @@ function mergePatches(snapshot: Snapshot, patches: (Patch | null)[], now: number
   return { records: [...records.values()], memberRecord, refusals };
 }
 
+export function getPatchScope(patches: (Patch | null)[]): TitleScope {
+  return {
+    titleKeys: uniq(patches.flatMap((patch) => patch?.title?.title_key ?? [])),
+    includesMemberRecord: patches.some((patch) => patch?.member),
+  };
+}
+
 /** `patches` are outputs of `patchSchema`, with null for each that failed it. */
 export function writeParsedPatches(
   platform: Platform,
   userId: string,
   patches: (Patch | null)[],
+  prefetchedSnapshot?: Snapshot,
 ): Promise<UpdateResult<PatchUpdate>> {
-  const scope = {
-    titleKeys: uniq(patches.flatMap((patch) => patch?.title?.title_key ?? [])),
-    includesMemberRecord: patches.some((patch) => patch?.member),
-  };
-  return updateLibrary(platform, userId, scope, (snapshot) =>
-    mergePatches(snapshot, patches, platform.getNow()),
+  return updateLibrary(
+    platform,
+    userId,
+    getPatchScope(patches),
+    (snapshot) => mergePatches(snapshot, patches, platform.getNow()),
+    prefetchedSnapshot,
   );
 }
 

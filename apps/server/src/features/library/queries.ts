@@ -2,9 +2,11 @@ import type { Schedule, TitleKey } from '@tracker/core/catalogue';
 import { ApiError } from '@tracker/core/common';
 import type { MemberRecord, TitleRecord } from '@tracker/core/library';
 import { unpackRecord, type PackedRecord } from '@tracker/core/sync';
+import { memoize } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Database } from '../../platform/database/connection.ts';
-import { executePrepared } from '../../platform/database/prepared.ts';
+import { executePrepared, type PreparedQuery } from '../../platform/database/prepared.ts';
+import type { Prefetch } from '../../platform/http/router.ts';
 import { MEMBER_RECORD_SQL, TITLE_RECORD_SQL } from './record-sql.ts';
 
 /** The member's `libraries` row, which the first write creates. */
@@ -24,11 +26,13 @@ export const INITIAL_HEAD: LibraryHead = {
   inbox_version: 0,
 };
 
-const HEAD_SQL = `select version, token, member_record_version, record_count, inbox_version
-  from libraries where user_id = $1`;
+export interface TitleScope {
+  titleKeys: TitleKey[];
+  includesMemberRecord: boolean;
+}
 
 /** The part of a library that one update reads. */
-export type Scope = 'whole_library' | { titleKeys: TitleKey[]; includesMemberRecord: boolean };
+export type Scope = 'whole_library' | TitleScope;
 
 export interface StoredTitle {
   /** Holds only `title_key` when the member has no row for the title. */
@@ -47,53 +51,51 @@ export interface Snapshot {
   memberRecord: MemberRecord;
 }
 
-interface SnapshotRow {
-  head: LibraryHead | null;
-  time_zone: string;
-  member_record: PackedRecord<MemberRecord> | null;
-  titles: [TitleKey, [PackedRecord<TitleRecord>, number] | null, Schedule | null][] | null;
-}
+export type PackedSnapshot = [
+  timeZone: string,
+  head: LibraryHead | null,
+  memberRecord: PackedRecord<MemberRecord> | null,
+  titles: [TitleKey, [PackedRecord<TitleRecord>, number] | null, Schedule | null][] | null,
+];
 
 // Each key is looked up in a subquery of its own, so no plan can scan the whole library.
 // It compares with profiles.id, not $1: for a member whom the statistics lack, as after a first
 // import, the planner would expect one row and filter the (user_id, version) index for every key.
-function createSnapshotSql(titleKeysSql: string, memberRecordSql: string): string {
-  return `select
-    time_zone,
-    (select row_to_json(head) from (${HEAD_SQL}) as head) as head,
-    ${memberRecordSql} as member_record,
-    (
-      select json_agg(json_build_array(
-        scope.key,
-        (select json_build_array(${TITLE_RECORD_SQL}, title_version)
-          from entries where user_id = profiles.id and title_key = scope.key),
-        (select schedule from titles where titles.key = scope.key and has_details)
-      ))
-      from ${titleKeysSql} as scope (key)
-    ) as titles
-    from profiles where id = $1`;
+function createSnapshotExpression(titleKeysSql: string, memberRecordSql: string): string {
+  return `json_build_array(profiles.time_zone, libraries, ${memberRecordSql}, (
+    select json_agg(json_build_array(
+      scope.key,
+      (select json_build_array(${TITLE_RECORD_SQL}, title_version)
+        from entries where user_id = profiles.id and title_key = scope.key),
+      (select schedule from titles where titles.key = scope.key and has_details)
+    ))
+    from ${titleKeysSql} as scope (key)
+  ))`;
 }
 
 const LISTED_KEYS_SQL = 'json_array_elements_text($2)';
-const ALL_KEYS_SQL = '(select title_key from entries where user_id = $1)';
-const TITLES_SQL = createSnapshotSql(LISTED_KEYS_SQL, 'null');
-const TITLES_AND_MEMBER_SQL = createSnapshotSql(LISTED_KEYS_SQL, MEMBER_RECORD_SQL);
-const WHOLE_LIBRARY_SQL = createSnapshotSql(ALL_KEYS_SQL, MEMBER_RECORD_SQL);
+const ALL_KEYS_SQL = '(select title_key from entries where user_id = profiles.id)';
+const TITLES_SQL = createSnapshotExpression(LISTED_KEYS_SQL, 'null');
+const TITLES_AND_MEMBER_SQL = createSnapshotExpression(LISTED_KEYS_SQL, MEMBER_RECORD_SQL);
+const WHOLE_LIBRARY_SQL = createSnapshotExpression(ALL_KEYS_SQL, MEMBER_RECORD_SQL);
 
-/** One statement, so the head and the records are consistent. */
-export async function readSnapshot(db: Database, userId: string, scope: Scope): Promise<Snapshot> {
-  const query =
-    scope === 'whole_library'
-      ? { sql: WHOLE_LIBRARY_SQL, parameters: [userId] }
-      : {
-          sql: scope.includesMemberRecord ? TITLES_AND_MEMBER_SQL : TITLES_SQL,
-          parameters: [userId, JSON.stringify(scope.titleKeys)],
-        };
-  const [row] = await executePrepared<SnapshotRow>(db, query);
-  if (!row) throw new ApiError('not_found', 'The member does not exist');
+const getSnapshotSql = memoize(
+  (expression: string) => `select ${expression} as snapshot
+    from profiles left join libraries on libraries.user_id = profiles.id where profiles.id = $1`,
+);
 
+/** Its result is a PackedSnapshot. */
+export function createSnapshotPrefetch(scope: TitleScope): Prefetch {
+  return {
+    sql: scope.includesMemberRecord ? TITLES_AND_MEMBER_SQL : TITLES_SQL,
+    parameter: JSON.stringify(scope.titleKeys),
+  };
+}
+
+export function unpackSnapshot(packedSnapshot: PackedSnapshot): Snapshot {
+  const [timeZone, head, memberRecord, packedTitles] = packedSnapshot;
   const titles = new Map<TitleKey, StoredTitle>();
-  for (const [titleKey, entry, schedule] of row.titles ?? []) {
+  for (const [titleKey, entry, schedule] of packedTitles ?? []) {
     const [packedRecord, titleVersion] = entry ?? [{ title_key: titleKey }, null];
     titles.set(titleKey, {
       record: unpackRecord<TitleRecord>(packedRecord),
@@ -102,11 +104,27 @@ export async function readSnapshot(db: Database, userId: string, scope: Scope): 
     });
   }
   return {
-    head: row.head ?? INITIAL_HEAD,
-    timeZone: row.time_zone,
+    head: head ?? INITIAL_HEAD,
+    timeZone,
     titles,
-    memberRecord: unpackRecord<MemberRecord>(row.member_record ?? {}),
+    memberRecord: unpackRecord<MemberRecord>(memberRecord ?? {}),
   };
+}
+
+function createSnapshotQuery(userId: string, scope: Scope): PreparedQuery {
+  if (scope === 'whole_library') {
+    return { sql: getSnapshotSql(WHOLE_LIBRARY_SQL), parameters: [userId] };
+  }
+  const { sql: expression, parameter } = createSnapshotPrefetch(scope);
+  return { sql: getSnapshotSql(expression), parameters: [userId, parameter] };
+}
+
+/** One statement, so the head and the records are consistent. */
+export async function readSnapshot(db: Database, userId: string, scope: Scope): Promise<Snapshot> {
+  const query = createSnapshotQuery(userId, scope);
+  const [row] = await executePrepared<{ snapshot: PackedSnapshot }>(db, query);
+  if (!row) throw new ApiError('not_found', 'The member does not exist');
+  return unpackSnapshot(row.snapshot);
 }
 
 // Without OFFSET, the planner may hash the list items of every member.

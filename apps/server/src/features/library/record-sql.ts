@@ -1,4 +1,4 @@
-// SQL that selects records, packed one by one or as a page's columns. `$1` is the member's id.
+// SQL that selects records, packed one by one or as a page's columns.
 import type { CellField, CellMapField } from '@tracker/core/sync';
 
 function selectCellMap(key: string, value: string, rows: string): string {
@@ -9,7 +9,7 @@ function selectMilliseconds(column: string): string {
   return `(date_part('epoch', ${column}) * 1000)::bigint`;
 }
 
-const OF_MEMBER = 'where user_id = $1';
+const OF_MEMBER = 'where user_id = libraries.user_id';
 const OF_ENTRY = 'where user_id = entries.user_id and title_key = entries.title_key';
 
 const ADDED_AT = `case when not is_added_at_unknown then ${selectMilliseconds('added_at')} end`;
@@ -92,7 +92,7 @@ export const RECORD_COLUMNS_SQL = `(select row_to_json(records) from (
 /** The output column `marks` that RECORD_COLUMNS_SQL omits. */
 export const MARK_COLUMNS_SQL = selectCellMapColumns('marks');
 
-/** An expression for the packed MemberRecord. */
+/** An expression for the packed MemberRecord of the enclosing query's `libraries` row. */
 export const MEMBER_RECORD_SQL = `json_build_object(
   'top_ten', (select json_build_array(${TOP_TEN}, stamp, source) from top_tens ${OF_MEMBER}),
   'lists', ${selectCellMap('id', 'name', `lists ${OF_MEMBER}`)},

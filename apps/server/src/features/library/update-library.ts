@@ -9,9 +9,9 @@ import { enqueueJob } from '../../platform/jobs.ts';
 import type { Platform } from '../../platform/platform.ts';
 import { fetchTitleDetailsJob } from '../catalogue/index.ts';
 import { createEntryColumns } from './entry-row.ts';
-import { readSnapshot, type LibraryHead, type Scope, type Snapshot } from './queries.ts';
+import { readSnapshot, type Scope, type Snapshot } from './queries.ts';
 import { listActivityChanges, listMemberCellChanges, listTitleCellChanges } from './row-changes.ts';
-import { createUpsert, writeChanges, type RowChange } from './write-statement.ts';
+import { createUpsert, writeChanges, type RowChange, type Write } from './write-statement.ts';
 
 const TITLES_PER_FETCH_JOB = 50;
 
@@ -23,10 +23,7 @@ export interface Update {
   hasTitleChanged?: boolean;
 }
 
-interface WritePlan {
-  previousHead: LibraryHead;
-  head: LibraryHead;
-  changes: RowChange[];
+interface WritePlan extends Write {
   /** Titles that devices must pull along with their records. */
   outdatedTitleKeys: TitleKey[];
 }
@@ -67,34 +64,27 @@ function planWrite(snapshot: Snapshot, update: Update, now: number): WritePlan {
   }
 
   const changes = [...changeGroups.flat(), ...memberChanges];
-  if (changes.length > 0) {
-    const { version, token } = previousHead;
-    changes.push(
-      createUpsert('library_checkpoints', { version, token, created_at: new Date(now) }),
-    );
-    head.token = randomUUID();
-  }
+  if (changes.length > 0) head.token = randomUUID();
   return { previousHead, head, changes, outdatedTitleKeys };
 }
 
-/** Returns undefined when another write came between this attempt's read and its write. */
+/** Returns undefined when another write came after `snapshot`. */
 async function attemptUpdate<Extended extends Update>(
-  { db, getNow }: Platform,
+  platform: Platform,
   userId: string,
-  scope: Scope,
+  snapshot: Snapshot,
   computeUpdate: (snapshot: Snapshot) => Extended,
 ): Promise<UpdateResult<Extended> | undefined> {
-  const snapshot = await readSnapshot(db, userId, scope);
   const update = computeUpdate(snapshot);
-  const plan = planWrite(snapshot, update, getNow());
+  const plan = planWrite(snapshot, update, platform.getNow());
   if (plan.changes.length === 0) return { ...plan, update };
 
   // Enqueued first: after a crash between the two statements, a redundant job has no effect on the library.
   const uncachedKeys = plan.outdatedTitleKeys.filter((key) => !snapshot.titles.get(key)?.schedule);
   for (const titleKeys of chunk(uncachedKeys, TITLES_PER_FETCH_JOB)) {
-    await enqueueJob(db, fetchTitleDetailsJob, { title_keys: titleKeys });
+    await enqueueJob(platform.db, fetchTitleDetailsJob, { title_keys: titleKeys });
   }
-  const isWritten = await writeChanges(db, userId, plan, plan.changes);
+  const isWritten = await writeChanges(platform, userId, plan);
   return isWritten ? { ...plan, update } : undefined;
 }
 
@@ -109,22 +99,30 @@ async function lockLibrary(transaction: Database, userId: string): Promise<void>
 }
 
 /**
- * The only write path to a library. The first attempt takes two statements and no transaction. If
- * it loses a race, a second one reads under the member's lock, so `computeUpdate` must be pure.
- * `platform.db` may be a transaction.
+ * The only write path to a library. The first attempt takes no transaction. If it loses a race, a
+ * second one reads under the member's lock, so `computeUpdate` must be pure. `platform.db` may be a
+ * transaction. `prefetchedSnapshot` must cover `scope`.
  */
 export async function updateLibrary<Extended extends Update>(
   platform: Platform,
   userId: string,
   scope: Scope,
   computeUpdate: (snapshot: Snapshot) => Extended,
+  prefetchedSnapshot?: Snapshot,
 ): Promise<UpdateResult<Extended>> {
-  const result = await attemptUpdate(platform, userId, scope, computeUpdate);
+  const snapshot = prefetchedSnapshot ?? (await readSnapshot(platform.db, userId, scope));
+  const result = await attemptUpdate(platform, userId, snapshot, computeUpdate);
   if (result) return result;
 
   async function updateUnderLock(db: Database): Promise<UpdateResult<Extended>> {
     await lockLibrary(db, userId);
-    const lockedResult = await attemptUpdate({ ...platform, db }, userId, scope, computeUpdate);
+    const lockedSnapshot = await readSnapshot(db, userId, scope);
+    const lockedResult = await attemptUpdate(
+      { ...platform, db },
+      userId,
+      lockedSnapshot,
+      computeUpdate,
+    );
     if (!lockedResult) throw new Error('The library changed while its row was locked');
     return lockedResult;
   }

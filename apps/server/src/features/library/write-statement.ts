@@ -1,12 +1,11 @@
 import { groupBy, memoize } from 'es-toolkit';
 import { CompiledQuery, type Selectable } from 'kysely';
-import type { Database } from '../../platform/database/connection.ts';
 import { executePrepared } from '../../platform/database/prepared.ts';
 import type { LibraryTables } from '../../platform/database/tables/library.ts';
+import type { Platform } from '../../platform/platform.ts';
 import type { LibraryHead } from './queries.ts';
 
 const PRIMARY_KEYS = {
-  library_checkpoints: 'user_id, version',
   entries: 'user_id, title_key',
   episode_marks: 'user_id, title_key, season, episode',
   viewings: 'user_id, title_key, id',
@@ -32,6 +31,12 @@ export interface RowChange {
   row: object;
 }
 
+export interface Write {
+  previousHead: LibraryHead;
+  head: LibraryHead;
+  changes: RowChange[];
+}
+
 export function createUpsert<Table extends TableName>(table: Table, row: Row<Table>): RowChange {
   return { operation: 'upsert', table, row };
 }
@@ -45,6 +50,7 @@ export function createDelete<Table extends TableName>(
 }
 
 // Yields one row if the library is still at the head that was read, and holds its row lock.
+// That head becomes a checkpoint.
 const GUARD_SQL = `guard as (
   insert into libraries (user_id, version, token, member_record_version, record_count)
   values ($1, $2, $3, $4, $5)
@@ -52,8 +58,12 @@ const GUARD_SQL = `guard as (
   set version = $2, token = $3, member_record_version = $4, record_count = $5
   where libraries.token = $6
   returning user_id
+), checkpoint as (
+  insert into library_checkpoints (user_id, token, version, created_at)
+  select $1, $6, $7, $8 from guard
+  on conflict (user_id, version) do update set token = $6, created_at = $8
 )`;
-const GUARD_PARAMETER_COUNT = 6;
+const GUARD_PARAMETER_COUNT = 8;
 
 function createChangeSql({ operation, table, row }: RowChange, parameterIndex: number): string {
   const columns = Object.keys(row);
@@ -77,7 +87,7 @@ function getGroupKey({ operation, table, row }: RowChange): string {
 }
 
 /** A tap changes at most this many groups. Larger combinations are too many to keep prepared. */
-const MAX_PREPARED_GROUP_COUNT = 4;
+const MAX_PREPARED_GROUP_COUNT = 3;
 
 /** `firstChanges` holds one change of each group, in the order of the groups' parameters. */
 function createWriteSql(firstChanges: RowChange[]): string {
@@ -97,10 +107,9 @@ const getPreparedWriteSql = memoize(createWriteSql, {
  * Returns false, and writes nothing, when another write has replaced `previousHead`.
  */
 export async function writeChanges(
-  db: Database,
+  { db, getNow }: Platform,
   userId: string,
-  { previousHead, head }: { previousHead: LibraryHead; head: LibraryHead },
-  changes: RowChange[],
+  { previousHead, head, changes }: Write,
 ): Promise<boolean> {
   const groups = Object.values(groupBy(changes, getGroupKey));
   const firstChanges = groups.flatMap((group) => group.slice(0, 1));
@@ -111,6 +120,8 @@ export async function writeChanges(
     head.member_record_version,
     head.record_count,
     previousHead.token,
+    previousHead.version,
+    new Date(getNow()),
     ...groups.map((group) => JSON.stringify(group.map(({ row }) => row))),
   ];
   const rows =

@@ -1,6 +1,8 @@
 import { CompiledQuery, type Kysely } from 'kysely';
 import type { Tables } from './tables/index.ts';
 
+export type PreparedQuery = Pick<CompiledQuery, 'sql' | 'parameters'>;
+
 const statementNamesBySql = new Map<string, string>();
 
 /** Kysely sends unnamed statements. Only those that `executePrepared` has seen have a name. */
@@ -14,7 +16,7 @@ export function getStatementName(sql: string): string | undefined {
  */
 export async function executePrepared<Row>(
   db: Kysely<Tables>,
-  { sql, parameters }: CompiledQuery<Row> | Pick<CompiledQuery, 'sql' | 'parameters'>,
+  { sql, parameters }: CompiledQuery<Row> | PreparedQuery,
 ): Promise<Row[]> {
   if (!statementNamesBySql.has(sql)) {
     statementNamesBySql.set(sql, `tracker_${statementNamesBySql.size}`);

@@ -24,10 +24,22 @@ export interface Session {
   member: Member | null;
   /** Read with the session, so that a poll that finds nothing new costs one statement. */
   library: LibraryVersions;
+  /** The value of the route's Prefetch, if it was evaluated. */
+  prefetchResult?: unknown;
+}
+
+/** A read that shares the session's statement, which saves one round trip to the database. */
+export interface Prefetch {
+  /** An expression over the member's `profiles` and `libraries` rows. `$2` is `parameter`. */
+  sql: string;
+  parameter: string;
 }
 
 /** Rejects with an ApiError when the token opens no session. */
-export type TokenAuthenticator = (token: string) => Promise<Session>;
+export type TokenAuthenticator = (token: string, prefetch?: Prefetch) => Promise<Session>;
+
+/** A larger body is read only after authorization, so a signed-out client cannot have it parsed. */
+const MAX_PREFETCH_BODY_BYTES = 4_096;
 
 type ParsedPart<Definition, Part extends string> =
   Definition extends Record<Part, infer Schema extends z.ZodType> ? z.output<Schema> : undefined;
@@ -44,9 +56,11 @@ export interface RouteRequest<Definition extends Route> {
 }
 
 export interface Router {
+  /** `createPrefetch` is skipped for a large body, so the handler must also work without it. */
   addRoute<Definition extends Route>(
     route: Definition,
     handleRequest: (request: RouteRequest<Definition>) => Promise<z.output<Definition['reply']>>,
+    createPrefetch?: (body: ParsedPart<Definition, 'body'>) => Prefetch | undefined,
   ): void;
 }
 
@@ -58,20 +72,27 @@ function readBearerToken(request: FastifyRequest): string {
 }
 
 export function createRouter(app: FastifyInstance, authenticateToken: TokenAuthenticator): Router {
-  const sessionsByRequest = new WeakMap<FastifyRequest, Session>();
+  app.decorateRequest('session');
 
-  // Runs before the body is read, so a signed-out client cannot make the server parse a large one.
-  async function authorizeRequest(route: Route, request: FastifyRequest): Promise<void> {
+  async function authorizeRequest(
+    route: Route,
+    request: FastifyRequest,
+    prefetch?: Prefetch,
+  ): Promise<void> {
     if (route.access === 'public') return;
-    const session = await authenticateToken(readBearerToken(request));
+    const session = await authenticateToken(readBearerToken(request), prefetch);
     if (route.access === 'member' && !session.member) {
       throw new ApiError('profile_required', 'Create a profile with PUT /me/profile first');
     }
-    sessionsByRequest.set(request, session);
+    request.setDecorator('session', session);
   }
 
   return {
-    addRoute(route, handleRequest) {
+    addRoute(route, handleRequest, createPrefetch) {
+      const canPrefetch = ({ headers }: FastifyRequest): boolean =>
+        createPrefetch !== undefined &&
+        Number(headers['content-length']) <= MAX_PREFETCH_BODY_BYTES;
+
       app.route({
         method: route.method,
         url: route.path,
@@ -89,14 +110,18 @@ export function createRouter(app: FastifyInstance, authenticateToken: TokenAuthe
             '5xx': errorReplySchema,
           },
         },
-        onRequest: (request) => authorizeRequest(route, request),
+        async onRequest(request) {
+          if (!canPrefetch(request)) await authorizeRequest(route, request);
+        },
         async handler(request, reply) {
+          const body = request.body as ParsedPart<typeof route, 'body'>;
+          if (canPrefetch(request)) await authorizeRequest(route, request, createPrefetch?.(body));
           reply.header('Cache-Control', 'no-store');
-          const session = sessionsByRequest.get(request);
+          const session = request.getDecorator<Session | undefined>('session');
           const routeRequest = {
             params: request.params,
             query: request.query,
-            body: request.body,
+            body,
             session,
             member: session?.member,
             clientAddress: request.ip,
