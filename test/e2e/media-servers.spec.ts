@@ -19,10 +19,9 @@ import { openAppAs } from './support/sign-in.ts';
 
 test('check 10: a wrong credential fails Test and saves nothing, for each kind', async ({
   page,
-  backend,
+  member,
   servers,
 }) => {
-  const member = await backend.createMember();
   await openAppAs(page, member, '/settings');
   await page.getByRole('button', { name: 'My Servers' }).click();
 
@@ -52,8 +51,8 @@ test('check 10: a wrong credential fails Test and saves nothing, for each kind',
   expect(await page.evaluate(() => JSON.stringify(sessionStorage))).not.toContain('wrong');
 });
 
-test('an unusable address is refused with its reason', async ({ page, backend, servers }) => {
-  await openAppAs(page, await backend.createMember(), '/settings/servers/new');
+test('an unusable address is refused with its reason', async ({ page, member, servers }) => {
+  await openAppAs(page, member, '/settings/servers/new');
   // The token stays empty, so no request can start.
   await fillFields(page, { Address: `${servers.plex.url}:port` });
   await pressButton(page, 'Test');
@@ -62,8 +61,8 @@ test('an unusable address is refused with its reason', async ({ page, backend, s
   await expect(page.getByText('Plain http works only on your local network')).toBeVisible();
 });
 
-test('a synced server of each kind shows on Title Detail', async ({ page, backend, servers }) => {
-  await openAppAs(page, await backend.createMember(), '/title/film/438631');
+test('a synced server of each kind shows on Title Detail', async ({ page, member, servers }) => {
+  await openAppAs(page, member, '/title/film/438631');
   await pressButton(page, 'Link a server');
   for (const kind of SERVER_KINDS) await linkServer(page, servers, kind);
   await expect(page.getByText('1 film · 1 series')).toHaveCount(3);
@@ -87,15 +86,13 @@ test('a synced server of each kind shows on Title Detail', async ({ page, backen
 
 test('Library badges and filters held titles, also when the backend is down', async ({
   page,
-  backend,
-  servers,
+  member,
+  openWithLinkedServers,
 }) => {
-  const member = await backend.createMember();
   const titleKeys = [SAMPLE_KEYS.duneFilm, SAMPLE_KEYS.duneFilm1984];
   await cacheTitles(member, titleKeys);
   for (const titleKey of titleKeys) await editTitle(member, titleKey, addToLibrary);
-  await openAppAs(page, member, '/settings/servers');
-  await linkServer(page, servers, 'xtream');
+  await openWithLinkedServers('xtream');
   await page.goto('/library');
   const heldRow = page.getByRole('link', { name: 'Dune, Film, 2021, Watchlist, on my servers' });
   await expect(heldRow).toBeVisible();
@@ -112,6 +109,7 @@ test('no credential reaches the backend, a log or plain storage', async ({
   page,
   backend,
   servers,
+  openWithLinkedServers,
 }) => {
   const captures: unknown[] = [];
   page.on('console', (message) => captures.push(message.text()));
@@ -120,9 +118,7 @@ test('no credential reaches the backend, a log or plain storage', async ({
     if (request.url().startsWith(`${backend.url}/`))
       captures.push(request.url(), request.headers(), request.postData());
   });
-  const member = await backend.createMember();
-  await openAppAs(page, member, '/settings/servers');
-  for (const kind of SERVER_KINDS) await linkServer(page, servers, kind);
+  await openWithLinkedServers(...SERVER_KINDS);
   await page.context().route(`${servers.xtream.url}/**`, (route) => route.abort());
   await pressButton(page, 'Sync Xtream');
   await expect(page.getByText('Sync failed. Server out of reach')).toBeVisible();
@@ -147,14 +143,12 @@ test('no credential reaches the backend, a log or plain storage', async ({
 });
 
 test('a second device shows the contents, and asks for the credential only to sync', async ({
-  page,
-  backend,
+  member,
   servers,
+  openWithLinkedServers,
   openDevice,
 }) => {
-  const member = await backend.createMember();
-  await openAppAs(page, member, '/settings/servers');
-  await linkServer(page, servers, 'plex');
+  await openWithLinkedServers('plex');
 
   const tablet = await openDevice();
   await openAppAs(tablet, member, '/title/series/1396');
@@ -171,11 +165,11 @@ test('a second device shows the contents, and asks for the credential only to sy
 test('a day-old link syncs on opening, with progress, and Cancel keeps its titles', async ({
   page,
   backend,
+  member,
   servers,
+  openWithLinkedServers,
 }) => {
-  const member = await backend.createMember();
-  await openAppAs(page, member, '/settings/servers');
-  await linkServer(page, servers, 'jellyfin');
+  await openWithLinkedServers('jellyfin');
   await backend.db
     .updateTable('server_links')
     .set({ last_sync: new Date(Date.now() - 2 * DAY_MS) })
@@ -195,12 +189,10 @@ test('a day-old link syncs on opening, with progress, and Cancel keeps its title
 
 test('a link moves to a new address with its saved credential, and is then removed', async ({
   page,
-  backend,
   servers,
+  openWithLinkedServers,
 }) => {
-  const member = await backend.createMember();
-  await openAppAs(page, member, '/settings/servers');
-  await linkServer(page, servers, 'jellyfin');
+  await openWithLinkedServers('jellyfin');
 
   servers.jellyfin.state.subPath = '/media';
   servers.jellyfin.state.items = [];
@@ -214,9 +206,9 @@ test('a link moves to a new address with its saved credential, and is then remov
   await expect(page.getByText('No servers yet')).toBeVisible();
 });
 
-test('deleting the account deletes its server credentials', async ({ page, backend, servers }) => {
+test('deleting the account deletes its server credentials', async ({ page, member, servers }) => {
   const readKeychain = () => page.evaluate(() => JSON.stringify(sessionStorage));
-  await openAppAs(page, await backend.createMember(), '/settings');
+  await openAppAs(page, member, '/settings');
   await page.getByRole('button', { name: 'My Servers' }).click();
   await linkServer(page, servers, 'plex');
   expect(await readKeychain()).toContain(PLEX_CREDENTIALS.token);

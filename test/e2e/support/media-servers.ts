@@ -6,11 +6,20 @@ import {
   XTREAM_CREDENTIALS,
 } from '../../../dev/media-servers/index.ts';
 import { startMediaServers, type MediaServers } from '../../support/media-servers.ts';
+import type { TestMember } from '../../support/members.ts';
 import { pressButton } from './controls.ts';
 import { expect, test as appTest } from './fixtures.ts';
+import { openAppAs } from './sign-in.ts';
 
-/** Each server holds Dune (2021) and Breaking Bad, described as is usual for its kind. */
-export const test = appTest.extend<{ servers: MediaServers }>({
+interface MediaServerFixtures {
+  /** Each holds Dune (2021) and Breaking Bad, described as is usual for its kind. */
+  servers: MediaServers;
+  member: TestMember;
+  /** Opens My Servers as `member`, and links a server of each of `kinds`. */
+  openWithLinkedServers: (...kinds: ServerKind[]) => Promise<void>;
+}
+
+export const test = appTest.extend<MediaServerFixtures>({
   async servers({}, provide) {
     const servers = await startMediaServers();
     servers.plex.state.items = [
@@ -28,6 +37,12 @@ export const test = appTest.extend<{ servers: MediaServers }>({
     await provide(servers);
     await servers.stop();
   },
+  member: async ({ backend }, provide) => provide(await backend.createMember()),
+  openWithLinkedServers: ({ page, member, servers }, provide) =>
+    provide(async (...kinds) => {
+      await openAppAs(page, member, '/settings/servers');
+      for (const kind of kinds) await linkServer(page, servers, kind);
+    }),
 });
 
 export async function fillFields(page: Page, valuesByLabel: Record<string, string>) {
