@@ -7,6 +7,8 @@ import { visitScreens, waitForRender } from '../../dev/screenshots/visit-screens
 /** The global that `axeCore.source` defines in the page. */
 declare const axe: typeof axeCore;
 
+const TIMEOUT_PER_SCREEN_MS = 20_000;
+
 /** `region` is slow, and its impact is only moderate. */
 const ALL_RULES: RunOptions = { rules: { region: { enabled: false } } };
 const COLOR_RULES: RunOptions = { runOnly: ['color-contrast', 'link-in-text-block'] };
@@ -30,7 +32,9 @@ async function findSeriousViolations(page: Page, ruleOptions: RunOptions) {
 
 async function switchTheme(page: Page) {
   const isDark = await page.evaluate(() => matchMedia('(prefers-color-scheme: dark)').matches);
+  const oldColor = await page.evaluate(() => getComputedStyle(document.body).backgroundColor);
   await page.emulateMedia({ colorScheme: isDark ? 'light' : 'dark' });
+  await expect(page.locator('body')).not.toHaveCSS('background-color', oldColor);
   await waitForRender(page);
 }
 
@@ -46,11 +50,11 @@ test.beforeAll(async () => {
   app = await startDemoApp();
 });
 test.afterAll(() => app.stop());
-test.use({ serviceWorkers: 'block' });
 
 test('axe reports nothing serious on any screen or main sheet, in either theme', async ({
   browser,
 }) => {
-  test.setTimeout(300_000);
-  await visitScreens(app, listScreens(app), () => browser.newPage(), checkBothThemes);
+  const screens = listScreens(app);
+  test.setTimeout(screens.length * TIMEOUT_PER_SCREEN_MS);
+  await visitScreens(app, screens, () => browser.newPage(), checkBothThemes);
 });

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { getAccountRoute } from '@tracker/core/account';
 import { expect, test } from './support/fixtures.ts';
 import { openAppAs } from './support/sign-in.ts';
+import { pauseClock } from './support/timers.ts';
 
 const DUNE_PATH = '/title/film/438631';
 const LOGO_SVG =
@@ -81,7 +82,7 @@ test('a search is sent 400 ms after the last key, from two characters', async ({
   await page.clock.install();
   await openAppAs(page, await backend.createMember(), '/search');
   await expect(page.getByRole('heading', { name: 'Popular now' })).toBeVisible();
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
+  await pauseClock(page);
 
   for (const [text, pauseMs] of [
     ['I', 1000],

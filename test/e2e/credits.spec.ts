@@ -3,8 +3,6 @@ import { openAppAs } from './support/sign-in.ts';
 
 const LOGO_URL_PATTERN = 'https://www.themoviedb.org/**';
 
-test.use({ serviceWorkers: 'block' });
-
 test("the content policy lets the credits show TMDB's logo", async ({ page, backend }) => {
   await page.route(LOGO_URL_PATTERN, (route) =>
     route.fulfill({

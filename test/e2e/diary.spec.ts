@@ -6,6 +6,7 @@ import type { TestMember } from '../support/members.ts';
 import { expect, test } from './support/fixtures.ts';
 import { createMemberWithLibrary } from './support/member-library.ts';
 import { openAppAs } from './support/sign-in.ts';
+import { keepToastsVisible } from './support/timers.ts';
 import { createViewingAction } from './support/viewings.ts';
 
 const { duneFilm, twoSeasonSeries } = SAMPLE_KEYS;
@@ -79,6 +80,7 @@ test('deleting an entry with a note asks first, and can be undone', async ({ pag
   ]);
   await openAppAs(page, member, '/diary');
   await page.getByRole('button', { name: 'Edit Dune' }).click();
+  await keepToastsVisible(page);
   await page.getByRole('button', { name: 'Delete entry' }).click();
   await page.getByRole('button', { name: 'Delete', exact: true }).click();
   await expect(page.getByText('Your diary is empty')).toBeVisible();

@@ -7,6 +7,7 @@ import { createFriendship } from '../support/friends.ts';
 import type { TestMember } from '../support/members.ts';
 import { expect, test } from './support/fixtures.ts';
 import { openAppAs } from './support/sign-in.ts';
+import { keepToastsVisible } from './support/timers.ts';
 
 function getSection(page: Page, name: string) {
   return page.getByRole('region', { name, exact: true });
@@ -55,6 +56,7 @@ test('a suggestion leaves Home when it is dismissed or added', async ({ page, ba
   await openAppAs(page, member, '/');
   const card = page.getByRole('link', { name: /^Dune: Part Two/ });
 
+  await keepToastsVisible(page);
   await page.getByRole('button', { name: 'Not interested in Dune: Part Two' }).click();
   await expect(card).toBeHidden();
   await page.getByRole('button', { name: 'Undo' }).click();

@@ -11,6 +11,7 @@ import { editTitle } from '../support/library.ts';
 import type { Backend } from './support/backend.ts';
 import { expect, test } from './support/fixtures.ts';
 import { openAppAs, signInWithEmail } from './support/sign-in.ts';
+import { keepToastsVisible } from './support/timers.ts';
 
 const REVIEW = 'The worm wins';
 
@@ -97,6 +98,7 @@ test('an invite link opens the profile after a sign-up', async ({
   // Chromium has a share sheet on some systems only.
   await page.addInitScript(() => Reflect.deleteProperty(Navigator.prototype, 'share'));
   await openAppAs(page, inviter, '/friends');
+  await keepToastsVisible(page);
   await page.getByRole('button', { name: 'Invite' }).click();
   await expect(page.getByText('Invite link copied')).toBeVisible();
   const inviteUrl = new URL(await page.evaluate(() => navigator.clipboard.readText()));
@@ -137,6 +139,7 @@ test('a reported review reaches the operator by mail', async ({ page, backend })
 test('a blocked member is listed in Settings until unblocked', async ({ page, backend }) => {
   const { viewer, friend } = await createFriends(backend);
   await openAppAs(page, viewer, `/member/${friend.handle}`);
+  await keepToastsVisible(page);
   await page.getByRole('button', { name: 'More options' }).click();
   await page.getByRole('button', { name: 'Block' }).click();
   await page

@@ -10,6 +10,7 @@ import { SAMPLE_KEYS } from '../../dev/sample-catalogue/index.ts';
 import { expect, test } from './support/fixtures.ts';
 import { createMemberWithLibrary } from './support/member-library.ts';
 import { openAppAs } from './support/sign-in.ts';
+import { keepToastsVisible } from './support/timers.ts';
 
 const { accentedFilm, airingSeries, duneBook, duneFilm, longSeries, twoSeasonSeries } = SAMPLE_KEYS;
 
@@ -19,6 +20,8 @@ async function searchFilms(page: Page, query: string) {
 }
 
 async function swipeLeft(row: Locator) {
+  // Hovering waits until the row has stopped moving.
+  await row.hover();
   const bounds = await row.boundingBox();
   if (!bounds) throw new Error('The row is not visible');
   const { mouse } = row.page();
@@ -137,6 +140,7 @@ test.describe('Library', () => {
 
   test('a swipe removes an entry, and Undo restores it', async ({ page }) => {
     const row = page.getByRole('link', { name: 'Amélie' });
+    await keepToastsVisible(page);
     await swipeLeft(row);
     await expect(getEntryLinks(page)).toHaveCount(2);
     await page.getByRole('button', { name: 'Undo' }).click();
@@ -146,6 +150,7 @@ test.describe('Library', () => {
   test('removing an entry with a comment first names what goes', async ({ page }) => {
     await page.getByRole('radio', { name: 'Films' }).click();
     await expect(getEntryLinks(page)).toHaveCount(2);
+    await keepToastsVisible(page);
     await page.getByRole('button', { name: 'Options for Dune' }).click();
     await page.getByRole('button', { name: 'Remove from library' }).click();
     const dialog = page.getByRole('dialog', { name: 'Remove Dune?' });
@@ -206,6 +211,7 @@ test.describe('Episodes', () => {
       [airingSeries, (context) => markSeason(context, 1)],
     ]);
     await openAppAs(page, member);
+    await keepToastsVisible(page);
     const shelf = page.getByRole('region', { name: 'Continue watching' });
     await shelf.getByRole('button').nth(1).click();
     await shelf.getByRole('button').nth(1).click();

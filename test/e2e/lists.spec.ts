@@ -11,6 +11,7 @@ import type { Backend } from './support/backend.ts';
 import { expect, test } from './support/fixtures.ts';
 import { createMemberWithLibrary } from './support/member-library.ts';
 import { openAppAs } from './support/sign-in.ts';
+import { keepToastsVisible } from './support/timers.ts';
 
 const [LIST_ID] = LIST_IDS;
 const { film1917, breakingBad, duneBook } = SAMPLE_KEYS;
@@ -114,6 +115,7 @@ test('a deleted list comes back whole with Undo', async ({ page, backend }) => {
   await openAppAs(page, await createListOwner(backend), '/lists');
   await page.getByRole('link', { name: 'Weekend' }).click();
   await page.getByRole('button', { name: 'List options' }).click();
+  await keepToastsVisible(page);
   await page.getByRole('button', { name: 'Delete list' }).click();
   await page.getByRole('button', { name: 'Delete', exact: true }).click();
   await expect(page.getByText('No lists yet')).toBeVisible();

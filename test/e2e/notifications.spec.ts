@@ -3,6 +3,7 @@ import { createFriendship, sendRequest } from '../support/friends.ts';
 import { countUnread, registerDevice } from '../support/notifications.ts';
 import { expect, test } from './support/fixtures.ts';
 import { openAppAs } from './support/sign-in.ts';
+import { keepToastsVisible } from './support/timers.ts';
 
 test('check 7: a recommendation is pushed, reaches the inbox and cannot be repeated', async ({
   page: senderPage,
@@ -93,6 +94,7 @@ test('a toggle that cannot be saved reverts and shows the cause', async ({ page,
   await page.route('**/me/notification-settings', (route) =>
     route.fulfill({ status: 429, json: { error } }),
   );
+  await keepToastsVisible(page);
   await toggle.click();
   await expect(page.getByText(error.message)).toBeVisible();
   await expect(toggle).toBeChecked();

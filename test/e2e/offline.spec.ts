@@ -9,6 +9,7 @@ import type { TestMember } from '../support/members.ts';
 import type { Backend } from './support/backend.ts';
 import { expect, test } from './support/fixtures.ts';
 import { openAppAs, signInWithEmail } from './support/sign-in.ts';
+import { keepToastsVisible } from './support/timers.ts';
 
 const SERIES_KEY = SAMPLE_KEYS.twoSeasonSeries;
 const EPISODES_PATH = `/title/series/${getSourceId(SERIES_KEY)}/episodes`;
@@ -55,39 +56,47 @@ test('check 11: an offline mark stays, and survives a reinstall after reconnecti
   await expect(getEpisode(reinstalledPage, 'S1E2')).toBeChecked();
 });
 
-test('a series never opened on this device works offline, across restarts', async ({
-  page,
-  context,
-  backend,
-}) => {
-  await openAppAs(page, await createViewer(backend));
-  await expect(page.getByRole('button', { name: /S1E2 watched/ })).toBeVisible();
-  await page.evaluate(() => navigator.serviceWorker.ready);
+test.describe('with the service worker', () => {
+  test.use({ serviceWorkers: 'allow' });
 
-  await context.setOffline(true);
-  await page.goto(EPISODES_PATH);
-  await getEpisode(page, 'S1E2').click();
-  await page.goto('/');
-  await expect(page.getByRole('button', { name: /S1E3 watched/ })).toBeVisible();
-  await expect(page.getByText('Offline · 1 unsent edit')).toBeVisible();
-});
+  test('a series never opened on this device works offline, across restarts', async ({
+    page,
+    context,
+    backend,
+  }) => {
+    await openAppAs(page, await createViewer(backend));
+    await expect(page.getByRole('button', { name: /S1E2 watched/ })).toBeVisible();
+    await page.evaluate(() => navigator.serviceWorker.ready);
 
-test("two offline tabs do not overwrite each other's queue", async ({ page, context, backend }) => {
-  const member = await createViewer(backend);
-  await openAppAs(page, member, EPISODES_PATH);
-  await expect(getEpisode(page, 'S1E1')).toBeChecked();
-  const secondTab = await context.newPage();
-  await secondTab.goto(EPISODES_PATH);
-  await expect(getEpisode(secondTab, 'S1E1')).toBeChecked();
+    await context.setOffline(true);
+    await page.goto(EPISODES_PATH);
+    await getEpisode(page, 'S1E2').click();
+    await page.goto('/');
+    await expect(page.getByRole('button', { name: /S1E3 watched/ })).toBeVisible();
+    await expect(page.getByText('Offline · 1 unsent edit')).toBeVisible();
+  });
 
-  await context.setOffline(true);
-  await getEpisode(page, 'S1E2').click();
-  await getEpisode(secondTab, 'S1E3').click();
-  await Promise.all([page.close(), secondTab.close()]);
+  test("two offline tabs do not overwrite each other's queue", async ({
+    page,
+    context,
+    backend,
+  }) => {
+    const member = await createViewer(backend);
+    await openAppAs(page, member, EPISODES_PATH);
+    await expect(getEpisode(page, 'S1E1')).toBeChecked();
+    const secondTab = await context.newPage();
+    await secondTab.goto(EPISODES_PATH);
+    await expect(getEpisode(secondTab, 'S1E1')).toBeChecked();
 
-  await context.setOffline(false);
-  await (await context.newPage()).goto('/');
-  await expect.poll(() => pullMarkedEpisodes(member)).toEqual(['1:1', '1:2', '1:3']);
+    await context.setOffline(true);
+    await getEpisode(page, 'S1E2').click();
+    await getEpisode(secondTab, 'S1E3').click();
+    await Promise.all([page.close(), secondTab.close()]);
+
+    await context.setOffline(false);
+    await (await context.newPage()).goto('/');
+    await expect.poll(() => pullMarkedEpisodes(member)).toEqual(['1:1', '1:2', '1:3']);
+  });
 });
 
 test('a backend that hangs counts as offline', async ({ page, backend }) => {
@@ -109,6 +118,7 @@ test('a refused write shows "Not allowed" and is taken back', async ({ page, bac
     .values({ user_id: member.id, record_count: MAX_RECORDS_PER_MEMBER })
     .execute();
   await openAppAs(page, member, `/title/film/${getSourceId(SAMPLE_KEYS.duneFilm)}`);
+  await keepToastsVisible(page);
   await page.getByRole('radio', { name: 'Watchlist' }).click();
   await expect(page.getByText('Not allowed')).toBeVisible();
   await expect(page.getByRole('radio', { name: 'Watchlist' })).not.toBeChecked();

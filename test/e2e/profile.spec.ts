@@ -7,6 +7,7 @@ import type { Backend } from './support/backend.ts';
 import { expect, test } from './support/fixtures.ts';
 import { choosePhoto } from './support/photo.ts';
 import { openAppAs } from './support/sign-in.ts';
+import { keepToastsVisible } from './support/timers.ts';
 
 const FIRST_FILM_ID = 7_100_001;
 
@@ -101,6 +102,7 @@ test('a refused upload keeps the avatar', async ({ page, backend }) => {
   await choosePhoto(page, await createImage('red').png().toBuffer());
   await expect(avatar).toHaveJSProperty('naturalWidth', 512);
 
+  await keepToastsVisible(page);
   await choosePhoto(page, Buffer.from('not an image'));
   await expect(page.getByText(AVATAR_MESSAGES.unreadable)).toBeVisible();
   await expect(avatar).toHaveJSProperty('naturalWidth', 512);

@@ -1,8 +1,7 @@
 import type { Page } from '@playwright/test';
-import { previewRouletteRoute } from '@tracker/core/discover';
 import { SAMPLE_KEYS } from '../../dev/sample-catalogue/index.ts';
 import { waitForRender } from '../../dev/screenshots/visit-screens.ts';
-import { addToWatchlist, createList, rateTitles } from '../support/discover.ts';
+import { addToWatchlist, cacheFilmOffers, createList, rateTitles } from '../support/discover.ts';
 import { createFriendship } from '../support/friends.ts';
 import { expect, test } from './support/fixtures.ts';
 import { openAppAs } from './support/sign-in.ts';
@@ -35,8 +34,7 @@ test('a solo spin lands on its pick, and says why and where it plays', async ({
 }) => {
   const member = await backend.createMember({ streaming_services: [1] });
   await addToWatchlist(member, [...FILM_KEYS, SAMPLE_KEYS.filmWithoutOffers, 'series:1399']);
-  // Caches the offers, which a request waits for only briefly.
-  await member.api.callRoute(previewRouletteRoute, { body: { is_available_only: true } });
+  await cacheFilmOffers(member, FILM_KEYS);
   await openAppAs(page, member, '/roulette');
   await page.getByRole('radio', { name: 'Film', exact: true }).click();
   await page.getByRole('switch', { name: 'Available to me' }).click();
@@ -121,10 +119,8 @@ test.describe('with reduced motion', () => {
     const addButton = getButton(page, 'Add Dune (2021) to watchlist');
     await expect(addButton).toBeVisible();
 
-    await page.context().route('**/sync', async (route) => {
-      await getButton(page, 'Spin').waitFor();
-      await route.continue();
-    });
+    const rouletteOpening = getButton(page, 'Spin').waitFor();
+    await page.route('**/sync', (route) => rouletteOpening.then(() => route.continue()));
     await addButton.click();
     await getButton(page, 'Roulette').click();
     await expect(page.getByText('3 titles in the draw')).toBeVisible();

@@ -8,6 +8,7 @@ import { pressButton } from './support/controls.ts';
 import { expect, test } from './support/fixtures.ts';
 import { createMemberWithLibrary } from './support/member-library.ts';
 import { openAppAs } from './support/sign-in.ts';
+import { keepToastsVisible } from './support/timers.ts';
 
 const LETTERBOXD_ZIP = createZip({
   'ratings.csv': createCsv('letterboxdRatings', [
@@ -70,6 +71,7 @@ test('a member imports a file, resolves its ambiguous rows and undoes the import
   await test.step('undo', async () => {
     await page.goto('/settings/import');
     await pressButton(page, /3 titles imported/);
+    await keepToastsVisible(page);
     await pressButton(page, 'Undo this import');
     await pressButton(page, 'Undo import');
     await expect(page.getByText('Import undone')).toBeVisible();
@@ -99,6 +101,7 @@ test('the export is one ZIP that includes an unsent edit', async ({ page, backen
   await failedSync;
   await page.goto('/settings');
   const exportButton = page.getByRole('button', { name: /^Export/ });
+  await keepToastsVisible(page);
   await exportButton.click();
   await expect(page.getByText('No connection. Check your network and try again')).toBeVisible();
 
