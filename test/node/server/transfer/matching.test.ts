@@ -39,6 +39,12 @@ const TITLES: DataSetTitleFields[] = [
   { id: 'book:A', title: 'Mistborn', authors: ['Brandon Sanderson'], year: 2006 },
   { id: 'book:B', title: 'Sapiens', authors: ['Yuval Noah Harari'], isbns: ['9780062316097'] },
   { id: 'book:C', title: 'The Hobbit', authors: ['J. R. R. Tolkien'] },
+  { id: 'book:D', title: 'Selected Poems', authors: ['Anne Carter'], year: 1960 },
+  { id: 'book:E', title: 'Selected Poems', authors: ['Anne Carter'], year: 1985 },
+  { id: 'book:F', title: 'Selected Poems', authors: ['Alan Carter'], year: 1985 },
+  { id: 'book:G', title: 'Tideline', authors: ['Mika Sato'], year: 2012 },
+  { id: 'book:H', title: 'Tideline', authors: ['Mika Sato'], year: 2012 },
+  { id: 'book:I', title: 'Ironwood (Ironwood, #1)', authors: ['Mika Sato'] },
 ];
 
 function createCatalogue() {
@@ -82,6 +88,11 @@ test.each<[string, Partial<ImportItem>, string]>([
     createBook('Sapiens: A Brief History of Humankind', 'Yuval Noah Harari'),
     'book:B',
   ],
+  [
+    "the one of an author's namesake books that has the year",
+    { ...createBook('Selected Poems', 'Anne Carter'), year: 1985 },
+    'book:E',
+  ],
 ])('matches %s', async (_name, fields, expectedKey) => {
   expect(await matchFields(fields)).toMatchObject({ kind: 'matched', title: { id: expectedKey } });
 });
@@ -103,6 +114,22 @@ test.each<[string, Partial<ImportItem>, string[]]>([
     createBook('Mistborn: The Hero of Ages', 'Brandon Sanderson'),
     ['book:A'],
   ],
+  [
+    "an author's two books of one name",
+    createBook('Selected Poems', 'Anne Carter'),
+    ['book:D', 'book:E', 'book:F'],
+  ],
+  [
+    'an initial that fits two authors',
+    { ...createBook('Selected Poems', 'A. Carter'), year: 1985 },
+    ['book:D', 'book:E', 'book:F'],
+  ],
+  [
+    'two volumes of one name and year',
+    { ...createBook('Tideline (Tideline, #2)', 'Mika Sato'), year: 2012 },
+    ['book:G', 'book:H'],
+  ],
+  ['another volume of a series', createBook('Ironwood (Ironwood, #2)', 'Mika Sato'), ['book:I']],
   ['an unknown id without a title', { type: 'series', ids: { tvdb: 99 } }, []],
 ])('does not guess at %s', async (_name, fields, candidateKeys) => {
   expect(await matchFields(fields)).toEqual({ kind: 'ambiguous', candidateKeys });

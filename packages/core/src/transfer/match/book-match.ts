@@ -1,8 +1,9 @@
+import { uniqBy } from 'es-toolkit';
 import { normalizeText } from '../../common/index.ts';
 import type { ImportItem } from '../import-item.ts';
 import { foldName, type MatchCandidate } from './screen-match.ts';
 
-const SERIES_SUFFIX = / \([^()]*#[^()]*\)$/;
+const SERIES_SUFFIX = / \([^()]*#([^()]*)\)$/;
 const NAME_SUFFIX = / (?:jr|sr|ii|iii|iv|phd|md)$/;
 const DESCRIPTIVE_SUBTITLE = /^(?:a|an|how|why|what|or) /;
 const VOLUME_SUBTITLE = /\b(?:vol|volume|book|part|tome)\b/;
@@ -58,21 +59,32 @@ function differsBySubtitleOnly(item: ImportItem, candidate: MatchCandidate): boo
   return DESCRIPTIVE_SUBTITLE.test(subtitle);
 }
 
+function isOtherVolume(item: ImportItem, candidate: MatchCandidate): boolean {
+  const [itemVolume, candidateVolume] = [item, candidate].map(
+    ({ title }) => SERIES_SUFFIX.exec(title.trim())?.[1],
+  );
+  return Boolean(itemVolume && candidateVolume) && itemVolume !== candidateVolume;
+}
+
 /**
- * The book with the item's title and one of its authors. Open Library holds duplicates of many
- * works, so of candidates that are equal in both, the first in the catalogue's order is the match.
+ * The only book with the item's title and one of its authors, or else the only one of them with its
+ * year. Duplicates of a work look the same as an author's collections or volumes of one name.
  */
 export function findBookMatch(
   item: ImportItem,
   candidates: MatchCandidate[],
 ): MatchCandidate | undefined {
-  const authorBooks = candidates.filter(({ authors }) =>
-    authors.some((author) => item.authors.some((itemAuthor) => isSameAuthor(author, itemAuthor))),
-  );
+  const authorBooks = uniqBy(candidates, ({ id }) => id)
+    .filter((book) => !isOtherVolume(item, book))
+    .filter(({ authors }) =>
+      authors.some((author) => item.authors.some((itemAuthor) => isSameAuthor(author, itemAuthor))),
+    );
   const foldTitle = ({ title }: { title: string }): string =>
     foldName(parseBookTitle(title).fullTitle);
-  const exactMatch = authorBooks.find((book) => foldTitle(book) === foldTitle(item));
-  if (exactMatch) return exactMatch;
-  const subtitleMatches = authorBooks.filter((book) => differsBySubtitleOnly(item, book));
-  return new Set(subtitleMatches.map(foldTitle)).size === 1 ? subtitleMatches[0] : undefined;
+  let matches = authorBooks.filter((book) => foldTitle(book) === foldTitle(item));
+  if (matches.length === 0)
+    matches = authorBooks.filter((book) => differsBySubtitleOnly(item, book));
+  if (matches.length > 1)
+    matches = matches.filter(({ year }) => year !== null && year === item.year);
+  return matches.length === 1 ? matches[0] : undefined;
 }
