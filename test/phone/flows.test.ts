@@ -10,6 +10,7 @@ import {
 import { saveViewing } from '@tracker/core/diary';
 import { addToLibrary, setComment } from '@tracker/core/library';
 import { addToList, saveList } from '@tracker/core/lists';
+import { listHeldTitlesRoute } from '@tracker/core/media-servers';
 import { router } from 'expo-router';
 import {
   AccessibilityInfo,
@@ -30,7 +31,7 @@ import {
 } from './support/app.tsx';
 import { startBackend } from './support/backend.ts';
 import { BOOK, createTestUuid, EMAIL, FILM, FRIEND, LIST_ID, SERIES } from './support/fixtures.ts';
-import { network } from './support/network.ts';
+import { addHandlers, handleRoute, network } from './support/network.ts';
 import { listViewProblems } from './support/view-problems.ts';
 
 const FILM_URL = '/title/film/438631';
@@ -98,6 +99,17 @@ describe('the main path', () => {
     launchApp();
 
     await waitFor(() => expect(backend.getRecord(FILM.id)?.rating?.value).toBe(7));
+  });
+
+  test('a server badge appears once the backend has confirmed its match', async () => {
+    backend.editTitle(FILM, addToLibrary);
+    const pendingReplies = [{ title_keys: [], has_pending_matches: true }];
+    const finalReply = { title_keys: [FILM.id], has_pending_matches: false };
+    addHandlers(handleRoute(listHeldTitlesRoute, () => pendingReplies.pop() ?? finalReply));
+
+    launchAppAsMember('/library');
+
+    expect(await screen.findByRole('link', { name: /^Dune.*on my servers/ })).toBeVisible();
   });
 
   test('the roulette reveals its pick when the reel stops', async () => {

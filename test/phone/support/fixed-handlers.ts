@@ -183,7 +183,10 @@ const discoverHandlers = [
 
 const mediaServerHandlers = [
   handleRoute(mediaServers.listServerLinksRoute, () => ({ links: [SERVER_LINK] })),
-  handleRoute(mediaServers.listHeldTitlesRoute, () => ({ title_keys: [FILM.id] })),
+  handleRoute(mediaServers.listHeldTitlesRoute, () => ({
+    title_keys: [FILM.id],
+    has_pending_matches: false,
+  })),
   handleRoute(mediaServers.listTitleHoldingsRoute, ({ params }) => ({
     holdings:
       params.title_key === FILM.id

@@ -29,8 +29,11 @@ export interface ItemMatch {
    * hold only one of two remakes, or only the title that fits the item's second name.
    */
   unsearchedNames: string[];
-  /** Without an equal year, the match does not count until `unsearchedNames` is empty. */
-  isAccepted: boolean;
+}
+
+/** Only a confirmed match is shown. */
+export function isMatchConfirmed({ unsearchedNames }: ItemMatch): boolean {
+  return unsearchedNames.length === 0;
 }
 
 type MatchableItem = Omit<ServerItem, 'server_item_id' | 'type' | 'tmdb_id'>;
@@ -67,8 +70,7 @@ function matchByName(item: MatchableItem, candidates: MatchCandidates): ItemMatc
     const [match, ...otherMatches] = filterByYear(namesakes, year);
     if (!match) continue;
     if (otherMatches.length > 0) return null;
-    const isAccepted = unsearchedNames.length === 0 || (year !== null && match.year === year);
-    return { titleKey: match.key, unsearchedNames, isAccepted };
+    return { titleKey: match.key, unsearchedNames };
   }
   return null;
 }
@@ -83,7 +85,7 @@ export function matchServerItem(
 ): ItemMatch | null {
   const { cachedTitles } = candidates;
   const titleWithId = cachedTitles.find((title) => compareExternalIds(item, title).includes(true));
-  if (titleWithId) return { titleKey: titleWithId.key, unsearchedNames: [], isAccepted: true };
+  if (titleWithId) return { titleKey: titleWithId.key, unsearchedNames: [] };
 
   const match = matchByName(item, candidates);
   const hasConflictingId = cachedTitles.some(

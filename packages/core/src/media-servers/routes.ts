@@ -82,7 +82,11 @@ export const listHeldTitlesRoute = defineRoute({
   path: '/me/server-titles',
   summary: "List the keys of all titles on the member's servers",
   access: 'member',
-  reply: z.object({ title_keys: z.array(z.string()) }),
+  reply: z.object({
+    title_keys: z.array(z.string()),
+    /** A catalogue search is still to confirm some matches, so a later reply can list more. */
+    has_pending_matches: z.boolean(),
+  }),
 });
 
 const titleHoldingSchema = z.object({

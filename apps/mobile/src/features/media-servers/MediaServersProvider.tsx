@@ -34,11 +34,11 @@ function useRefreshOnOpen(manager: ServerManager): void {
 }
 
 function useLoadHeldTitles(store: HeldTitleStore): void {
-  const { data: titleKeys, dataUpdatedAt } = useHeldTitlesQuery();
+  const { data, dataUpdatedAt } = useHeldTitlesQuery();
   useEffect(() => void store.getState().restoreTitleKeys(), [store]);
   useEffect(() => {
-    if (titleKeys) store.getState().replaceTitleKeys(titleKeys);
-  }, [store, titleKeys, dataUpdatedAt]);
+    if (data) store.getState().replaceTitleKeys(data.title_keys);
+  }, [store, data, dataUpdatedAt]);
 }
 
 interface MediaServersProviderProps extends Pick<ServerManagerOptions, 'syncWatchedState'> {

@@ -1,6 +1,6 @@
 import { useQuery, type QueryClient, type UseQueryResult } from '@tanstack/react-query';
 import type { TitleKey } from '@tracker/core/catalogue';
-import { MINUTE_MS } from '@tracker/core/common';
+import { getBackoffDelayMs, MINUTE_MS, type Backoff, type RouteReply } from '@tracker/core/common';
 import {
   listHeldTitlesRoute,
   listServerLinksRoute,
@@ -17,6 +17,10 @@ export const HELD_TITLES_KEY = ['media-servers', 'held-titles'];
 const SYNC_POLL_INTERVAL_MS = 5_000;
 const HELD_TITLES_STALE_TIME_MS = 10 * MINUTE_MS;
 const HELD_TITLES_TIMEOUT_MS = 30_000;
+const PENDING_MATCH_BACKOFF: Backoff = {
+  firstDelayMs: 2_000,
+  maxDelayMs: HELD_TITLES_STALE_TIME_MS,
+};
 
 async function fetchLinks(api: ApiClient): Promise<ServerLink[]> {
   return (await api.callRoute(listServerLinksRoute, {})).links;
@@ -55,18 +59,22 @@ function useItemsVersion(): string | undefined {
     .join();
 }
 
-export function useHeldTitlesQuery(): UseQueryResult<TitleKey[]> {
+export function useHeldTitlesQuery(): UseQueryResult<RouteReply<typeof listHeldTitlesRoute>> {
   const api = useApi();
   const itemsVersion = useItemsVersion();
   return useQuery({
     queryKey: [...HELD_TITLES_KEY, itemsVersion],
     async queryFn({ signal }) {
-      if (itemsVersion === '') return [];
+      if (itemsVersion === '') return { title_keys: [], has_pending_matches: false };
       const options = { signal, timeoutMs: HELD_TITLES_TIMEOUT_MS };
-      return (await api.callRoute(listHeldTitlesRoute, {}, options)).title_keys;
+      return api.callRoute(listHeldTitlesRoute, {}, options);
     },
     enabled: itemsVersion !== undefined,
     staleTime: HELD_TITLES_STALE_TIME_MS,
+    refetchInterval: ({ state }) =>
+      state.data?.has_pending_matches
+        ? getBackoffDelayMs(PENDING_MATCH_BACKOFF, state.dataUpdateCount + state.errorUpdateCount)
+        : false,
     gcTime: 0,
   });
 }

@@ -11,16 +11,17 @@ import {
   uploadServerItemsRoute,
 } from '@tracker/core/media-servers';
 import type { Router } from '../../platform/http/router.ts';
-import { createJobHandler, enqueueJob } from '../../platform/jobs.ts';
+import { createJobHandler } from '../../platform/jobs.ts';
 import type { Feature, Platform } from '../../platform/platform.ts';
 import { consumeRateLimit, type RateLimit } from '../../platform/rate-limit.ts';
 import type { Catalogue } from '../catalogue/index.ts';
-import { listTitleHoldings, readHeldTitleKeys } from './held-titles.ts';
+import { listTitleHoldings, readHeldTitles } from './held-titles.ts';
 import { deleteServerLink, listServerLinks, saveServerLink } from './links.ts';
 import {
   deleteExpiredNameSearches,
-  searchLibraryNames,
-  searchLibraryNamesJob,
+  enqueueNameSearches,
+  searchItemNames,
+  searchItemNamesJob,
 } from './name-searches.ts';
 import { abortAbandonedSyncs, abortSync, completeSync, stageItems, startSync } from './syncs.ts';
 
@@ -57,12 +58,9 @@ function registerSyncRoutes(router: Router, platform: Platform): void {
     return {};
   });
 
-  router.addRoute(completeServerSyncRoute, async ({ member, params, body }) => {
-    const link = await completeSync(platform, member.id, params, body.item_count);
-    const options = { jobKey: `${searchLibraryNamesJob.name}:${member.id}`, maxAttempts: 5 };
-    await enqueueJob(platform.db, searchLibraryNamesJob, { user_id: member.id }, options);
-    return link;
-  });
+  router.addRoute(completeServerSyncRoute, ({ member, params, body }) =>
+    completeSync(platform, member.id, params, body.item_count),
+  );
 
   router.addRoute(abortServerSyncRoute, async ({ member, params }) => {
     await abortSync(platform.db, member.id, params);
@@ -71,9 +69,12 @@ function registerSyncRoutes(router: Router, platform: Platform): void {
 }
 
 function registerTitleRoutes(router: Router, platform: Platform, catalogue: Catalogue): void {
-  router.addRoute(listHeldTitlesRoute, async ({ member }) => ({
-    title_keys: [...(await readHeldTitleKeys(platform.db, member.id))],
-  }));
+  router.addRoute(listHeldTitlesRoute, async ({ member }) => {
+    const { titleKeys, hasPendingMatches } = await readHeldTitles(platform.db, member.id);
+    // Here and not in the sync, since a title can be cached, and a search can expire, long after it.
+    if (hasPendingMatches) await enqueueNameSearches(platform.db, member.id);
+    return { title_keys: [...titleKeys], has_pending_matches: hasPendingMatches };
+  });
 
   router.addRoute(listTitleHoldingsRoute, async ({ member, params }) => ({
     holdings: await listTitleHoldings(platform, catalogue, member.id, params.title_key),
@@ -89,8 +90,8 @@ export function createMediaServersFeature(platform: Platform, catalogue: Catalog
       registerTitleRoutes(router, platform, catalogue);
     },
     jobHandlers: [
-      createJobHandler(searchLibraryNamesJob, ({ user_id }) =>
-        searchLibraryNames(platform, catalogue, user_id),
+      createJobHandler(searchItemNamesJob, ({ user_id }) =>
+        searchItemNames(platform, catalogue, user_id),
       ),
       {
         name: 'clean_up_media_servers',

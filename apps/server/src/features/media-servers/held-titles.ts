@@ -1,6 +1,6 @@
 import { getSourceId, getTitleType, type TitleKey } from '@tracker/core/catalogue';
 import { ApiError } from '@tracker/core/common';
-import { buildItemUrl, type TitleHolding } from '@tracker/core/media-servers';
+import { buildItemUrl, isMatchConfirmed, type TitleHolding } from '@tracker/core/media-servers';
 import { sql } from 'kysely';
 import type { Database } from '../../platform/database/connection.ts';
 import type { Platform } from '../../platform/platform.ts';
@@ -21,20 +21,25 @@ const MAX_SEARCHES_PER_REQUEST = 3;
 
 type ItemLocation = Pick<LinkedItemMatch, 'linkId' | 'serverItemId'>;
 
+interface HeldTitles {
+  titleKeys: Set<TitleKey>;
+  /** Whether a match is left out until a catalogue search confirms it. */
+  hasPendingMatches: boolean;
+}
+
 /**
- * The keys of all titles on a member's servers. Makes no catalogue call.
+ * All titles on a member's servers. Makes no catalogue call.
  * `db` must not be a transaction, since the matching opens its own.
  */
-export async function readHeldTitleKeys(db: Database, userId: string): Promise<Set<TitleKey>> {
+export async function readHeldTitles(db: Database, userId: string): Promise<HeldTitles> {
   const { rows } = await sql<{ title_keys: TitleKey[] | null }>`
     select json_agg(type || ':' || tmdb_id) as title_keys
     from (${selectMemberItems(userId, sql`tmdb_id is not null`)}) as items
   `.execute(db);
   const titleKeys = new Set(rows[0]?.title_keys);
   const matches = await matchUnidentifiedItems(db, userId);
-  for (const { titleKey } of matches.filter(({ isAccepted }) => isAccepted))
-    titleKeys.add(titleKey);
-  return titleKeys;
+  for (const { titleKey } of matches.filter(isMatchConfirmed)) titleKeys.add(titleKey);
+  return { titleKeys, hasPendingMatches: !matches.every(isMatchConfirmed) };
 }
 
 async function findItemsByTmdbId(
@@ -62,11 +67,11 @@ async function findItemsByMatching(
   try {
     for (const name of names) await searchName(platform, catalogue, name, 'live');
   } catch (error) {
-    // During an outage the unaccepted matches stay hidden, and the others still show.
+    // During an outage the unconfirmed matches stay hidden, and the others still show.
     if (!(error instanceof ApiError && error.code === 'catalogue_unavailable')) throw error;
   }
   const revisedMatches = await matchUnidentifiedItemsToTitle(platform.db, userId, titleKey);
-  return revisedMatches.filter(({ isAccepted }) => isAccepted);
+  return revisedMatches.filter(isMatchConfirmed);
 }
 
 /** One holding per server, also when it has the title in several qualities or languages. */

@@ -1,3 +1,3 @@
 export { createMediaServersFeature } from './feature.ts';
-export { readHeldTitleKeys } from './held-titles.ts';
+export { readHeldTitles } from './held-titles.ts';
 export { listServerLinks, requireServerLink } from './links.ts';

@@ -1,10 +1,11 @@
 import type { TitleKey } from '@tracker/core/catalogue';
 import { DAY_MS, normalizeText } from '@tracker/core/common';
 import type { Namesake } from '@tracker/core/media-servers';
-import { uniqBy } from 'es-toolkit';
+import { partition, uniqBy } from 'es-toolkit';
 import { sql } from 'kysely';
 import { z } from 'zod';
-import type { JobDefinition } from '../../platform/jobs.ts';
+import type { Database } from '../../platform/database/connection.ts';
+import { enqueueJob, type JobDefinition } from '../../platform/jobs.ts';
 import type { Platform } from '../../platform/platform.ts';
 import type { Catalogue, RequestPriority } from '../catalogue/index.ts';
 import { matchUnidentifiedItems, type LinkedItemMatch } from './item-matches.ts';
@@ -13,10 +14,17 @@ import { matchUnidentifiedItems, type LinkedItemMatch } from './item-matches.ts'
 const NAME_SEARCH_LIFETIME_MS = 90 * DAY_MS;
 const MAX_SEARCHES_PER_JOB = 200;
 
-export const searchLibraryNamesJob: JobDefinition<{ user_id: string }> = {
+export const searchItemNamesJob: JobDefinition<{ user_id: string }> = {
   name: 'search_server_item_names',
   payloadSchema: z.object({ user_id: z.uuid() }),
 };
+
+/** The jobs run one at a time, so none repeats a search or takes more than one worker. */
+export function enqueueNameSearches(db: Database, userId: string): Promise<void> {
+  const { name } = searchItemNamesJob;
+  const options = { jobKey: `${name}:${userId}`, queueName: name, maxAttempts: 5 };
+  return enqueueJob(db, searchItemNamesJob, { user_id: userId }, options);
+}
 
 export interface UnsearchedName {
   /** The cached title that the item matches so far. */
@@ -66,14 +74,13 @@ export async function searchName(
     .execute();
 }
 
-/** Decides the library's unaccepted matches, so that the Library filter needs no title opened. */
-export async function searchLibraryNames(
+/** Decides a member's unconfirmed matches, starting with the titles in their library. */
+export async function searchItemNames(
   platform: Platform,
   catalogue: Catalogue,
   userId: string,
 ): Promise<void> {
-  const matches = await matchUnidentifiedItems(platform.db, userId);
-  const names = listUnsearchedNames(matches.filter(({ isAccepted }) => !isAccepted));
+  const names = listUnsearchedNames(await matchUnidentifiedItems(platform.db, userId));
   const entries = await platform.db
     .selectFrom('entries')
     .select('title_key')
@@ -82,8 +89,8 @@ export async function searchLibraryNames(
     .where('added_at', 'is not', null)
     .execute();
   const libraryKeys = new Set(entries.map((entry) => entry.title_key));
-  const libraryNames = names.filter(({ titleKey }) => libraryKeys.has(titleKey));
-  for (const name of libraryNames.slice(0, MAX_SEARCHES_PER_JOB)) {
+  const orderedNames = partition(names, ({ titleKey }) => libraryKeys.has(titleKey)).flat();
+  for (const name of orderedNames.slice(0, MAX_SEARCHES_PER_JOB)) {
     await searchName(platform, catalogue, name, 'background');
   }
 }

@@ -12,7 +12,7 @@ import {
 } from '../../../platform/jobs.ts';
 import type { Platform } from '../../../platform/platform.ts';
 import type { Catalogue } from '../../catalogue/index.ts';
-import { readHeldTitleKeys } from '../../media-servers/index.ts';
+import { readHeldTitles } from '../../media-servers/index.ts';
 import { BACKGROUND_JOB_PRIORITY } from '../job-priority.ts';
 import { readPreferences } from '../member-queries.ts';
 
@@ -82,7 +82,7 @@ export async function readAvailableKeys(
   member: Member,
   titleKeys: TitleKey[],
 ): Promise<Set<TitleKey>> {
-  const heldKeys = await readHeldTitleKeys(db, member.id);
+  const { titleKeys: heldKeys } = await readHeldTitles(db, member.id);
   const otherKeys = titleKeys.filter((titleKey) => !heldKeys.has(titleKey));
   return new Set([...heldKeys, ...(await findStreamingKeys(db, catalogue, member, otherKeys))]);
 }
