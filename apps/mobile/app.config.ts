@@ -90,9 +90,21 @@ const config: ExpoConfig = {
         microphonePermission: false,
       },
     ],
-    ['expo-notifications', { icon: './assets/notification-icon.png', color: ACCENT_COLOR }],
-    // Android cannot allow http by address range, so parseServerAddress limits it to local hosts.
-    ['expo-build-properties', { android: { usesCleartextTraffic: true } }],
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: ACCENT_COLOR, defaultChannel: 'signed_out' },
+    ],
+    [
+      'expo-build-properties',
+      {
+        android: {
+          // Android 8 added notification channels, which hide pushes after an offline sign-out.
+          minSdkVersion: 26,
+          // Android cannot allow http by address range, so parseServerAddress limits it to local hosts.
+          usesCleartextTraffic: true,
+        },
+      },
+    ],
     [
       'expo-splash-screen',
       { image: './assets/icon-foreground.png', imageWidth: 240, backgroundColor: ICON_BACKGROUND },

@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, test } from '@jest/globals';
+import { beforeEach, describe, expect, jest, test } from '@jest/globals';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import {
   NOTIFICATION_KINDS,
@@ -7,13 +7,22 @@ import {
   type PushData,
 } from '@tracker/core/notifications';
 import { Linking, Platform } from 'react-native';
+import appConfig from '../../../apps/mobile/app.config.ts';
 import { createDevicePushProvider } from '../../../apps/mobile/src/platform/expo-push-provider.ts';
 import { advanceTime, launchAppAsMember, pressControl } from '../support/app.tsx';
 import { startBackend } from '../support/backend.ts';
-import { notifications, PERMISSIONS, PUSH_TOKEN, tapPush } from '../support/device.ts';
+import { channels, notifications, PERMISSIONS, PUSH_TOKEN, tapPush } from '../support/device.ts';
 import { createTestUuid, FRIEND, PROFILE, SERIES } from '../support/fixtures.ts';
-import { addHandlers, handleRoute } from '../support/network.ts';
+import { addHandlers, handleRoute, network } from '../support/network.ts';
 
+// These plugins only edit the native projects.
+jest.mock('expo/config-plugins', () => ({
+  withAppDelegate: (config: unknown) => config,
+  withGradleProperties: (config: unknown) => config,
+}));
+
+const DEFAULT_CHANNEL_ID = appConfig.plugins?.find(([name]) => name === 'expo-notifications')?.[1]
+  .defaultChannel;
 const SETTINGS_URL = '/settings/notifications';
 const EPISODE_PUSH: PushData = {
   notification_id: createTestUuid(30),
@@ -51,7 +60,7 @@ describe('push', () => {
   test('only Android gets a channel per kind, before the prompt', async () => {
     let channelIds: string[] | undefined;
     notifications.requestPermissionsAsync.mockImplementation(async () => {
-      channelIds = notifications.setNotificationChannelAsync.mock.calls.map(([id]) => id);
+      channelIds = [...channels.keys()].filter((id) => id !== DEFAULT_CHANNEL_ID);
       return PERMISSIONS.granted;
     });
     launchAppAsMember(SETTINGS_URL);
@@ -118,6 +127,30 @@ describe('push', () => {
     await waitFor(() => expect(notifications.getLastNotificationResponse()).toBeNull());
     await advanceTime(100);
     expect(app.getPathname()).toBe('/');
+  });
+
+  describe('after a sign-out without a connection', () => {
+    beforeEach(async () => {
+      notifications.getPermissionsAsync.mockResolvedValue(PERMISSIONS.granted);
+      launchAppAsMember('/settings');
+      await waitFor(() => expect(registeredTokens).toHaveLength(1));
+      network.isConnected = false;
+      notifications.unregisterForNotificationsAsync.mockRejectedValueOnce(
+        new Error('SERVICE_NOT_AVAILABLE'),
+      );
+      await pressControl('button', 'Sign out');
+      await screen.findByText('Sign in with e-mail');
+      await advanceTime(100);
+    });
+
+    test("Android has only the manifest's default channel, which is blocked", () => {
+      const androidChannels = [[DEFAULT_CHANNEL_ID, notifications.AndroidImportance.NONE]];
+      expect([...channels]).toEqual(Platform.OS === 'android' ? androidChannels : []);
+    });
+
+    test('the open app has no handler that shows a push', () => {
+      expect(notifications.setNotificationHandler).toHaveBeenLastCalledWith(null);
+    });
   });
 
   test('a build without an EAS project reports push as unsupported', async () => {

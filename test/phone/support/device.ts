@@ -48,12 +48,20 @@ type PushResponse = { notification: { request: { content: { data: unknown } } } 
 const responseListeners = new Set<(response: PushResponse) => void>();
 let lastResponse: PushResponse | null = null;
 
+/** The importance of each Android notification channel, by id. */
+export const channels = new Map<string, number>();
+
 export const notifications = {
-  AndroidImportance: { DEFAULT: 5 },
+  AndroidImportance: { NONE: 2, DEFAULT: 5 },
   getPermissionsAsync: jest.fn<GetPermission>(),
   requestPermissionsAsync: jest.fn<GetPermission>(),
   getExpoPushTokenAsync: jest.fn<typeof Notifications.getExpoPushTokenAsync>(),
-  setNotificationChannelAsync: jest.fn(async (_channelId: string) => null),
+  async setNotificationChannelAsync(channelId: string, { importance }: { importance: number }) {
+    channels.set(channelId, importance);
+  },
+  async deleteNotificationChannelAsync(channelId: string) {
+    channels.delete(channelId);
+  },
   dismissAllNotificationsAsync: jest.fn(async () => undefined),
   unregisterForNotificationsAsync: jest.fn(async () => undefined),
   setNotificationHandler: jest.fn(),
@@ -83,6 +91,7 @@ function validateKey(key: string) {
 /** A new installation: empty keychain, no permission asked yet, and every prompt accepted. */
 export function resetDevice() {
   secrets.clear();
+  channels.clear();
   responseListeners.clear();
   lastResponse = null;
   secureStore.getItemAsync.mockImplementation(async (key) => secrets.get(validateKey(key)) ?? null);

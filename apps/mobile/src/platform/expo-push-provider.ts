@@ -14,6 +14,9 @@ import {
   type PushProvider,
 } from './push-provider.ts';
 
+/** Firebase posts a push here when its own channel is missing. `app.config.ts` names it too. */
+const DEFAULT_CHANNEL_ID = 'signed_out';
+
 const FOREGROUND_BEHAVIOUR: Notifications.NotificationBehavior = {
   shouldShowBanner: true,
   shouldShowList: true,
@@ -34,12 +37,25 @@ function convertPermission({
 /** Android shows neither the prompt nor a push until the channels exist. */
 async function createChannels(): Promise<void> {
   if (Platform.OS !== 'android') return;
+  await Notifications.setNotificationChannelAsync(DEFAULT_CHANNEL_ID, {
+    name: 'After signing out',
+    importance: Notifications.AndroidImportance.NONE,
+  });
   for (const kind of NOTIFICATION_KINDS) {
     await Notifications.setNotificationChannelAsync(kind, {
       name: NOTIFICATION_KIND_LABELS[kind],
       importance: Notifications.AndroidImportance.DEFAULT,
     });
   }
+}
+
+/**
+ * Android needs a connection to unregister, and none to hide pushes in the blocked default channel.
+ * A channel that is created again keeps the member's system settings.
+ */
+async function deleteKindChannels(): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  for (const kind of NOTIFICATION_KINDS) await Notifications.deleteNotificationChannelAsync(kind);
 }
 
 function addListener({ onReceive, onOpen }: PushListener): () => void {
@@ -50,17 +66,21 @@ function addListener({ onReceive, onOpen }: PushListener): () => void {
     if (data) onOpen(data);
   }
 
+  // Without a handler, the open app shows no push.
+  Notifications.setNotificationHandler({ handleNotification: async () => FOREGROUND_BEHAVIOUR });
   const subscriptions = [
     Notifications.addNotificationReceivedListener(() => onReceive()),
     Notifications.addNotificationResponseReceivedListener(handleResponse),
   ];
   const launchResponse = Notifications.getLastNotificationResponse();
   if (launchResponse) handleResponse(launchResponse);
-  return () => subscriptions.forEach((subscription) => subscription.remove());
+  return () => {
+    Notifications.setNotificationHandler(null);
+    subscriptions.forEach((subscription) => subscription.remove());
+  };
 }
 
 export function createExpoPushProvider(projectId: string): PushProvider {
-  Notifications.setNotificationHandler({ handleNotification: async () => FOREGROUND_BEHAVIOUR });
   return {
     getPermission: async () => convertPermission(await Notifications.getPermissionsAsync()),
     async requestPermission() {
@@ -74,6 +94,7 @@ export function createExpoPushProvider(projectId: string): PushProvider {
     },
     addListener,
     async stopPushes() {
+      await deleteKindChannels();
       await Notifications.dismissAllNotificationsAsync();
       await Notifications.unregisterForNotificationsAsync();
     },
