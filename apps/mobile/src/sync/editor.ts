@@ -18,6 +18,8 @@ export type UndoEdit = () => void;
 export interface LibraryEditor {
   editTitle: (title: TitleSummary | TrackedTitle, action: TitleAction) => UndoEdit;
   editMember: (action: MemberAction) => UndoEdit;
+  /** The edit takes effect only if the app is killed before the returned function cancels it. */
+  deferTitleEdit: (title: TrackedTitle, action: TitleAction) => () => void;
 }
 
 interface EditorOptions {
@@ -83,5 +85,10 @@ export function createEditor(library: LocalLibrary, options: EditorOptions): Lib
     };
   }
 
-  return { editTitle, editMember };
+  function deferTitleEdit(title: TrackedTitle, action: TitleAction): () => void {
+    const context = createTitleActionContext(store.getState(), title, getActionTime());
+    return library.deferPatch(action(context), context.stamp);
+  }
+
+  return { editTitle, editMember, deferTitleEdit };
 }

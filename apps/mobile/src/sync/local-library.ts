@@ -10,7 +10,7 @@ import {
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { takeBatch } from './batch.ts';
 import { Clock } from './clock.ts';
-import { createEditKey, Outbox, type QueuedEdit } from './outbox.ts';
+import { createEditKey, Outbox, type EditKind, type QueuedEdit } from './outbox.ts';
 import { Replica } from './replica.ts';
 import { addPatchToView, createInitialState, rebuildView, type SyncState } from './state.ts';
 import type { MemberStorage } from './storage.ts';
@@ -39,12 +39,12 @@ export class LocalLibrary {
   async load(): Promise<void> {
     await Promise.all([this.clock.load(), this.replica.load()]);
     this.publishTitles(this.replica.listRecords().map((record) => record.title_key));
-    await this.loadStoredEdits();
+    await Promise.all([this.loadStoredEdits('outbox'), this.loadStoredEdits('deferred')]);
   }
 
-  loadStoredEdits(): Promise<void> {
+  loadStoredEdits(kind: EditKind): Promise<void> {
     return this.runStorageOperation('readEdits', async () => {
-      const edits = await this.outbox.loadEdits();
+      const edits = await this.outbox.loadEdits(kind);
       for (const { title } of edits) if (title) this.replica.offerTitle(title);
       if (edits.length > 0) this.publishTitles(listTitleKeys(edits));
     });
@@ -53,7 +53,7 @@ export class LocalLibrary {
   /** Shows the patch at once, and starts saving it. Returns the key of its edit. */
   queuePatch(patch: Patch, stamp: number, title?: TrackedTitle): string {
     const { store, replica, outbox } = this;
-    const edit: QueuedEdit = { key: createEditKey(), stamp, patch };
+    const edit: QueuedEdit = { key: createEditKey('outbox'), stamp, patch };
     if (title) {
       const isTitleNew = replica.offerTitle(title);
       const wasTracked = isTitleTracked(store.getState().records.get(title.id));
@@ -66,6 +66,16 @@ export class LocalLibrary {
       unsentEditCount: outbox.size,
     }));
     return edit.key;
+  }
+
+  /** Saves `patch` for the next start, without showing it. Returns a function that cancels it. */
+  deferPatch(patch: Patch, stamp: number): () => void {
+    const { outbox } = this;
+    const key = createEditKey('deferred');
+    void this.runStorageOperation('saveEdits', () =>
+      outbox.saveDeferredEdit({ key, stamp, patch }),
+    );
+    return () => void this.runStorageOperation('saveEdits', () => outbox.deleteEdit(key));
   }
 
   /** Deletes an edit that has never been sent, and returns whether it could. */

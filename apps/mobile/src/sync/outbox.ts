@@ -4,7 +4,9 @@ import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
 import type { MemberStorage } from './storage.ts';
 
-const KEY_PREFIX = 'outbox.';
+/** A `deferred` edit is only in storage, until the next start loads it. */
+const EDIT_KINDS = ['outbox', 'deferred'] as const;
+export type EditKind = (typeof EDIT_KINDS)[number];
 
 const queuedEditSchema = z.object({
   key: z.string(),
@@ -18,8 +20,12 @@ const queuedEditSchema = z.object({
 });
 export type QueuedEdit = z.infer<typeof queuedEditSchema>;
 
-export function createEditKey(): string {
-  return KEY_PREFIX + createUuid();
+export function createEditKey(kind: EditKind): string {
+  return `${kind}.${createUuid()}`;
+}
+
+export function isEditKey(key: string): boolean {
+  return EDIT_KINDS.some((kind) => key.startsWith(`${kind}.`));
 }
 
 /**
@@ -70,9 +76,9 @@ export class Outbox {
   }
 
   /** Adds and returns the stored edits that are not in memory: a past run's, or another tab's. */
-  async loadEdits(): Promise<QueuedEdit[]> {
+  async loadEdits(kind: EditKind): Promise<QueuedEdit[]> {
     const keys = (await this.storage.listKeys()).filter(
-      (key) => key.startsWith(KEY_PREFIX) && !this.edits.has(key) && !this.settledKeys.has(key),
+      (key) => key.startsWith(`${kind}.`) && !this.edits.has(key) && !this.settledKeys.has(key),
     );
     // An unreadable edit stays in storage and blocks no other.
     const results = await Promise.all(keys.map((key) => this.readEdit(key).catch(() => undefined)));
@@ -85,6 +91,10 @@ export class Outbox {
     const edits = [...this.unsavedEdits];
     await this.storage.writeValues(edits.map((edit) => [edit.key, edit]));
     for (const edit of edits) this.unsavedEdits.delete(edit);
+  }
+
+  saveDeferredEdit(edit: QueuedEdit): Promise<void> {
+    return this.storage.writeValues([[edit.key, edit]]);
   }
 
   async deleteSettledEdits(): Promise<void> {

@@ -49,7 +49,7 @@ export class Synchronizer {
     const { library } = this;
     this.isRunQueued = false;
     try {
-      await library.loadStoredEdits();
+      await library.loadStoredEdits('outbox');
       // A request that will probably fail carries no edit, so that Undo can still withdraw them.
       if (!this.hasNetwork) await this.exchangeEdits([]);
       let reply: UnpackedSyncReply;

@@ -6,7 +6,7 @@ import {
   getViewingDateError,
   saveViewingDraft,
 } from '@tracker/core/diary';
-import type { Viewing } from '@tracker/core/library';
+import type { TitleAction, Viewing } from '@tracker/core/library';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useAutosave } from '../../platform/autosave.ts';
 import { useUndoableEdit } from '../library/index.ts';
@@ -24,11 +24,12 @@ interface ViewingDraft {
 
 /**
  * Every change is saved after a pause, or at once when the sheet or the app closes. The title's
- * status and rating follow on unmount, when the date is final.
+ * status and rating follow on unmount, when the date is final, or at the next start if the app is
+ * killed first.
  */
 export function useViewingDraft(title: TrackedTitle, viewingId: string): ViewingDraft {
   const today = useToday();
-  const { editTitle } = useLibraryEditor();
+  const { editTitle, deferTitleEdit } = useLibraryEditor();
   const editWithUndo = useUndoableEdit();
   const cells = useTitleRecord(title.id, (record) => record.viewings);
   const storedViewing = cells?.[viewingId]?.value;
@@ -37,20 +38,26 @@ export function useViewingDraft(title: TrackedTitle, viewingId: string): Viewing
   const [changes, setChanges] = useState<Partial<Viewing>>({});
   const viewing = { ...baseViewing, ...changes };
   const [initialViewing] = useState(storedViewing ?? null);
-  const hasSavedDraft = useRef(false);
+  const commitAction: TitleAction = (context) =>
+    commitViewingDraft(context, viewingId, initialViewing);
+  /** Null until the first save. */
+  const cancelDeferredCommit = useRef<(() => void) | null>(null);
 
   const scheduleSave = useAutosave((latestChanges: Partial<Viewing>) => {
     const draft = { ...baseViewing, ...latestChanges };
     // An invalid date must not prevent the note from being saved.
     if (getViewingDateError(draft.viewed_on, today)) draft.viewed_on = baseViewing.viewed_on;
     editTitle(title, (context) => saveViewingDraft(context, viewingId, draft));
-    hasSavedDraft.current = true;
+    const cancelPreviousCommit = cancelDeferredCommit.current;
+    cancelDeferredCommit.current = deferTitleEdit(title, commitAction);
+    cancelPreviousCommit?.();
   });
 
   const commitDraft = useEffectEvent(() => {
     scheduleSave.flush();
-    if (!hasSavedDraft.current) return;
-    editTitle(title, (context) => commitViewingDraft(context, viewingId, initialViewing));
+    if (!cancelDeferredCommit.current) return;
+    editTitle(title, commitAction);
+    cancelDeferredCommit.current();
   });
   useEffect(() => () => commitDraft(), []);
 
