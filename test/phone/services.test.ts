@@ -5,3 +5,4 @@ import './services/keychain.ts';
 import './services/photo.ts';
 import './services/push.ts';
 import './services/sharing.ts';
+import './services/storage.ts';

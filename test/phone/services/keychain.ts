@@ -11,7 +11,7 @@ import {
 } from '../support/app.tsx';
 import { startBackend } from '../support/backend.ts';
 import { secrets, secureStore } from '../support/device.ts';
-import { SESSION_TOKEN } from '../support/fixtures.ts';
+import { PROFILE, SERVER_LINK, SESSION_TOKEN } from '../support/fixtures.ts';
 
 describe('keychain', () => {
   beforeEach(() => void startBackend());
@@ -32,6 +32,8 @@ describe('keychain', () => {
   });
 
   test('signing out empties it', async () => {
+    secrets.set(`servers.${PROFILE.id}.index`, SERVER_LINK.id);
+    secrets.set(`servers.${PROFILE.id}.link.${SERVER_LINK.id}`, 'a media-server credential');
     launchAppAsMember('/settings');
 
     await pressControl('button', 'Sign out');

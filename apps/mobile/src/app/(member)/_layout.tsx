@@ -10,6 +10,7 @@ import {
 import { FriendDataRefresher } from '../../features/friends/index.ts';
 import { PushConnector } from '../../features/notifications/index.ts';
 import {
+  deleteLibraryCache,
   deleteLibraryStorage,
   renderSyncedScreen,
   SyncProvider,
@@ -40,14 +41,14 @@ function MemberStack(): ReactElement {
 export default function MemberLayout(): ReactElement {
   const { fileSharer, credentialKeychain } = useServices();
   const localDataDeleters = [
-    deleteLibraryStorage,
+    deleteLibraryCache,
     deleteCatalogueCache,
     fileSharer.deleteSharedFiles,
     deleteSavedHeldTitles,
     (userId: string) => deleteServerCredentials(credentialKeychain, userId),
   ];
   return (
-    <MemberGuard localDataDeleters={localDataDeleters}>
+    <MemberGuard localDataDeleters={localDataDeleters} deleteUnsentEdits={deleteLibraryStorage}>
       <MemberStack />
     </MemberGuard>
   );

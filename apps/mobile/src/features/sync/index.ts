@@ -1,4 +1,4 @@
 export * from './hooks.ts';
-export { deleteLibraryStorage } from './library-storage.ts';
+export { deleteLibraryCache, deleteLibraryStorage } from './library-storage.ts';
 export { renderSyncedScreen } from './ScreenSyncProvider.tsx';
 export { SyncProvider } from './SyncProvider.tsx';

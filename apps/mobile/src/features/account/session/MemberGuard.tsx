@@ -4,30 +4,42 @@ import { PhaseRedirect } from './PhaseRedirect.tsx';
 import { ProfileContext } from './session-context.ts';
 import { useSessionPhase } from './session-phase.ts';
 import {
-  deleteLocalDataOfDeletedAccounts,
+  deleteQueuedLocalData,
   useSessionStore,
+  type DeletionQueue,
   type LocalDataDeleter,
 } from './session-store.ts';
 import { SessionProvider } from './SessionProvider.tsx';
 
 interface MemberGuardProps {
-  /** Run after `children` have unmounted, when the account was deleted on any device. */
+  /** Run after `children` have unmounted, when the member has signed out or the account is deleted. */
   localDataDeleters: LocalDataDeleter[];
+  /** Runs only when the account is deleted. */
+  deleteUnsentEdits: LocalDataDeleter;
   children: ReactNode;
 }
 
+function useLocalDataDeletion(queue: DeletionQueue, deleters: LocalDataDeleter[]): void {
+  const queueLength = useSessionStore((state) => state.saved[queue].length);
+  const deleteLocalData = useEffectEvent(() => deleteQueuedLocalData(queue, deleters));
+  useEffect(() => {
+    if (queueLength > 0) void deleteLocalData();
+  }, [queueLength]);
+}
+
 /** Renders `children` for a member. Anyone else returns to the opened link once they are one. */
-export function MemberGuard({ localDataDeleters, children }: MemberGuardProps): ReactElement {
+export function MemberGuard({
+  localDataDeleters,
+  deleteUnsentEdits,
+  children,
+}: MemberGuardProps): ReactElement {
   const phase = useSessionPhase();
   // The screen where a session ended is not a link for the next account to follow.
   const [hasShownMember, setHasShownMember] = useState(false);
   if (phase.name === 'member' && !hasShownMember) setHasShownMember(true);
 
-  const deletedAccountCount = useSessionStore((state) => state.saved.deleted_user_ids.length);
-  const deleteLocalData = useEffectEvent(() => deleteLocalDataOfDeletedAccounts(localDataDeleters));
-  useEffect(() => {
-    if (deletedAccountCount > 0) void deleteLocalData();
-  }, [deletedAccountCount]);
+  useLocalDataDeletion('signed_out_user_ids', localDataDeleters);
+  useLocalDataDeletion('deleted_user_ids', [...localDataDeleters, deleteUnsentEdits]);
 
   if (phase.name !== 'member') {
     return (

@@ -10,6 +10,8 @@ export const savedSessionSchema = z.object({
   profile: profileSchema.nullable().catch(null),
   /** A path that was opened before sign-in and Profile Setup were complete. */
   pending_link: z.string().nullable(),
+  /** Signed-out members whose cached data may still be on this device. */
+  signed_out_user_ids: z.array(z.string()).default([]),
   /** Deleted accounts whose data may still be on this device. */
   deleted_user_ids: z.array(z.string()),
 });
@@ -20,5 +22,6 @@ export const EMPTY_SAVED_SESSION: SavedSession = {
   user_id: null,
   profile: null,
   pending_link: null,
+  signed_out_user_ids: [],
   deleted_user_ids: [],
 };

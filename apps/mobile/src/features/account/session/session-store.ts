@@ -17,6 +17,8 @@ export type SessionEndReason =
 /** Deletes what one feature stores on this device for `userId`. Must be safe to repeat. */
 export type LocalDataDeleter = (userId: string) => Promise<void>;
 
+export type DeletionQueue = 'signed_out_user_ids' | 'deleted_user_ids';
+
 interface SessionState {
   /** False until restoreSession has read the device's storage. */
   isRestored: boolean;
@@ -73,11 +75,16 @@ export function startSession({ user, profile }: SignInResult): void {
   useSessionStore.setState(({ saved }) => ({
     user,
     endReason: null,
-    saved: { ...saved, user_id: user.id, profile },
+    saved: {
+      ...saved,
+      user_id: user.id,
+      profile,
+      signed_out_user_ids: without(saved.signed_out_user_ids, user.id),
+    },
   }));
 }
 
-/** Keeps the member's cache and unsent edits for the next sign-in, unless `reason` is `deleted`. */
+/** Keeps the member's unsent edits for the next sign-in, unless `reason` is `deleted`. */
 export async function endSession(
   authProvider: AuthProvider,
   user: AuthUser,
@@ -96,10 +103,17 @@ export async function endSession(
   }
   if (isReplaced) return;
 
+  // A backend that has lost the session in a restore needs the cached library to recover writes.
+  const signedOutIds = reason === 'expired' ? [] : [user.id];
   useSessionStore.setState(({ saved }) => ({
     user: null,
     endReason: reason,
-    saved: { ...saved, user_id: null, profile: null },
+    saved: {
+      ...saved,
+      user_id: null,
+      profile: null,
+      signed_out_user_ids: union(saved.signed_out_user_ids, signedOutIds),
+    },
   }));
   await authProvider.signOut();
 }
@@ -115,13 +129,14 @@ export function setPendingLink(path: string | null): void {
 }
 
 /** An id stays listed until every deleter has succeeded, so the next start resumes after a failure. */
-export async function deleteLocalDataOfDeletedAccounts(
+export async function deleteQueuedLocalData(
+  queue: DeletionQueue,
   deleters: LocalDataDeleter[],
 ): Promise<void> {
-  for (const userId of useSessionStore.getState().saved.deleted_user_ids) {
+  for (const userId of useSessionStore.getState().saved[queue]) {
     const results = await Promise.allSettled(deleters.map((deleteData) => deleteData(userId)));
     if (results.some(({ status }) => status === 'rejected')) continue;
     const { saved } = useSessionStore.getState();
-    updateSavedSession({ deleted_user_ids: without(saved.deleted_user_ids, userId) });
+    updateSavedSession({ [queue]: without(saved[queue], userId) });
   }
 }
