@@ -51,7 +51,8 @@ const PACKED_CELL_MAPS = Object.entries(CELL_MAPS).map(
 
 /** An expression for the packed TitleRecord of the enclosing query's `entries` row. */
 export const TITLE_RECORD_SQL = `(select row_to_json(record) from (
-  select title_key, removed_stamp as removed_at, ${PACKED_CELLS.join()}, ${PACKED_CELL_MAPS.join()}
+  select title_key, removed_stamp as removed_at, add_undone_stamp as add_undone_at,
+    ${PACKED_CELLS.join()}, ${PACKED_CELL_MAPS.join()}
 ) as record)`;
 
 /** The aggregates of one SELECT see rows in the same order, so their arrays line up. */
@@ -84,6 +85,7 @@ function selectCellMapColumns(field: CellMapField): string {
  */
 export const RECORD_COLUMNS_SQL = `(select row_to_json(records) from (
   select array_agg(title_key) as title_key, array_agg(removed_stamp) as removed_at,
+    array_agg(add_undone_stamp) as add_undone_at,
     ${CELL_COLUMNS.join()},
     ${selectCellMapColumns('viewings')}, ${selectCellMapColumns('list_positions')}
   from page having count(*) > 0

@@ -11,6 +11,7 @@ import * as discover from './009-discover.ts';
 import * as transfer from './010-transfer.ts';
 import * as calendar from './011-calendar.ts';
 import * as undoneImports from './012-undone-imports.ts';
+import * as undoneAdds from './013-undone-adds.ts';
 
 /** Applied in name order. A released migration never changes: add a new one. */
 export const migrations: Record<string, Migration> = {
@@ -26,4 +27,5 @@ export const migrations: Record<string, Migration> = {
   '010-transfer': transfer,
   '011-calendar': calendar,
   '012-undone-imports': undoneImports,
+  '013-undone-adds': undoneAdds,
 };
