@@ -1,5 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { deleteAccountRoute, requestSignInCodeRoute } from '@tracker/core/account';
+import {
+  deleteAccountRoute,
+  deleteAllSessionsRoute,
+  requestSignInCodeRoute,
+} from '@tracker/core/account';
 import { saveViewing, setEpisodeDates } from '@tracker/core/diary';
 import {
   listSuggestionsRoute,
@@ -131,6 +135,8 @@ export async function seedDatabase(server: TestServer, member: TestMember) {
   const stranger = await server.createMember({ handle: 'stranger' });
   const deletedMember = await server.createMember({ handle: 'deleted' });
   await deletedMember.api.callRoute(deleteAccountRoute, {});
+  const signedOutMember = await server.createMember({ handle: 'signed_out' });
+  await signedOutMember.api.callRoute(deleteAllSessionsRoute, {});
   await member.api.callRoute(requestSignInCodeRoute, { body: { email: member.email } });
   await seedLibrary(server, member);
   await syncItems(member, (await saveLink(member)).id, [createItem('Dune', { tmdb_id: 438631 })]);

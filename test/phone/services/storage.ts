@@ -54,7 +54,7 @@ describe("a member's cached data", () => {
     expect(await listMemberKeys()).toEqual([]);
   });
 
-  test.each<ErrorCode>(['account_suspended', 'account_deleted'])(
+  test.each<ErrorCode>(['session_revoked', 'account_suspended', 'account_deleted'])(
     'is deleted after %s',
     async (code) => {
       await refuseNextSync(code);

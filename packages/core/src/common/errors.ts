@@ -3,6 +3,7 @@ import { z } from 'zod';
 export const HTTP_STATUS_BY_ERROR_CODE = {
   invalid_input: 400,
   unauthenticated: 401,
+  session_revoked: 401,
   account_deleted: 401,
   account_suspended: 403,
   profile_required: 403,

@@ -196,7 +196,7 @@ test('an expired sign-in keeps the queue, and the next sign-in sends it', async 
     .set({ expires_at: new Date(0) })
     .where('user_id', '=', member.id)
     .execute();
-  await expect(phone.reconnect()).rejects.toMatchObject({ code: 'unauthenticated' });
+  await expect(phone.reconnect()).rejects.toMatchObject({ code: 'session_revoked' });
   phone.stop();
 
   const token = await createSession(server.platform, member.id);

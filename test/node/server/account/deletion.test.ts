@@ -27,6 +27,7 @@ const TABLES_WITHOUT_MEMBER_DATA = [
   'kysely_migration_lock',
   'rate_limits',
   'regional_release_dates',
+  'revoked_tokens',
   'searched_title_names',
   'sign_in_codes',
   'title_neighbours',

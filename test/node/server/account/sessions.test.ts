@@ -60,7 +60,14 @@ test('each of several simultaneous tokens opens only its own session', async () 
 test('a session expires after 180 days without use', async () => {
   const { token } = await server.createMember();
   server.advanceClock(180 * DAY_MS);
-  expect(await getTokenState(token)).toBe('unauthenticated');
+  expect(await getTokenState(token)).toBe('session_revoked');
+});
+
+test('an expired session is still reported as revoked after the clean-up job', async () => {
+  const { token } = await server.createMember();
+  server.advanceClock(180 * DAY_MS);
+  await server.runJob('delete_expired_sign_ins');
+  expect(await getTokenState(token)).toBe('session_revoked');
 });
 
 test('using a session renews it', async () => {
@@ -94,7 +101,7 @@ test("signing out everywhere ends only that member's sessions", async () => {
   const tabletToken = await createSession(server.platform, member.id);
   await member.api.callRoute(deleteAllSessionsRoute, {});
   const states = await Promise.all([member.token, tabletToken, stranger.token].map(getTokenState));
-  expect(states).toEqual(['unauthenticated', 'unauthenticated', 'valid']);
+  expect(states).toEqual(['session_revoked', 'session_revoked', 'valid']);
 });
 
 test('the clean-up job deletes only expired sessions and codes', async () => {

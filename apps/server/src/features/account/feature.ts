@@ -2,6 +2,7 @@ import type { JobHandler } from '../../platform/jobs.ts';
 import type { Feature, Platform } from '../../platform/platform.ts';
 import { registerAccountRoutes } from './account-routes.ts';
 import { registerAvatarRoutes } from './avatar-routes.ts';
+import { revokeExpiredSessions } from './ended-sessions.ts';
 import { registerSessionRoutes, type SignInParts } from './session-routes.ts';
 
 function createCleanupHandler({ db, getNow }: Platform): JobHandler {
@@ -11,7 +12,7 @@ function createCleanupHandler({ db, getNow }: Platform): JobHandler {
     async run() {
       const now = new Date(getNow());
       await db.deleteFrom('sign_in_codes').where('expires_at', '<=', now).execute();
-      await db.deleteFrom('sessions').where('expires_at', '<=', now).execute();
+      await revokeExpiredSessions(db, now);
     },
   };
 }

@@ -11,8 +11,9 @@ import type { Platform } from '../../platform/platform.ts';
 import { consumeRateLimit, type RateLimit } from '../../platform/rate-limit.ts';
 import { findOrCreateAccount } from './accounts.ts';
 import { getClientNetwork } from './client-network.ts';
+import { revokeAllSessions } from './ended-sessions.ts';
 import { findProfile } from './profiles.ts';
-import { createSession, deleteAllSessions, deleteSession } from './sessions.ts';
+import { createSession, deleteSession } from './sessions.ts';
 import { consumeSignInCode, sendSignInCode } from './sign-in-codes.ts';
 
 export interface SignInParts {
@@ -70,7 +71,7 @@ export function registerSessionRoutes(
   });
 
   router.addRoute(deleteAllSessionsRoute, async ({ session }) => {
-    await deleteAllSessions(db, session.userId);
+    await revokeAllSessions(db, session.userId);
     return {};
   });
 }

@@ -12,6 +12,7 @@ import type {
   TokenAuthenticator,
 } from '../../platform/http/router.ts';
 import type { Platform } from '../../platform/platform.ts';
+import { createInvalidTokenError, createRevokedSessionError } from './ended-sessions.ts';
 
 const SESSION_LIFETIME_MS = 180 * DAY_MS;
 const RENEWAL_INTERVAL_MS = DAY_MS;
@@ -56,18 +57,6 @@ export async function createSession({ db, getNow }: Platform, userId: string): P
   return token;
 }
 
-/** `account_deleted` makes a device wipe its data, so a token that is merely unknown never gets it. */
-async function createInvalidTokenError(db: Database, tokenHash: Buffer): Promise<ApiError> {
-  const deletedAccountToken = await db
-    .selectFrom('deleted_account_tokens')
-    .select('token_hash')
-    .where('token_hash', '=', tokenHash)
-    .executeTakeFirst();
-  return deletedAccountToken
-    ? new ApiError('account_deleted', 'This account was deleted')
-    : new ApiError('unauthenticated', 'Sign in again');
-}
-
 async function readSessionRows(
   db: Database,
   hexHashes: string[],
@@ -102,7 +91,8 @@ async function resumeSession(
   row: SessionRow | undefined,
 ): Promise<Session> {
   const now = getNow();
-  if (!row || row.expires_at.getTime() <= now) throw await createInvalidTokenError(db, tokenHash);
+  if (!row) throw await createInvalidTokenError(db, tokenHash);
+  if (row.expires_at.getTime() <= now) throw createRevokedSessionError();
   if (row.suspended_at) throw new ApiError('account_suspended', 'This account is suspended');
 
   const renewedAt = row.expires_at.getTime() - SESSION_LIFETIME_MS;
@@ -136,8 +126,4 @@ export function createTokenAuthenticator(platform: Platform): TokenAuthenticator
 
 export async function deleteSession(db: Database, tokenHash: Buffer): Promise<void> {
   await db.deleteFrom('sessions').where('token_hash', '=', tokenHash).execute();
-}
-
-export async function deleteAllSessions(db: Database, userId: string): Promise<void> {
-  await db.deleteFrom('sessions').where('user_id', '=', userId).execute();
 }

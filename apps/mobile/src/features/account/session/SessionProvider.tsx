@@ -12,7 +12,8 @@ import { SessionContext, type ActiveSession } from './session-context.ts';
 import { endSession, type SessionEndReason } from './session-store.ts';
 
 const END_REASONS_BY_ERROR_CODE: Partial<Record<ErrorCode, SessionEndReason>> = {
-  unauthenticated: 'expired',
+  unauthenticated: 'unknownToken',
+  session_revoked: 'revoked',
   account_suspended: 'suspended',
   account_deleted: 'deleted',
 };

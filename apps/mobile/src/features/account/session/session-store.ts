@@ -12,7 +12,7 @@ import {
 } from './saved-session.ts';
 
 export type SessionEndReason =
-  'signedOut' | 'signedOutEverywhere' | 'expired' | 'suspended' | 'deleted';
+  'signedOut' | 'signedOutEverywhere' | 'revoked' | 'unknownToken' | 'suspended' | 'deleted';
 
 /** Deletes what one feature stores on this device for `userId`. Must be safe to repeat. */
 export type LocalDataDeleter = (userId: string) => Promise<void>;
@@ -104,7 +104,7 @@ export async function endSession(
   if (isReplaced) return;
 
   // A backend that has lost the session in a restore needs the cached library to recover writes.
-  const signedOutIds = reason === 'expired' ? [] : [user.id];
+  const signedOutIds = reason === 'unknownToken' ? [] : [user.id];
   useSessionStore.setState(({ saved }) => ({
     user: null,
     endReason: reason,

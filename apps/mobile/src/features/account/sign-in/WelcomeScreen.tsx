@@ -23,8 +23,11 @@ const BENEFITS: { icon: IconName; text: string }[] = [
   { icon: 'dices', text: 'Let the roulette pick tonight' },
 ];
 
+const SIGNED_OUT_NOTICE = 'You were signed out. Your edits are safe: sign in again to continue.';
+
 const NOTICES_BY_END_REASON: Partial<Record<SessionEndReason, string>> = {
-  expired: 'You were signed out. Your edits are safe: sign in again to continue.',
+  revoked: SIGNED_OUT_NOTICE,
+  unknownToken: SIGNED_OUT_NOTICE,
   signedOutEverywhere: 'You are signed out on every device.',
   suspended: 'This account is suspended. Sign in to see whom to contact.',
   deleted: 'Your account and its data were deleted.',

@@ -12,6 +12,7 @@ import * as transfer from './010-transfer.ts';
 import * as calendar from './011-calendar.ts';
 import * as undoneImports from './012-undone-imports.ts';
 import * as undoneAdds from './013-undone-adds.ts';
+import * as revokedTokens from './014-revoked-tokens.ts';
 
 /** Applied in name order. A released migration never changes: add a new one. */
 export const migrations: Record<string, Migration> = {
@@ -28,4 +29,5 @@ export const migrations: Record<string, Migration> = {
   '011-calendar': calendar,
   '012-undone-imports': undoneImports,
   '013-undone-adds': undoneAdds,
+  '014-revoked-tokens': revokedTokens,
 };

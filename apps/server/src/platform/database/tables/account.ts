@@ -9,6 +9,7 @@ export interface AccountTables {
     created_at: Generated<Date>;
   };
   sessions: { token_hash: Buffer; user_id: string; expires_at: Date };
+  revoked_tokens: { token_hash: Buffer };
   deleted_account_tokens: { token_hash: Buffer };
   sign_in_codes: { email_hash: Buffer; code_hash: Buffer; attempt_count: number; expires_at: Date };
   avatars: { user_id: string; version: string; jpeg: Buffer };
