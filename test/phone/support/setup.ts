@@ -18,8 +18,8 @@ jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native
 jest.mock('react-native-gesture-handler', () =>
   jest.requireActual('react-native-gesture-handler/src'),
 );
-jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
-  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+jest.mock('react-native-gesture-handler/jest-utils', () =>
+  jest.requireActual('react-native-gesture-handler/src/jestUtils'),
 );
 jest.mock('expo/src/winter/fetch/ExpoFetchModule', () => jest.requireActual('./native-fetch.ts'));
 jest.mock('expo-secure-store', () => mockDeviceModule('secureStore'));

@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ICONS, type IconName } from './icon-set.ts';
+import type { IconName } from './icon-set.ts';
+import { Glyph } from './Icon.tsx';
 import { Text } from './Text.tsx';
 import { radii, spacing, stickerColors } from './tokens.ts';
 import { fonts } from './typography.ts';
@@ -25,7 +26,6 @@ export const Badge = memo(function Badge({
   isSticker,
 }: BadgeProps): ReactElement {
   const { fill, foreground } = stickerColors[tone];
-  const Glyph = icon && ICONS[icon];
   return (
     <View
       style={[
@@ -35,9 +35,9 @@ export const Badge = memo(function Badge({
         { backgroundColor: fill },
       ]}
     >
-      {Glyph && (
+      {icon && (
         <Glyph
-          aria-hidden
+          name={icon}
           size={12}
           color={foreground}
           strokeWidth={3}

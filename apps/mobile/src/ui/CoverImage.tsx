@@ -33,9 +33,9 @@ export const CoverImage = memo(function CoverImage({
 const styles = StyleSheet.create({
   image: {
     position: 'absolute',
-    width: '100%',
-    height: '100%',
     top: 0,
+    right: 0,
+    bottom: 0,
     left: 0,
     pointerEvents: 'none',
   },

@@ -10,6 +10,21 @@ interface FlexProps extends ViewProps {
   isFlexible?: boolean;
 }
 
+const layoutStyles = new Map<string, ViewStyle>();
+
+/** Creates each combination once, because an inline style is processed again at every render. */
+function getLayoutStyle({ gap, align, justify }: FlexProps): ViewStyle {
+  const key = `${gap} ${align} ${justify}`;
+  let layoutStyle = layoutStyles.get(key);
+  if (!layoutStyle) {
+    layoutStyle = StyleSheet.create({
+      layout: { gap: gap && spacing[gap], alignItems: align, justifyContent: justify },
+    }).layout;
+    layoutStyles.set(key, layoutStyle);
+  }
+  return layoutStyle;
+}
+
 export function Column({
   gap,
   align,
@@ -18,7 +33,7 @@ export function Column({
   style,
   ...viewProps
 }: FlexProps): ReactElement {
-  const layout = { gap: gap && spacing[gap], alignItems: align, justifyContent: justify };
+  const layout = getLayoutStyle({ gap, align, justify });
   return <View {...viewProps} style={[layout, isFlexible && styles.flexible, style]} />;
 }
 

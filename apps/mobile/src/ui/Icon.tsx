@@ -1,4 +1,5 @@
 import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { ICONS, type IconName } from './icon-set.ts';
 import { useTheme } from './theme.ts';
 import type { ColorName } from './tokens.ts';
@@ -9,17 +10,24 @@ interface IconProps {
   color?: ColorName;
 }
 
-const ICON_STYLE = { flexShrink: 0 };
+interface GlyphProps {
+  name: IconName;
+  size: number;
+  color: string;
+  strokeWidth?: number;
+  fill?: string;
+}
+
+const styles = StyleSheet.create({ glyph: { flexShrink: 0 } });
+
+/** An icon in any colour. Memoised, because each of its shapes is a view of its own. */
+export const Glyph = memo(function Glyph({ name, ...svgProps }: GlyphProps): ReactElement {
+  const LucideIcon = ICONS[name];
+  return <LucideIcon aria-hidden {...svgProps} style={styles.glyph} />;
+});
 
 /** Decorative: the control or text beside it carries the label. */
-export const Icon = memo(function Icon({
-  name,
-  size = 20,
-  color = 'text',
-}: IconProps): ReactElement {
+export function Icon({ name, size = 20, color = 'text' }: IconProps): ReactElement {
   const { colors } = useTheme();
-  const Glyph = ICONS[name];
-  return (
-    <Glyph aria-hidden size={size} color={colors[color]} strokeWidth={2.25} style={ICON_STYLE} />
-  );
-});
+  return <Glyph name={name} size={size} color={colors[color]} strokeWidth={2.25} />;
+}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ICONS, type IconName } from './icon-set.ts';
+import type { IconName } from './icon-set.ts';
+import { Glyph } from './Icon.tsx';
 import { palettes, radii, sizes, spacing } from './tokens.ts';
 import { Touchable } from './Touchable.tsx';
 
@@ -12,11 +13,10 @@ interface PosterButtonProps {
 
 /** An icon button that is legible on any artwork. Its touch target is larger than its disc. */
 export function PosterButton({ label, icon, onPress }: PosterButtonProps): ReactElement {
-  const Glyph = ICONS[icon];
   return (
     <Touchable role="button" aria-label={label} onPress={onPress} style={styles.target}>
       <View style={styles.disc}>
-        <Glyph aria-hidden size={18} color={palettes.dark.text} />
+        <Glyph name={icon} size={18} color={palettes.dark.text} />
       </View>
     </Touchable>
   );

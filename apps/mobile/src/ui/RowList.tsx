@@ -7,6 +7,8 @@ import { sizes, spacing } from './tokens.ts';
 interface RowListProps<Item> {
   items: readonly Item[];
   getKey: (item: Item) => string;
+  /** A row is recycled only for an item of the same type. */
+  getItemType?: (item: Item) => string;
   renderItem: (item: Item) => ReactElement;
   header?: ReactElement;
 }
@@ -17,6 +19,7 @@ const CELL_PADDING = spacing.lg;
 export function RowList<Item>({
   items,
   getKey,
+  getItemType,
   renderItem,
   header,
 }: RowListProps<Item>): ReactElement {
@@ -26,6 +29,7 @@ export function RowList<Item>({
       data={items}
       numColumns={contentWidth > sizes.regularContent ? 2 : 1}
       keyExtractor={getKey}
+      getItemType={getItemType}
       horizontalOutset={CELL_PADDING}
       ListHeaderComponent={<View style={styles.cell}>{header}</View>}
       renderItem={({ item }) => <View style={styles.cell}>{renderItem(item)}</View>}

@@ -10,6 +10,9 @@ export type ScreenListProps<Item> = FlashListProps<Item> & {
   horizontalOutset?: number;
 };
 
+/** FlashList's default on a phone. In a browser it is twice this, which a fling renders in one task. */
+const DRAW_DISTANCE = 250;
+
 /**
  * A suspended FlashList reads past the end of `data` that has shrunk. So it keeps its last props
  * while `isHidden`, and for the one render after which its effects run again.
@@ -40,6 +43,7 @@ export function ScreenList<Item>({
     <View style={{ flex: 1, marginHorizontal: -paddingHorizontal }}>
       <Activity mode={isHidden ? 'hidden' : 'visible'}>
         <FlashList
+          drawDistance={DRAW_DISTANCE}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
           maintainVisibleContentPosition={{ disabled: true }}

@@ -1,8 +1,8 @@
 import { MAX_RATING } from '@tracker/core/library';
-import { clamp, range } from 'es-toolkit';
+import { range } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ICONS } from './icon-set.ts';
+import { Glyph } from './Icon.tsx';
 import { Text } from './Text.tsx';
 import { useTheme } from './theme.ts';
 import { spacing } from './tokens.ts';
@@ -10,31 +10,28 @@ import { spacing } from './tokens.ts';
 const POINTS_PER_STAR = 2;
 const STAR_INDEXES = range(MAX_RATING / POINTS_PER_STAR);
 
+function Star({ filledFraction, size }: { filledFraction: number; size: number }): ReactElement {
+  const { colors } = useTheme();
+  const starProps = { name: 'star', size, strokeWidth: 1.25 } as const;
+  const emptyStar = <Glyph {...starProps} color={colors.outline} />;
+  const filledStar = <Glyph {...starProps} color={colors.accentGraphic} fill={colors.accent} />;
+  if (filledFraction <= 0) return emptyStar;
+  if (filledFraction >= 1) return filledStar;
+  return (
+    <View>
+      {emptyStar}
+      <View style={[styles.starFill, { width: size * filledFraction }]}>{filledStar}</View>
+    </View>
+  );
+}
+
 /** Each star is centred in a fifth of the available width. */
 export function Stars({ rating, size }: { rating: number; size: number }): ReactElement {
-  const { colors } = useTheme();
   return (
     <View aria-hidden style={styles.stars}>
-      {STAR_INDEXES.map((starIndex) => {
-        const filledFraction = clamp(rating / POINTS_PER_STAR - starIndex, 0, 1);
-        return (
-          <View key={starIndex} style={{ width: size, height: size }}>
-            {filledFraction < 1 && (
-              <ICONS.star size={size} strokeWidth={1.25} color={colors.outline} />
-            )}
-            {filledFraction > 0 && (
-              <View style={[styles.starFill, { width: size * filledFraction }]}>
-                <ICONS.star
-                  size={size}
-                  strokeWidth={1.25}
-                  color={colors.accentGraphic}
-                  fill={colors.accent}
-                />
-              </View>
-            )}
-          </View>
-        );
-      })}
+      {STAR_INDEXES.map((starIndex) => (
+        <Star key={starIndex} filledFraction={rating / POINTS_PER_STAR - starIndex} size={size} />
+      ))}
     </View>
   );
 }

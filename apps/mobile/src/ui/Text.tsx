@@ -1,6 +1,7 @@
+import { mapValues } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
-import { useTheme } from './theme.ts';
+import { createStylesHook } from './theme.ts';
 import type { ColorName } from './tokens.ts';
 import { textStyles, type TextVariant } from './typography.ts';
 
@@ -10,7 +11,13 @@ export interface TextProps extends NativeTextProps {
   align?: 'left' | 'center' | 'right';
 }
 
-const styles = StyleSheet.create(textStyles);
+const variantStyles = StyleSheet.create(textStyles);
+const alignStyles = StyleSheet.create({
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});
+const useColorStyles = createStylesHook(({ colors }) => mapValues(colors, (color) => ({ color })));
 
 export function Text({
   variant = 'body',
@@ -19,11 +26,11 @@ export function Text({
   style,
   ...textProps
 }: TextProps): ReactElement {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   return (
     <NativeText
       {...textProps}
-      style={[styles[variant], { color: colors[color], textAlign: align }, style]}
+      style={[variantStyles[variant], colorStyles[color], align && alignStyles[align], style]}
     />
   );
 }

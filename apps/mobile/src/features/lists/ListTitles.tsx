@@ -56,6 +56,7 @@ export function ListTitles({ content, header }: ListTitlesProps): ReactElement {
       <ScreenList
         data={titles}
         keyExtractor={({ id }) => id}
+        getItemType={({ type }) => type}
         ListHeaderComponent={header}
         renderItem={({ item: title, index }) => (
           <RankedTitleRow

@@ -52,6 +52,7 @@ export function LibraryList({
       <RowList
         items={entries}
         getKey={({ title }) => title.id}
+        getItemType={({ title }) => title.type}
         header={header}
         renderItem={(entry) => (
           <LibraryRow entry={entry} onOpenMenu={openMenu} onRemove={requestRemoval} />

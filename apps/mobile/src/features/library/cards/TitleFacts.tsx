@@ -1,6 +1,7 @@
 import type { TitleSummary } from '@tracker/core/catalogue';
 import type { ReactElement } from 'react';
-import { Column, Icon, joinDetails, Row, Text, TITLE_TYPE_DISPLAY } from '../../../ui/index.ts';
+import { StyleSheet } from 'react-native';
+import { Icon, joinDetails, Row, Text, TITLE_TYPE_DISPLAY } from '../../../ui/index.ts';
 
 /** The type with its icon, the year, and one further `detail`. */
 export function TitleFacts({
@@ -14,11 +15,11 @@ export function TitleFacts({
   return (
     <Row gap="xs" align="flex-start">
       <Icon name={icon} size={16} color={title.type} />
-      <Column isFlexible>
-        <Text variant="caption" color="textMuted">
-          {joinDetails([label, title.year, detail])}
-        </Text>
-      </Column>
+      <Text variant="caption" color="textMuted" style={styles.text}>
+        {joinDetails([label, title.year, detail])}
+      </Text>
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ text: { flex: 1 } });
