@@ -1,7 +1,8 @@
 import { MAX_RATING, MIN_RATING } from '@tracker/core/library';
 import { clamp } from 'es-toolkit';
-import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStableCallback } from '../platform/stable-callback.ts';
 import { Button } from './Button.tsx';
 import { HalfStarTargets } from './HalfStarTargets.tsx';
 import { playHaptic } from './haptics.ts';
@@ -34,14 +35,10 @@ export function StarRatingInput({
   const currentRating = rating ?? 0;
   const [previewRating, setPreviewRating] = useState<number | null>(null);
   // A stable `selectRating` keeps a tap from rendering the targets and rebuilding their gesture.
-  const onChangeRef = useRef(onChange);
-  useEffect(() => {
-    onChangeRef.current = onChange;
-  });
-  const selectRating = useCallback((nextRating: number) => {
+  const selectRating = useStableCallback((nextRating: number) => {
     playHaptic('selection');
-    onChangeRef.current(clamp(nextRating, MIN_RATING, MAX_RATING));
-  }, []);
+    onChange(clamp(nextRating, MIN_RATING, MAX_RATING));
+  });
 
   function increaseRating(): void {
     selectRating(Math.floor(currentRating) + 1);

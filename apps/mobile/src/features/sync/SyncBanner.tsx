@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useIsOnline } from '../../platform/connectivity.ts';
 import { createStylesHook, formatCount, joinDetails, Notice, spacing } from '../../ui/index.ts';
 import { useSyncState } from './engine-context.ts';
-import { useHasSyncFailed, useUnsentEditCount } from './hooks.ts';
+import { useHasSyncFailed } from './hooks.ts';
 
 /** Shows nothing while sync works, so that a tap does not move the screen. */
 export function SyncBanner(): ReactElement | null {
@@ -11,8 +11,9 @@ export function SyncBanner(): ReactElement | null {
   const isOnline = useIsOnline();
   const hasSyncFailed = useHasSyncFailed();
   const hasStorageFailed = useSyncState((state) => state.hasStorageFailed);
-  const unsentEditCount = useUnsentEditCount();
   const isWaiting = !isOnline || hasSyncFailed;
+  // Constant while sync works, so that neither an edit nor its reply renders the banner.
+  const unsentEditCount = useSyncState((state) => (isWaiting ? state.unsentEditCount : 0));
   if (!isWaiting && !hasStorageFailed) return null;
 
   const message = joinDetails([

@@ -4,7 +4,6 @@ import type { LibraryEntry, MemberRecord, TitleRecord } from '@tracker/core/libr
 import { getDisplayedTopTen } from '@tracker/core/sync';
 import { useMemo, useRef } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import { shallow } from 'zustand/shallow';
 import type { LibraryEditor } from '../../sync/editor.ts';
 import type { LibraryView } from '../../sync/state.ts';
 import { useSyncEngine, useSyncState } from './engine-context.ts';
@@ -30,6 +29,11 @@ export function useLibraryEntries(): LibraryEntry[] {
   return useMemo(() => [...entries.values()], [entries]);
 }
 
+/** zustand's `shallow` copies both arrays into maps, which is slow for a large selection. */
+function hasSameItems<Item>(left: Item[], right: Item[]): boolean {
+  return left.length === right.length && left.every((item, index) => item === right[index]);
+}
+
 /**
  * The component renders again only when a selected item changes. `selectItems` runs once for each
  * change of the entries, so it must depend on nothing else.
@@ -44,7 +48,7 @@ export function useLibrarySelection<Item>(
       const items = selectItems([...entries.values()]);
       selectionRef.current = {
         entries,
-        items: shallow(items, previous.items) ? previous.items : items,
+        items: hasSameItems(items, previous.items) ? previous.items : items,
       };
     }
     return selectionRef.current.items;

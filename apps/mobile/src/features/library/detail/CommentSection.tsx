@@ -5,6 +5,7 @@ import {
   setPrivacy,
   type TitleRecord,
 } from '@tracker/core/library';
+import { pick } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { Card, Divider, Section, SwitchRow, TextField } from '../../../ui/index.ts';
 import { useLibraryEditor, useTitleRecord } from '../../sync/index.ts';
@@ -15,7 +16,7 @@ function CommentForm({
   record,
 }: {
   title: TrackedTitle;
-  record: TitleRecord;
+  record: Pick<TitleRecord, 'comment' | 'is_private'>;
 }): ReactElement {
   const editor = useLibraryEditor();
   const storedComment = record.comment?.value;
@@ -60,7 +61,9 @@ function CommentForm({
 }
 
 export function CommentSection({ title }: { title: TrackedTitle }): ReactElement {
-  const record = useTitleRecord(title.id);
+  const record = useTitleRecord(title.id, (fullRecord) =>
+    pick(fullRecord, ['comment', 'is_private', 'removed_at']),
+  );
   // The key discards the draft when the entry is removed.
   return <CommentForm key={record.removed_at} title={title} record={record} />;
 }

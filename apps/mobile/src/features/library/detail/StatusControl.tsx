@@ -1,7 +1,8 @@
 import type { TrackedTitle } from '@tracker/core/catalogue';
 import { getStatusLabel, type Status } from '@tracker/core/library';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { useStableCallback } from '../../../platform/stable-callback.ts';
 import {
   Column,
   createStylesHook,
@@ -21,42 +22,63 @@ import { MENU_STATUSES, TitleMenuButton } from './TitleMenuButton.tsx';
 
 const BUTTON_STATUSES: Status[] = ['watchlist', 'in_progress', 'done'];
 
+interface StatusButtonProps {
+  status: Status;
+  label: string;
+  isSelected: boolean;
+  onSelect: (status: Status) => void;
+}
+
+const StatusButton = memo(function StatusButton({
+  status,
+  label,
+  isSelected,
+  onSelect,
+}: StatusButtonProps): ReactElement {
+  const styles = useStyles();
+  const isStacked = useIsTextLarge();
+  const foreground = isSelected ? 'onAccent' : 'text';
+  return (
+    <Touchable
+      key={status}
+      role="radio"
+      aria-label={label}
+      aria-checked={isSelected}
+      onPress={() => onSelect(status)}
+      style={[
+        styles.button,
+        isStacked && styles.stackedButton,
+        isSelected && styles.selectedButton,
+      ]}
+    >
+      <Icon name={STATUS_DISPLAY[status].icon} color={foreground} />
+      <Text variant="label" align="center" style={styles.label} color={foreground}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+});
+
 export function StatusControl({ title }: { title: TrackedTitle }): ReactElement {
   const styles = useStyles();
   const entry = useTitleEntry(title);
   const chooseStatus = useChooseStatus();
-  const isStacked = useIsTextLarge();
-
-  function renderStatusButton(status: Status): ReactElement {
-    const isSelected = status === entry?.status;
-    const foreground = isSelected ? 'onAccent' : 'text';
-    const label = getStatusLabel(status, title.type);
-    return (
-      <Touchable
-        key={status}
-        role="radio"
-        aria-label={label}
-        aria-checked={isSelected}
-        onPress={() => chooseStatus(title, entry, status)}
-        style={[
-          styles.button,
-          isStacked && styles.stackedButton,
-          isSelected && styles.selectedButton,
-        ]}
-      >
-        <Icon name={STATUS_DISPLAY[status].icon} color={foreground} />
-        <Text variant="label" align="center" style={styles.label} color={foreground}>
-          {label}
-        </Text>
-      </Touchable>
-    );
-  }
+  // Stable, so that an edit that keeps the status renders no button.
+  const selectStatus = useStableCallback((status: Status) => chooseStatus(title, entry, status));
 
   return (
     <Column gap="sm">
       <Row gap="sm">
         <View role="radiogroup" aria-label="Status" style={styles.group}>
-          {BUTTON_STATUSES.map(renderStatusButton)}
+          {BUTTON_STATUSES.map((status) => (
+            <StatusButton
+              key={status}
+              status={status}
+              label={getStatusLabel(status, title.type)}
+              isSelected={status === entry?.status}
+              onSelect={selectStatus}
+            />
+          ))}
         </View>
         <TitleMenuButton title={title} />
       </Row>

@@ -5,9 +5,9 @@ import {
   markEpisode,
   type ContinueWatchingEntry,
 } from '@tracker/core/library';
-import { sortBy } from 'es-toolkit';
 import { useFocusEffect } from 'expo-router';
-import { memo, useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { memo, useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useStableCallback } from '../../../platform/stable-callback.ts';
 import { formatNumber, Section } from '../../../ui/index.ts';
 import { useLibraryEntries } from '../../sync/index.ts';
 import { useUndoableEdit } from '../editing/edit-hooks.ts';
@@ -56,20 +56,17 @@ export function ContinueWatching(): ReactElement | null {
 
   const entries = useMemo(() => {
     const recentFirst = listContinueWatching(libraryEntries);
-    return pinnedIndexes
-      ? sortBy(recentFirst, [({ title }) => pinnedIndexes.get(title.id) ?? pinnedIndexes.size])
-      : recentFirst;
+    if (!pinnedIndexes) return recentFirst;
+    const getPinnedIndex = ({ title }: ContinueWatchingEntry): number =>
+      pinnedIndexes.get(title.id) ?? pinnedIndexes.size;
+    return recentFirst.sort((left, right) => getPinnedIndex(left) - getPinnedIndex(right));
   }, [libraryEntries, pinnedIndexes]);
 
-  // Read through a ref, so that pinOrder keeps its identity and a mark renders only its own card.
-  const entriesRef = useRef(entries);
-  useEffect(() => {
-    entriesRef.current = entries;
+  // Stable, so that a mark renders only its own card.
+  const pinOrder = useStableCallback(() => {
+    if (!pinnedIndexes)
+      setPinnedIndexes(new Map(entries.map(({ title }, index) => [title.id, index])));
   });
-  const pinOrder = useCallback(() => {
-    const shownIndexes = new Map(entriesRef.current.map(({ title }, index) => [title.id, index]));
-    setPinnedIndexes((indexes) => indexes ?? shownIndexes);
-  }, []);
 
   if (entries.length === 0) return null;
   return (
