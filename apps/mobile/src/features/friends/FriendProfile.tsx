@@ -1,3 +1,4 @@
+import type { PublicMember } from '@tracker/core/account';
 import type { ReactElement, ReactNode } from 'react';
 import { ErrorState, ListSkeleton, Notice, PosterRowSkeleton, Section } from '../../ui/index.ts';
 import { FinishedCounts, ProfileHeader, TopTenSection } from '../profile/index.ts';
@@ -16,33 +17,45 @@ export function ProfileSkeleton(): ReactElement {
   );
 }
 
+function ActivitySection({ friendId }: { friendId: string }): ReactElement {
+  const query = useFriendActivity(friendId);
+  return (
+    <Section title="Recent activity">
+      <PagedRows
+        query={query}
+        itemsName="activity"
+        getKey={({ id }) => id}
+        renderItem={(card) => <ActivityCard card={card} isFriendShown={false} />}
+        emptyState={<Notice icon="activity" message="No activity yet." />}
+      />
+    </Section>
+  );
+}
+
 interface FriendProfileProps {
-  friendId: string;
+  member: PublicMember;
   sections?: ReactNode;
 }
 
-export function FriendProfile({ friendId, sections }: FriendProfileProps): ReactElement {
-  const { data: friend, error, refetch } = useFriendProfile(friendId);
-  const activityQuery = useFriendActivity(friendId);
+/** The sections mount before the profile has loaded, so that all requests run in parallel. */
+export function FriendProfile({ member, sections }: FriendProfileProps): ReactElement {
+  const { data: friend, error, refetch } = useFriendProfile(member.id);
   if (!friend && error) return <ErrorState error={error} onRetry={() => void refetch()} />;
-  if (!friend) return <ProfileSkeleton />;
   return (
     <>
-      <ProfileHeader member={friend} />
-      <FinishedCounts counts={friend.finished_counts} />
-      <TopTenSection titles={friend.top_ten} emptyMessage="No favourites chosen yet." />
+      {friend ? (
+        <>
+          <ProfileHeader member={friend} />
+          <FinishedCounts counts={friend.finished_counts} />
+          <TopTenSection titles={friend.top_ten} emptyMessage="No favourites chosen yet." />
+        </>
+      ) : (
+        <ProfileSkeleton />
+      )}
       {sections}
-      <InCommonSection friendId={friendId} />
-      <Section title="Recent activity">
-        <PagedRows
-          query={activityQuery}
-          itemsName="activity"
-          getKey={({ id }) => id}
-          renderItem={(card) => <ActivityCard card={card} isFriendShown={false} />}
-          emptyState={<Notice icon="activity" message="No activity yet." />}
-        />
-      </Section>
-      <RatingsSection friend={friend} />
+      <InCommonSection friendId={member.id} />
+      <ActivitySection friendId={member.id} />
+      <RatingsSection friend={member} />
     </>
   );
 }

@@ -72,7 +72,7 @@ export function MemberScreen({
     if (!person && error) return <ErrorState error={error} onRetry={() => void refetch()} />;
     if (!person) return <ProfileSkeleton />;
     if (person.relationship.kind === 'friend') {
-      return <FriendProfile friendId={person.id} sections={renderFriendSections?.(person.id)} />;
+      return <FriendProfile member={person} sections={renderFriendSections?.(person.id)} />;
     }
     return <StrangerProfile person={person} />;
   }

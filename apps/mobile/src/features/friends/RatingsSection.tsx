@@ -1,4 +1,4 @@
-import type { Friend } from '@tracker/core/account';
+import type { PublicMember } from '@tracker/core/account';
 import type { FriendRating } from '@tracker/core/friends';
 import { getStatusLabel } from '@tracker/core/library';
 import { useState, type ReactElement } from 'react';
@@ -9,7 +9,7 @@ import { useFriendRatings } from './queries.ts';
 import { ReviewText } from './ReviewText.tsx';
 
 /** A row of posters that expands into a paged list with the reviews. */
-export function RatingsSection({ friend }: { friend: Friend }): ReactElement {
+export function RatingsSection({ friend }: { friend: PublicMember }): ReactElement {
   const query = useFriendRatings(friend.id);
   const [isExpanded, setIsExpanded] = useState(false);
 

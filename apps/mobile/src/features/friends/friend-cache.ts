@@ -1,6 +1,6 @@
 import type { InvalidateOptions, QueryClient } from '@tanstack/react-query';
 import type { RouteReply } from '@tracker/core/common';
-import { listFriendsRoute } from '@tracker/core/friends';
+import { listFriendsRoute, type Person } from '@tracker/core/friends';
 import { differenceBy } from 'es-toolkit';
 import type { ApiClient } from '../../platform/api-client.ts';
 
@@ -13,18 +13,27 @@ export const FRIEND_LIST_KEY = 'friend-list';
 
 type FriendList = RouteReply<typeof listFriendsRoute>;
 
+function listCachedFriends(queryClient: QueryClient): FriendList['friends'] {
+  return queryClient.getQueryData<FriendList>([FRIEND_LIST_KEY])?.friends ?? [];
+}
+
 /** Discards all friend data if the reply lacks a friend whom the cached list has. */
 export async function fetchFriendList(
   api: ApiClient,
   queryClient: QueryClient,
 ): Promise<FriendList> {
   const friendList = await api.callRoute(listFriendsRoute, {});
-  const cachedFriends = queryClient.getQueryData<FriendList>([FRIEND_LIST_KEY])?.friends ?? [];
+  const cachedFriends = listCachedFriends(queryClient);
   if (differenceBy(cachedFriends, friendList.friends, ({ id }) => id).length > 0) {
     // Invalidating is not enough: an inactive query, or one whose refetch fails, keeps its data.
     void queryClient.resetQueries({ queryKey: [FRIEND_DATA_KEY] });
   }
   return friendList;
+}
+
+export function findCachedFriend(queryClient: QueryClient, memberId: string): Person | undefined {
+  const friend = listCachedFriends(queryClient).find(({ id }) => id === memberId);
+  return friend && { ...friend, relationship: { kind: 'friend' } };
 }
 
 export async function refreshFriendData(

@@ -31,6 +31,7 @@ import {
 import { useApi } from '../../platform/api-context.ts';
 import {
   fetchFriendList,
+  findCachedFriend,
   FRIEND_DATA_KEY,
   FRIEND_LIST_KEY,
   refreshFriendData,
@@ -82,11 +83,14 @@ export function usePeopleSearch(query: string): UseQueryResult<Person[]> {
   });
 }
 
+/** A member on the cached friend list counts as a friend until the reply arrives. */
 export function usePerson(handleOrId: string): UseQueryResult<Person> {
   const api = useApi();
+  const queryClient = useQueryClient();
   return useQuery({
     queryKey: [FRIEND_DATA_KEY, 'person', handleOrId],
     queryFn: () => api.callRoute(getPersonRoute, { params: { handle_or_id: handleOrId } }),
+    placeholderData: () => findCachedFriend(queryClient, handleOrId),
   });
 }
 
