@@ -57,7 +57,9 @@ function updateMap<Value>(
   let updatedMap: Map<TitleKey, Value> | undefined;
   for (const titleKey of titleKeys) {
     const value = getValue(titleKey);
-    if (isEqual(value, map.get(titleKey))) continue;
+    const previousValue = map.get(titleKey);
+    // At a start every value is new, and needs no deep comparison.
+    if (previousValue === undefined ? value === undefined : isEqual(value, previousValue)) continue;
     updatedMap ??= new Map(map);
     if (value === undefined) updatedMap.delete(titleKey);
     else updatedMap.set(titleKey, value);

@@ -20,6 +20,21 @@ export function countFinishedTitles(entries: readonly LibraryEntry[]): Record<Ti
   return counts;
 }
 
+/** Calls `getTime` once for each entry, and not at each comparison. */
+function sortNewestFirst<Entry extends LibraryEntry>(
+  entries: readonly Entry[],
+  getTime: (entry: Entry) => number,
+): Entry[] {
+  return entries
+    .map((entry) => ({ entry, time: getTime(entry) }))
+    .sort((left, right) => right.time - left.time)
+    .map(({ entry }) => entry);
+}
+
+function isRated(entry: LibraryEntry): entry is LibraryEntry & { rating: number } {
+  return entry.rating !== null;
+}
+
 /** The stamp of an imported rating is not a time, so the entry's own dates replace it. */
 function getRatingTime({ record }: LibraryEntry): number {
   const stamp = record.rating?.stamp ?? 0;
@@ -29,9 +44,8 @@ function getRatingTime({ record }: LibraryEntry): number {
 
 /** Most recently rated first. */
 export function listRatedTitles(entries: readonly LibraryEntry[]): RatedTitle[] {
-  return [...entries]
-    .sort((left, right) => getRatingTime(right) - getRatingTime(left))
-    .flatMap(({ title, rating }) => (rating === null ? [] : { title, rating }));
+  const ratedEntries = sortNewestFirst(entries.filter(isRated), getRatingTime);
+  return ratedEntries.map(({ title, rating }) => ({ title, rating }));
 }
 
 /** Every edit restamps `added_at`, so no activity of the entry is later than this. */
@@ -45,12 +59,9 @@ export function listRecentActivity(
   timeZone: string,
   maxCount: number,
 ): TitleActivity[] {
-  const entriesByLatestEdit = [...entries].sort(
-    (left, right) => getEditStamp(right) - getEditStamp(left),
-  );
   const recentActivity: TitleActivity[] = [];
 
-  for (const entry of entriesByLatestEdit) {
+  for (const entry of sortNewestFirst(entries, getEditStamp)) {
     const cutoffTime = recentActivity[maxCount - 1]?.occurredAt ?? MIN_MEMBER_STAMP - 1;
     if (getEditStamp(entry) <= cutoffTime) break;
 

@@ -1,4 +1,4 @@
-import { maxBy } from 'es-toolkit';
+import { groupBy, maxBy } from 'es-toolkit';
 import { getTitleType } from '../catalogue/index.ts';
 import { getLocalDate, HOUR_MS, MINUTE_MS, type LocalDate } from '../common/index.ts';
 import {
@@ -123,13 +123,14 @@ interface ActivityContext {
   timeZone: string;
 }
 
+/** `events` are those of `allEvents` that fall on `date`. */
 function summarizeDate(
   date: LocalDate,
+  events: ActivityEvent[],
   allEvents: ActivityEvent[],
   record: TitleRecord,
   { status, timeZone }: ActivityContext,
 ): Activity | undefined {
-  const events = allEvents.filter((event) => event.date === date);
   const kinds = new Set(events.map((event) => event.kind));
   const kind = ACTIVITY_KINDS.find((candidate) => kinds.has(candidate));
   const latestEvent = maxBy(events, (event) => event.stamp);
@@ -179,8 +180,9 @@ export function getActivityChanges(
 
   const changes: ActivityChanges = { activities: [], clearedDates: [] };
   const allEvents = affectedEvents.length > 0 ? listEvents(after, timeZone) : [];
+  const eventsByDate = groupBy(allEvents, (event) => event.date);
   for (const date of new Set(affectedEvents.map((event) => event.date))) {
-    const activity = summarizeDate(date, allEvents, after, context);
+    const activity = summarizeDate(date, eventsByDate[date] ?? [], allEvents, after, context);
     if (activity) changes.activities.push(activity);
     else changes.clearedDates.push(date);
   }

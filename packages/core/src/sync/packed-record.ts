@@ -40,7 +40,8 @@ export function unpackRecord<Unpacked extends TitleRecord | MemberRecord>(
   packedRecord: PackedRecord<Unpacked>,
 ): Unpacked {
   const record: Record<string, RecordField> = {};
-  for (const [name, field] of Object.entries<PackedField | null>(packedRecord)) {
+  for (const name in packedRecord) {
+    const field = packedRecord[name];
     if (field !== null) record[name] = unpackField(field);
   }
   return record as Unpacked;
