@@ -1,4 +1,4 @@
-import { Fragment, type ReactElement, type ReactNode } from 'react';
+import { Fragment, useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { getGridLayout, GRID_GAP } from './grid-layout.ts';
 import { useScreenLayout } from './screen-context.ts';
@@ -31,15 +31,17 @@ export function HorizontalScroller({
   );
 }
 
-/** A shelf of up to a few dozen posters. It is not virtualised. */
+/** A shelf of up to a few dozen posters. Those that start off screen are rendered after the first paint. */
 export function PosterRow<Item>({
   items,
   getKey,
   renderItem,
 }: PosterCollectionProps<Item>): ReactElement {
+  const visibleCount = Math.ceil(useScreenLayout().contentWidth / sizes.posterCard);
+  const renderedCount = useDeferredValue(Infinity, visibleCount);
   return (
     <HorizontalScroller>
-      {items.map((item) => (
+      {items.slice(0, renderedCount).map((item) => (
         <Fragment key={getKey(item)}>{renderItem(item, sizes.posterCard)}</Fragment>
       ))}
     </HorizontalScroller>

@@ -1,6 +1,6 @@
 import { useIsFocused, type Href } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { use, useState, type ReactElement, type ReactNode } from 'react';
+import { use, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   Platform,
@@ -9,6 +9,7 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStableCallback } from '../platform/stable-callback.ts';
 import { useAndroidBackButton } from './back-button.ts';
 import { IconButton } from './Button.tsx';
 import { FormScrollView } from './FormScrollView.tsx';
@@ -68,31 +69,41 @@ export function Screen({
   const [isScrolled, setIsScrolled] = useState(false);
   useAndroidBackButton(onBack);
 
-  function refreshContent(): void {
+  const refreshContent = useStableCallback(() => {
     setIsRefreshing(true);
     void onRefresh?.()
       .catch(showErrorToast)
       .finally(() => setIsRefreshing(false));
-  }
+  });
 
   const availableWidth = windowWidth - 2 * (sizes.gutter + Math.max(insets.left, insets.right));
   const contentWidth = Math.min(availableWidth, isWide ? sizes.wideContent : sizes.regularContent);
   const paddingHorizontal = (windowWidth - contentWidth) / 2;
   // The tab bar already covers the bottom inset.
   const bottomInset = variant === 'tab' ? 0 : insets.bottom;
-  const contentPadding = {
+  const paddingBottom = spacing.xxl + (footer ? 0 : bottomInset);
+  const canRefresh = onRefresh !== undefined;
+  // Memoised, because every list and shelf of the screen renders again when it changes.
+  const layout = useMemo(() => {
+    const refreshControl = canRefresh ? (
+      <RefreshControl
+        refreshing={isRefreshing}
+        onRefresh={refreshContent}
+        tintColor={colors.accentGraphic}
+        colors={[colors.accentGraphic]}
+        progressBackgroundColor={colors.surfaceRaised}
+      />
+    ) : undefined;
+    return { contentWidth, contentPadding: { paddingHorizontal, paddingBottom }, refreshControl };
+  }, [
+    contentWidth,
     paddingHorizontal,
-    paddingBottom: spacing.xxl + (footer ? 0 : bottomInset),
-  };
-  const refreshControl = onRefresh && (
-    <RefreshControl
-      refreshing={isRefreshing}
-      onRefresh={refreshContent}
-      tintColor={colors.accentGraphic}
-      colors={[colors.accentGraphic]}
-      progressBackgroundColor={colors.surfaceRaised}
-    />
-  );
+    paddingBottom,
+    canRefresh,
+    isRefreshing,
+    refreshContent,
+    colors,
+  ]);
   const hasBackdrop = Boolean(backdrop);
   const isOverBackdrop = hasBackdrop && !isScrolled;
   // An iOS scroll view can avoid the keyboard itself, and then also reveals the focused field.
@@ -137,17 +148,17 @@ export function Screen({
         {banner}
         {isOverBackdrop && <BackdropStatusBar />}
       </View>
-      <ScreenLayoutContext value={{ contentWidth, contentPadding, refreshControl }}>
+      <ScreenLayoutContext value={layout}>
         {isScrollable ? (
           <FormScrollView
             automaticallyAdjustKeyboardInsets={hasNativeKeyboardInsets}
-            refreshControl={refreshControl}
+            refreshControl={layout.refreshControl}
             onScroll={
               hasBackdrop
                 ? (event) => setIsScrolled(event.nativeEvent.contentOffset.y > sizes.header)
                 : undefined
             }
-            contentContainerStyle={[styles.scrollContent, contentPadding]}
+            contentContainerStyle={[styles.scrollContent, layout.contentPadding]}
           >
             {hasBackdrop && <View style={styles.backdrop}>{backdrop}</View>}
             {children}

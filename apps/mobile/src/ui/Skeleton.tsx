@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { View, type DimensionValue } from 'react-native';
+import { useWindowDimensions, View, type DimensionValue } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useReducedMotion,
@@ -84,13 +84,12 @@ export function ListSkeleton({
   );
 }
 
-const POSTER_ROW_LENGTH = Math.ceil(sizes.wideContent / sizes.posterCard);
-
 export function PosterRowSkeleton(): ReactElement {
+  const rowWidth = Math.min(useWindowDimensions().width, sizes.wideContent);
   return (
     <SkeletonGroup>
       <Row gap="md">
-        {range(POSTER_ROW_LENGTH).map((posterIndex) => (
+        {range(Math.ceil(rowWidth / sizes.posterCard)).map((posterIndex) => (
           <Column key={posterIndex} gap="sm">
             <Skeleton
               width={sizes.posterCard}

@@ -1,7 +1,7 @@
 import type { TitleSummary } from '@tracker/core/catalogue';
 import { chunk } from 'es-toolkit';
 import { router } from 'expo-router';
-import { useRef, useState, type ReactElement } from 'react';
+import { useDeferredValue, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   Carousel,
@@ -46,6 +46,8 @@ export function TopTenCarousel({
   // A mouse drag ends in a click on the poster where it began.
   const isScrollingRef = useRef(false);
   const [currentPageIndex, setCurrentPageIndex] = useState(0);
+  // The other pages are rendered after the first paint.
+  const renderedPageCount = useDeferredValue(Infinity, 1);
   const { fontScale } = useWindowDimensions();
 
   const pages = chunk(
@@ -84,25 +86,26 @@ export function TopTenCarousel({
         }}
         renderItem={({ item: page, index: pageIndex }) => (
           <View style={styles.page}>
-            {page.map(({ title, position }) => (
-              <Touchable
-                key={title.id}
-                role="link"
-                aria-label={`${position}. ${title.title}`}
-                tabIndex={pageIndex === currentPageIndex ? 0 : -1}
-                onPress={() => openTitle(title)}
-                style={[styles.card, { width: posterWidth }]}
-              >
-                <Poster title={title} width={posterWidth}>
-                  <View style={styles.position}>
-                    <Badge label={`#${position}`} isSticker />
-                  </View>
-                </Poster>
-                <Text variant="label" numberOfLines={2}>
-                  {title.title}
-                </Text>
-              </Touchable>
-            ))}
+            {pageIndex < renderedPageCount &&
+              page.map(({ title, position }) => (
+                <Touchable
+                  key={title.id}
+                  role="link"
+                  aria-label={`${position}. ${title.title}`}
+                  tabIndex={pageIndex === currentPageIndex ? 0 : -1}
+                  onPress={() => openTitle(title)}
+                  style={[styles.card, { width: posterWidth }]}
+                >
+                  <Poster title={title} width={posterWidth}>
+                    <View style={styles.position}>
+                      <Badge label={`#${position}`} isSticker />
+                    </View>
+                  </Poster>
+                  <Text variant="label" numberOfLines={2}>
+                    {title.title}
+                  </Text>
+                </Touchable>
+              ))}
           </View>
         )}
       />

@@ -30,7 +30,7 @@ export function ProgressShelf<Entry extends LibraryEntry>({
       horizontal
       data={entries}
       keyExtractor={({ title }) => title.id}
-      initialNumToRender={4}
+      initialNumToRender={Math.ceil(contentWidth / cardWidth)}
       windowSize={5}
       ItemSeparatorComponent={CardSeparator}
       style={styles.shelf}

@@ -1,9 +1,11 @@
 import type { TitleKey, TitleSummary } from '@tracker/core/catalogue';
-import type { ReactElement } from 'react';
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
+import { useStableCallback } from '../../../platform/stable-callback.ts';
 import { spacing, Text, useScreenLayout } from '../../../ui/index.ts';
-import { SortableTitleRow } from './SortableTitleRow.tsx';
+import { MIN_ROW_HEIGHT, SortableTitleRow } from './SortableTitleRow.tsx';
 
 interface SortableTitleListProps {
   /** Completes the button label "Remove Dune from …". */
@@ -17,6 +19,8 @@ interface SortableTitleListProps {
   onRemove: (titleKey: TitleKey) => void;
 }
 
+const ROW_GAP = spacing.sm;
+
 /** Fills a non-scrollable Screen with rows that move by drag or by buttons. It is not virtualised. */
 export function SortableTitleList({
   listName,
@@ -28,6 +32,13 @@ export function SortableTitleList({
 }: SortableTitleListProps): ReactElement {
   const { contentPadding } = useScreenLayout();
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
+  // Stable, so that a move renders only the rows whose index changes.
+  const moveTitle = useStableCallback(onMove);
+  const removeTitle = useStableCallback(onRemove);
+  // Rows that start off screen are rendered after the first paint.
+  const visibleCount = Math.ceil(useWindowDimensions().height / (MIN_ROW_HEIGHT + ROW_GAP));
+  const renderedCount = useDeferredValue(Infinity, visibleCount);
+  const renderedTitles = useMemo(() => titles.slice(0, renderedCount), [titles, renderedCount]);
   return (
     <Animated.ScrollView
       ref={scrollViewRef}
@@ -36,9 +47,9 @@ export function SortableTitleList({
     >
       <Text color="textMuted">Drag a title by its handle, or use the arrows.</Text>
       <Sortable.Grid
-        data={titles}
+        data={renderedTitles}
         keyExtractor={({ id }) => id}
-        rowGap={spacing.sm}
+        rowGap={ROW_GAP}
         scrollableRef={scrollViewRef}
         customHandle
         dragActivationDelay={0}
@@ -51,8 +62,8 @@ export function SortableTitleList({
             title={title}
             index={firstIndex + index}
             isLast={firstIndex + index === totalCount - 1}
-            onMove={(targetIndex) => onMove(title.id, targetIndex)}
-            onRemove={() => onRemove(title.id)}
+            onMove={moveTitle}
+            onRemove={removeTitle}
           />
         )}
       />

@@ -1,5 +1,5 @@
-import type { TitleSummary } from '@tracker/core/catalogue';
-import type { ReactElement } from 'react';
+import type { TitleKey, TitleSummary } from '@tracker/core/catalogue';
+import { memo, type ReactElement } from 'react';
 import Sortable from 'react-native-sortables';
 import {
   Column,
@@ -21,14 +21,15 @@ interface SortableTitleRowProps {
   title: TitleSummary;
   index: number;
   isLast: boolean;
-  onMove: (targetIndex: number) => void;
-  onRemove: () => void;
+  onMove: (titleKey: TitleKey, targetIndex: number) => void;
+  onRemove: (titleKey: TitleKey) => void;
 }
 
+export const MIN_ROW_HEIGHT = 64;
 const POSTER_WIDTH = 32;
 const MIN_WIDTH_FOR_POSTER = 340;
 
-export function SortableTitleRow({
+export const SortableTitleRow = memo(function SortableTitleRow({
   listName,
   title,
   index,
@@ -61,21 +62,25 @@ export function SortableTitleRow({
         label={`Move ${title.title} up`}
         icon="arrow-up"
         isDisabled={index === 0}
-        onPress={() => onMove(index - 1)}
+        onPress={() => onMove(title.id, index - 1)}
       />
       <IconButton
         label={`Move ${title.title} down`}
         icon="arrow-down"
         isDisabled={isLast}
-        onPress={() => onMove(index + 1)}
+        onPress={() => onMove(title.id, index + 1)}
       />
-      <IconButton label={`Remove ${title.title} from ${listName}`} icon="x" onPress={onRemove} />
+      <IconButton
+        label={`Remove ${title.title} from ${listName}`}
+        icon="x"
+        onPress={() => onRemove(title.id)}
+      />
     </Row>
   );
-}
+});
 
 const useStyles = createStylesHook(({ colors }) => ({
   row: { borderRadius: radii.lg, backgroundColor: colors.surface },
-  handle: { minWidth: sizes.touchTarget, minHeight: 64, paddingHorizontal: spacing.sm },
+  handle: { minWidth: sizes.touchTarget, minHeight: MIN_ROW_HEIGHT, paddingHorizontal: spacing.sm },
   text: { paddingVertical: spacing.xs },
 }));
