@@ -1,6 +1,7 @@
 import type { MemberRecord } from '@tracker/core/library';
 import {
   TITLE_FIELDS,
+  type CellMapField,
   type Cursor,
   type PackedRecord,
   type RecordColumns,
@@ -11,14 +12,14 @@ import { executePrepared } from '../../platform/database/prepared.ts';
 import type { LibraryVersions } from '../../platform/http/router.ts';
 import { TRACKED_TITLE_COLUMNS } from '../catalogue/index.ts';
 import { IS_ENTRY_TRACKED_SQL } from './queries.ts';
-import { MARK_COLUMNS_SQL, MEMBER_RECORD_SQL, RECORD_COLUMNS_SQL } from './record-sql.ts';
+import { CELL_MAP_COLUMNS_SQL, MEMBER_RECORD_SQL, RECORD_COLUMNS_SQL } from './record-sql.ts';
 
 export const PAGE_SIZE = 1_000;
 
 export interface RecordPage extends LibraryVersions {
   is_checkpoint_known: boolean;
   member_record: PackedRecord<MemberRecord> | null;
-  records: Omit<RecordColumns, 'marks'> | null;
+  records: Omit<RecordColumns, CellMapField> | null;
   /** The highest version in `records`. */
   last_version: number;
 }
@@ -27,7 +28,7 @@ export interface TitlePage extends Pick<LibraryVersions, 'token'> {
   titles: TitleColumns | null;
 }
 
-type MarkPage = Pick<LibraryVersions, 'token'> & Pick<RecordColumns, 'marks'>;
+type CellMapPage = Pick<LibraryVersions, 'token'> & Pick<RecordColumns, CellMapField>;
 
 // The first PAGE_SIZE entries of member $1 past version $2. The page's end comes from the index
 // alone: with a plain LIMIT, the planner sorts the whole rest of the library for every page.
@@ -53,8 +54,8 @@ const RECORD_PAGE_SQL = `with page as materialized (${INDEXED_ENTRIES_SQL})
     (select coalesce(max(version), 0) from page) as last_version
   from libraries where user_id = $1`;
 
-const MARK_PAGE_SQL = `with page as (${INDEXED_ENTRIES_SQL})
-  select token, ${MARK_COLUMNS_SQL} from libraries where user_id = $1`;
+const CELL_MAP_PAGE_SQL = `with page as (${INDEXED_ENTRIES_SQL})
+  select token, ${CELL_MAP_COLUMNS_SQL} from libraries where user_id = $1`;
 
 const PAGE_TITLES_SQL = `select ${TRACKED_TITLE_COLUMNS.join()}
   from (${PAGE_ENTRIES_SQL}) as entries join titles on titles.key = entries.title_key
@@ -79,14 +80,14 @@ export async function readRecordPage(
   return page;
 }
 
-/** The marks of the page of records that has the same `token`. */
-export async function readMarkPage(
+/** The cell maps of the page of records that has the same `token`. */
+export async function readCellMapPage(
   db: Database,
   userId: string,
   { record_version }: Cursor,
-): Promise<MarkPage | undefined> {
+): Promise<CellMapPage | undefined> {
   const parameters = [userId, record_version];
-  const [page] = await executePrepared<MarkPage>(db, { sql: MARK_PAGE_SQL, parameters });
+  const [page] = await executePrepared<CellMapPage>(db, { sql: CELL_MAP_PAGE_SQL, parameters });
   return page;
 }
 

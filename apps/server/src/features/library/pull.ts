@@ -12,7 +12,7 @@ import {
 import pLimit from 'p-limit';
 import type { Database } from '../../platform/database/connection.ts';
 import type { LibraryVersions } from '../../platform/http/router.ts';
-import { PAGE_SIZE, readMarkPage, readRecordPage, readTitlePage } from './page-queries.ts';
+import { PAGE_SIZE, readCellMapPage, readRecordPage, readTitlePage } from './page-queries.ts';
 import { INITIAL_HEAD } from './queries.ts';
 
 type SyncPage = Omit<SyncReply, 'refusals' | 'server_time'>;
@@ -47,15 +47,15 @@ function createRestoredPage(head: LibraryVersions): SyncPage {
 
 async function pullPage(db: Database, userId: string, cursor: Cursor): Promise<SyncPage> {
   // The database works on all three at once, and the titles are packed before the others arrive.
-  const [row, markPage, { token, titles }] = await Promise.all([
+  const [row, cellMapPage, { token, titles }] = await Promise.all([
     readRecordPage(db, userId, cursor),
-    readMarkPage(db, userId, cursor),
+    readCellMapPage(db, userId, cursor),
     readTitlePage(db, userId, cursor).then((titlePage) => ({
       token: titlePage?.token,
       titles: titlePage?.titles ? packTitleColumns(titlePage.titles) : null,
     })),
   ]);
-  const hasWriteIntervened = token !== row?.token || token !== markPage?.token;
+  const hasWriteIntervened = token !== row?.token || token !== cellMapPage?.token;
   if (hasWriteIntervened) {
     // In one snapshot the statements run in sequence, and no write can come between them.
     return db
@@ -68,7 +68,7 @@ async function pullPage(db: Database, userId: string, cursor: Cursor): Promise<S
   const isCheckpointKnown = row?.is_checkpoint_known ?? cursor.checkpoint.version === 0;
   if (!isCheckpointKnown) return createRestoredPage(head);
   const page = createEmptyPage(head);
-  if (!row) return page;
+  if (!row || !cellMapPage) return page;
 
   if (row.records?.title_key.length === PAGE_SIZE) {
     page.has_more = true;
@@ -79,8 +79,9 @@ async function pullPage(db: Database, userId: string, cursor: Cursor): Promise<S
     };
   }
   page.titles = titles;
+  const { marks, viewings, list_positions } = cellMapPage;
   page.records =
-    row.records && packRecordColumns({ ...row.records, marks: markPage?.marks ?? null });
+    row.records && packRecordColumns({ ...row.records, viewings, list_positions, marks });
   page.member_record = row.member_record && unpackRecord<MemberRecord>(row.member_record);
   return page;
 }

@@ -68,8 +68,7 @@ const CELL_COLUMNS = CELLS.map(([field, { prefix, value }]) => {
   return `${selectCellColumns(aggregates, `page where ${prefix}_stamp is not null`)} as ${field}`;
 });
 
-function selectCellMapColumns(field: CellMapField): string {
-  const { table, key, value } = CELL_MAPS[field];
+const CELL_MAP_COLUMNS = Object.entries(CELL_MAPS).map(([field, { table, key, value }]) => {
   const aggregates = `array_agg(key) as keys, array_agg(value) as values,
     array_agg(stamp) as stamps, array_agg(source) as sources`;
   // OFFSET keeps this one index look-up per entry, so a short page never scans the whole library.
@@ -77,22 +76,21 @@ function selectCellMapColumns(field: CellMapField): string {
     select ${key} as key, ${value} as value, stamp, source from ${table} ${OF_ENTRY} offset 0
   ) as cell`;
   return `${selectCellColumns(aggregates, rows)} as ${field}`;
-}
+});
 
 /**
- * An expression for the RecordColumns of `page` without `marks`, or null if `page` is empty. `page`
- * is a CTE of `entries` rows, with each row's zero-based number in it as `record_index`.
+ * An expression for the RecordColumns of `page` without the cell maps, or null if `page` is empty.
+ * `page` is a CTE of `entries` rows, with each row's zero-based number in it as `record_index`.
  */
 export const RECORD_COLUMNS_SQL = `(select row_to_json(records) from (
   select array_agg(title_key) as title_key, array_agg(removed_stamp) as removed_at,
     array_agg(add_undone_stamp) as add_undone_at,
-    ${CELL_COLUMNS.join()},
-    ${selectCellMapColumns('viewings')}, ${selectCellMapColumns('list_positions')}
+    ${CELL_COLUMNS.join()}
   from page having count(*) > 0
 ) as records)`;
 
-/** The output column `marks` that RECORD_COLUMNS_SQL omits. */
-export const MARK_COLUMNS_SQL = selectCellMapColumns('marks');
+/** One output column for each cell map, which RECORD_COLUMNS_SQL omits. */
+export const CELL_MAP_COLUMNS_SQL = CELL_MAP_COLUMNS.join();
 
 /** An expression for the packed MemberRecord of the enclosing query's `libraries` row. */
 export const MEMBER_RECORD_SQL = `json_build_object(
