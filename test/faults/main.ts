@@ -7,6 +7,7 @@ import { FAULTS } from './faults.ts';
 import {
   countUnfinishedJobs,
   readHealthStatuses,
+  retryFailedJobsNow,
   searchCatalogues,
   signInByMail,
   triggerPush,
@@ -28,6 +29,7 @@ async function checkRecovery(cluster: Cluster, load: WriteLoad) {
   assert.equal((await signInByMail(cluster, member)).user_id, member.id);
   const deviceToken = await triggerPush(cluster, member);
   await waitUntil('a push arrives', () => cluster.expoPush.listMessages(deviceToken).length > 0);
+  await retryFailedJobsNow(cluster);
   await waitUntil('every job is finished', async () => (await countUnfinishedJobs(cluster)) === 0);
   console.log('Recovered: outboxes, both servers, search, sign-in, push and the job queue');
 }

@@ -42,3 +42,12 @@ export async function countUnfinishedJobs({ db }: Cluster) {
   `.execute(db);
   return rows.length;
 }
+
+/** Skips the queue's backoff, which is nearly a minute after a job's fourth attempt. */
+export async function retryFailedJobsNow({ db }: Cluster) {
+  await sql`
+    select from graphile_worker.reschedule_jobs(
+      array(select id from graphile_worker.jobs where attempts > 0), run_at => now()
+    )
+  `.execute(db);
+}
