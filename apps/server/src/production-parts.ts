@@ -2,9 +2,13 @@ import type { ServerParts } from './create-server.ts';
 import { createHttpCatalogueProvider } from './features/catalogue/index.ts';
 import { createExpoPushSender } from './features/notifications/index.ts';
 import type { PhoneAppIdentity } from './platform/http/app-links.ts';
-import { createSmtpMailer } from './platform/mailer.ts';
+import { createSmtpMailer, type SmtpMailer } from './platform/mailer.ts';
 import type { Platform } from './platform/platform.ts';
 import type { Settings } from './platform/settings.ts';
+
+export interface ProductionParts extends ServerParts {
+  mailer: SmtpMailer;
+}
 
 function readPhoneAppIdentity(settings: Settings): PhoneAppIdentity | undefined {
   const appleTeamId = settings.APPLE_TEAM_ID;
@@ -19,7 +23,7 @@ function readPhoneAppIdentity(settings: Settings): PhoneAppIdentity | undefined 
 }
 
 /** Builds the real adapters from the settings. */
-export function createProductionParts(settings: Settings, platform: Platform): ServerParts {
+export function createProductionParts(settings: Settings, platform: Platform): ProductionParts {
   const operatorEmail = settings.OPERATOR_EMAIL ?? settings.MAIL_FROM;
   return {
     platform,

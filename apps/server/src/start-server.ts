@@ -1,24 +1,19 @@
 import { MINUTE_MS } from '@tracker/core/common';
 import type pg from 'pg';
-import {
-  createHealthServer,
-  createJobHandlers,
-  createServer,
-  type ServerParts,
-} from './create-server.ts';
+import { createHealthServer, createJobHandlers, createServer } from './create-server.ts';
 import { createDatabase, createPool } from './platform/database/connection.ts';
 import { migrateDatabase } from './platform/database/migrate.ts';
 import type { Logger } from './platform/logger.ts';
 import type { Settings } from './platform/settings.ts';
 import { startWorker } from './platform/worker/worker.ts';
-import { createProductionParts } from './production-parts.ts';
+import { createProductionParts, type ProductionParts } from './production-parts.ts';
 
 const JOB_STATEMENT_TIMEOUT_MS = 10 * MINUTE_MS;
 
 /** Resolves when the requests or jobs in progress have ended. */
 export type StopFunction = () => Promise<void>;
 
-function createParts(settings: Settings, pool: pg.Pool, logger: Logger): ServerParts {
+function createParts(settings: Settings, pool: pg.Pool, logger: Logger): ProductionParts {
   return createProductionParts(settings, { db: createDatabase(pool), logger, getNow: Date.now });
 }
 
@@ -36,6 +31,7 @@ async function startHttpServer(
   await app.listen({ host: settings.HOST, port: settings.PORT });
   return async () => {
     await app.close();
+    parts.mailer.close();
     await pool.end();
   };
 }
@@ -46,10 +42,12 @@ function startJobs(settings: Settings, logger: Logger): StopFunction {
     size: settings.DATABASE_POOL_SIZE,
     statementTimeoutMs: JOB_STATEMENT_TIMEOUT_MS,
   });
-  const handlers = createJobHandlers(createParts(settings, pool, logger));
+  const parts = createParts(settings, pool, logger);
+  const handlers = createJobHandlers(parts);
   const worker = startWorker(pool, handlers, logger, settings.JOB_LOCK_TIMEOUT_SECONDS * 1000);
   return async () => {
     await worker.stop();
+    parts.mailer.close();
     await pool.end();
   };
 }

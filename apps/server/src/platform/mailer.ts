@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@tracker/core/common';
 import { createTransport } from 'nodemailer';
 import { z } from 'zod';
 
@@ -15,7 +16,15 @@ export interface Mailer {
   sendMail(message: MailMessage): Promise<void>;
 }
 
-const SMTP_TIMEOUT_MS = 8_000;
+export interface SmtpMailer extends Mailer {
+  /** Closes the pooled connections. A message that is being sent finishes first. */
+  close(): void;
+}
+
+/** Includes the wait for a free connection. Below the app's own timeout, so the 503 reaches it. */
+const SEND_TIMEOUT_MS = 8_000;
+/** Below the few minutes after which a NAT gateway silently drops an idle connection. */
+const IDLE_TIMEOUT_MS = MINUTE_MS;
 
 // Other refusals of RCPT TO, such as "relay access denied", are the operator's to fix.
 const invalidRecipientSchema = z.object({
@@ -23,17 +32,19 @@ const invalidRecipientSchema = z.object({
   response: z.string().regex(/^501|^5\d\d[ -]5\.1\.[123]\b/),
 });
 
-export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
-  const transport = createTransport({
-    url: smtpUrl,
-    connectionTimeout: SMTP_TIMEOUT_MS,
-    greetingTimeout: SMTP_TIMEOUT_MS,
-    socketTimeout: SMTP_TIMEOUT_MS,
-  });
+/** Reuses connections, which saves each message a TLS handshake, a greeting and a login. */
+export function createSmtpMailer(smtpUrl: string, from: string): SmtpMailer {
+  const transport = createTransport({ url: smtpUrl, pool: true, idleTimeout: IDLE_TIMEOUT_MS });
   return {
+    close: () => transport.close(),
     async sendMail(message) {
       try {
-        await transport.sendMail({ ...message, from });
+        // An abort also closes the message's connection, so a hung one is never reused.
+        await transport.sendMail({
+          ...message,
+          from,
+          signal: AbortSignal.timeout(SEND_TIMEOUT_MS),
+        });
       } catch (error) {
         if (!invalidRecipientSchema.safeParse(error).success) throw error;
         throw new InvalidRecipientError('The mail server refused the recipient', { cause: error });
