@@ -1,6 +1,5 @@
 import ICAL from 'ical.js';
 
-/** Reads a feed with a parser that shares no code with the server's generator. */
 export function parseICalendarEvents(text: string) {
   return new ICAL.Component(ICAL.parse(text)).getAllSubcomponents('vevent').map((component) => {
     const { uid, summary, startDate, endDate } = new ICAL.Event(component);

@@ -65,6 +65,25 @@ describe('the content', () => {
     expect(await readEvents(url)).toMatchObject([{ summary: `${title} · Release` }]);
   });
 
+  // The server writes with the library that parseICalendarEvents reads with, so these check the text.
+  test('escapes text as RFC 5545 specifies', async () => {
+    const { url } = await createSubscriber(addFilm('A,B;C\\D\nE\rF\r\nG'));
+    expect((await requestFeed(url)).body.split('\r\n')).toContain(
+      String.raw`SUMMARY:A\,B\;C\\D\nE\nF\nG · Release`,
+    );
+  });
+
+  test('gives the start of an event as a date without a time', async () => {
+    const { url } = await createSubscriber(addFilm('Tide'));
+    expect((await requestFeed(url)).body.split('\r\n')).toContain('DTSTART;VALUE=DATE:20260331');
+  });
+
+  test('has no line over 75 bytes', async () => {
+    const { url } = await createSubscriber(addFilm('Night '.repeat(30) + '🎬'.repeat(20)));
+    const lines = (await requestFeed(url)).body.split('\r\n');
+    expect(lines.filter((line) => Buffer.byteLength(line) > 75)).toEqual([]);
+  });
+
   test.each([
     ['America/Los_Angeles', 1],
     ['Asia/Tokyo', 0],
