@@ -39,6 +39,8 @@ export async function fetchMissingRegionalDates(
     .select('titles.key')
     .where('entries.user_id', '=', userId)
     .where('entries.status', '=', 'watchlist')
+    // Saves the look-up of each series and book in `titles`.
+    .where('entries.title_key', 'like', 'film:%')
     .where(sql<boolean>`entries.inserted_at > now() - interval '1 day'`)
     .where(isRecentFilm(getNow()))
     .where(
