@@ -101,6 +101,7 @@ export function createSampleProvider({ titles, platforms }: CatalogueDataSet): C
     async listPopularTitles({ type, genre }) {
       return getFirstPage(index.listTitles(type).filter((title) => matchesGenre(title, genre)));
     },
+    getCanonicalGenre: (_type, genre) => genre,
     async findTitle({ source, id }) {
       const title = index.findByExternalId(INDEX_SOURCES[source], id);
       return title ? getListedTitle(title) : null;

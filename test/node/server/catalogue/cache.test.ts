@@ -45,6 +45,21 @@ describe('sharing', () => {
     expect(titles).toMatchObject([{ id: SAMPLE_KEYS.duneFilm1984 }]);
   });
 
+  test.each([
+    ['series', 1],
+    ['film', 2],
+  ] as const)('popular SF and Fantasy of type %s take %i calls', async (type, expectedCount) => {
+    await catalogue.listPopularTitles({ type, genre: 'SF' }, 'live');
+    await catalogue.listPopularTitles({ type, genre: 'Fantasy' }, 'live');
+    expect(tmdb.requests).toHaveLength(expectedCount);
+  });
+
+  test('simultaneous reads of the cache each get their own reply', async () => {
+    const queries = ['dune', 'blade runner'];
+    const expectedReplies = [await searchFilms(queries[0]), await searchFilms(queries[1])];
+    expect(await Promise.all(queries.map(searchFilms))).toEqual(expectedReplies);
+  });
+
   test('a live request does not wait for an identical background request', async () => {
     const releaseRequest = tmdb.holdRequests({ count: 1 });
     const backgroundCall = catalogue.getTitleDetails(duneFilm, 'background');

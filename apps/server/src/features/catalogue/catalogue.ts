@@ -11,7 +11,7 @@ import {
   createSearchKey,
 } from './cache/cache-entries.ts';
 import { createReadThroughCache, type CachedValue } from './cache/read-through.ts';
-import { readReplies, type ReplyKey } from './cache/reply-store.ts';
+import { createReplyReader, readReplies, type ReplyKey } from './cache/reply-store.ts';
 import type { CatalogueProvider, ListedTitle, RequestPriority } from './provider.ts';
 
 /** A cached upcoming list serves members in every time zone for half a day. */
@@ -31,7 +31,7 @@ export interface UpcomingRequest {
  */
 export interface Catalogue extends Omit<
   CatalogueProvider,
-  'getTitleDetails' | 'listUpcomingTitles'
+  'getTitleDetails' | 'listUpcomingTitles' | 'getCanonicalGenre'
 > {
   getTitleDetails(titleKey: TitleKey, priority: RequestPriority): Promise<TitleDetails | null>;
   /** Releases from `today` to 90 days later, soonest first, with the region's dates. */
@@ -50,13 +50,14 @@ export interface Catalogue extends Omit<
 
 export function createCatalogue(platform: Platform, provider: CatalogueProvider): Catalogue {
   const cache = createReadThroughCache(platform.logger);
+  const cachePlatform = { ...platform, readReply: createReplyReader(platform) };
 
   function getReply<Value>(
     replyKey: ReplyKey,
     priority: RequestPriority,
     fetchValue: () => Promise<Value>,
   ): Promise<Value> {
-    return cache.getValue(createReplyEntry(platform, replyKey, fetchValue), priority);
+    return cache.getValue(createReplyEntry(cachePlatform, replyKey, fetchValue), priority);
   }
 
   function getList(
@@ -64,7 +65,7 @@ export function createCatalogue(platform: Platform, provider: CatalogueProvider)
     priority: RequestPriority,
     fetchTitles: () => Promise<ListedTitle[]>,
   ): Promise<ListedTitle[]> {
-    return cache.getValue(createListEntry(platform, replyKey, fetchTitles), priority);
+    return cache.getValue(createListEntry(cachePlatform, replyKey, fetchTitles), priority);
   }
 
   return {
@@ -72,7 +73,7 @@ export function createCatalogue(platform: Platform, provider: CatalogueProvider)
       getList(createSearchKey(search), priority, () => provider.searchTitles(search, priority)),
 
     getTitleDetails: (titleKey, priority) =>
-      cache.getValue(createDetailsEntry(platform, provider, titleKey), priority),
+      cache.getValue(createDetailsEntry(cachePlatform, provider, titleKey), priority),
 
     getSeason: (titleKey, season, priority) =>
       getReply(['season', titleKey, season], priority, () =>
@@ -94,10 +95,12 @@ export function createCatalogue(platform: Platform, provider: CatalogueProvider)
         provider.listSimilarTitles(titleKey, priority),
       ),
 
-    listPopularTitles: (filter, priority) =>
-      getList(['popular', filter.type, filter.genre], priority, () =>
-        provider.listPopularTitles(filter, priority),
-      ),
+    listPopularTitles({ type, genre }, priority) {
+      const canonicalGenre = genre && provider.getCanonicalGenre(type, genre);
+      return getList(['popular', type, canonicalGenre], priority, () =>
+        provider.listPopularTitles({ type, genre }, priority),
+      );
+    },
 
     listStreamingServices: (region, priority) =>
       getReply(['services', region], priority, () =>
@@ -150,7 +153,7 @@ export function createCatalogue(platform: Platform, provider: CatalogueProvider)
     async refreshTitles(titleKeys) {
       const failedKeys: TitleKey[] = [];
       await pLimit(REFRESH_CONCURRENCY).map(titleKeys, async (titleKey) => {
-        const entry = createDetailsEntry(platform, provider, titleKey);
+        const entry = createDetailsEntry(cachePlatform, provider, titleKey);
         await cache.getFreshValue(entry, 'background').catch(() => failedKeys.push(titleKey));
       });
       return failedKeys;

@@ -88,6 +88,8 @@ export interface CatalogueProvider {
   listUpcomingTitles(filter: UpcomingFilter, priority: RequestPriority): Promise<ListedTitle[]>;
   listSimilarTitles(titleKey: TitleKey, priority: RequestPriority): Promise<ListedTitle[]>;
   listPopularTitles(filter: PopularFilter, priority: RequestPriority): Promise<ListedTitle[]>;
+  /** Genres that the source does not distinguish for `type` have the same canonical genre. */
+  getCanonicalGenre(type: TitleType, genre: Genre): Genre;
   findTitle(externalId: ExternalTitleId, priority: RequestPriority): Promise<ListedTitle | null>;
   findEpisode(
     externalId: ExternalEpisodeId,

@@ -4,8 +4,12 @@ import type { Platform } from '../../../platform/platform.ts';
 import type { CatalogueProvider, ListedTitle, TitleSearch } from '../provider.ts';
 import { readTitleSummaries } from '../title-queries.ts';
 import type { CacheEntry } from './read-through.ts';
-import { readReply, storeReply, type ReplyKey } from './reply-store.ts';
+import { storeReply, type ReplyKey, type ReplyReader } from './reply-store.ts';
 import { readTitleDetails, storeListedTitles, storeTitleDetails } from './title-store.ts';
+
+interface CachePlatform extends Platform {
+  readReply: ReplyReader;
+}
 
 /** Searches that differ only in letter case or spacing share a key. */
 export function createSearchKey({ query, type, year, author }: TitleSearch): ReplyKey {
@@ -14,13 +18,13 @@ export function createSearchKey({ query, type, year, author }: TitleSearch): Rep
 }
 
 export function createReplyEntry<Value>(
-  platform: Platform,
+  platform: CachePlatform,
   replyKey: ReplyKey,
   fetchValue: () => Promise<Value>,
 ): CacheEntry<Value> {
   return {
     key: JSON.stringify(replyKey),
-    readCache: () => readReply(platform, replyKey),
+    readCache: () => platform.readReply(replyKey),
     async fetchAndStore() {
       const value = await fetchValue();
       await storeReply(platform, replyKey, value);
@@ -31,7 +35,7 @@ export function createReplyEntry<Value>(
 
 /** Also stores each row in `titles`, where other features join it by key. */
 export function createListEntry(
-  platform: Platform,
+  platform: CachePlatform,
   replyKey: ReplyKey,
   fetchTitles: () => Promise<ListedTitle[]>,
 ): CacheEntry<ListedTitle[]> {
@@ -44,7 +48,7 @@ export function createListEntry(
 
 /** A title that its source no longer has keeps its cached details, so members' entries still open. */
 export function createDetailsEntry(
-  platform: Platform,
+  platform: CachePlatform,
   provider: CatalogueProvider,
   titleKey: TitleKey,
 ): CacheEntry<TitleDetails | null> {
@@ -54,7 +58,7 @@ export function createDetailsEntry(
     async readCache() {
       const details = await readTitleDetails(platform, titleKey);
       if (details?.isFresh) return details;
-      const isKnownMissing = (await readReply(platform, missingKey))?.isFresh;
+      const isKnownMissing = (await platform.readReply(missingKey))?.isFresh;
       return isKnownMissing ? { value: details?.value ?? null, isFresh: true } : details;
     },
     async fetchAndStore(priority) {

@@ -1,5 +1,6 @@
 import { DAY_MS, HOUR_MS } from '@tracker/core/common';
 import { sql } from 'kysely';
+import { createBatchedLookup } from '../../../platform/database/batched-lookup.ts';
 import { executePrepared } from '../../../platform/database/prepared.ts';
 import { computeSha256 } from '../../../platform/hash.ts';
 import type { Platform } from '../../../platform/platform.ts';
@@ -47,12 +48,17 @@ export async function readReplies<Value>(
   });
 }
 
-export async function readReply<Value>(
-  platform: Platform,
-  replyKey: ReplyKey,
-): Promise<CachedValue<Value> | undefined> {
-  const [reply] = await readReplies<Value>(platform, [replyKey]);
-  return reply;
+export type ReplyReader = <Value>(replyKey: ReplyKey) => Promise<CachedValue<Value> | undefined>;
+
+/** Simultaneous reads share one statement: suggestions and a calendar feed each need dozens. */
+export function createReplyReader(platform: Platform): ReplyReader {
+  const lookUpReply = createBatchedLookup(async (keyTexts) => {
+    const replyKeys = keyTexts.map((keyText) => JSON.parse(keyText) as ReplyKey);
+    const replies = await readReplies(platform, replyKeys);
+    return new Map(keyTexts.map((keyText, index) => [keyText, replies[index]]));
+  });
+  return <Value>(replyKey: ReplyKey) =>
+    lookUpReply(JSON.stringify(replyKey)) as Promise<CachedValue<Value> | undefined>;
 }
 
 export async function storeReply(

@@ -43,6 +43,8 @@ export function createHttpCatalogueProvider(
       selectSource(getTitleType(titleKey)).listSimilarTitles(titleKey, priority),
     listPopularTitles: (filter, priority) =>
       selectSource(filter.type).listPopularTitles(filter, priority),
+    getCanonicalGenre: (type, genre) =>
+      type === 'book' ? genre : tmdb.getCanonicalGenre(type, genre),
     findTitle: (externalId, priority) =>
       (externalId.source === 'isbn' ? openLibrary : tmdb).findTitle(externalId, priority),
   };

@@ -54,3 +54,8 @@ export function listTmdbGenreIds(type: TmdbTitleType, genre: Genre): string[] {
     .filter(([, genres]) => genres.includes(genre))
     .map(([genreId]) => genreId);
 }
+
+/** The first half of a merged genre such as "Sci-Fi & Fantasy". Any other `genre` is unchanged. */
+export function getCanonicalTmdbGenre(type: TmdbTitleType, genre: Genre): Genre {
+  return Object.values(GENRES_BY_TYPE[type]).find((genres) => genres.includes(genre))?.[0] ?? genre;
+}

@@ -13,7 +13,7 @@ import type {
   RequestPriority,
 } from '../provider.ts';
 import { createSourceClient, type Query, type SourceOptions } from './source-client.ts';
-import { listTmdbGenreIds, type TmdbTitleType } from './tmdb-genres.ts';
+import { getCanonicalTmdbGenre, listTmdbGenreIds, type TmdbTitleType } from './tmdb-genres.ts';
 import {
   convertOffers,
   convertServices,
@@ -160,6 +160,8 @@ export function createTmdbProvider({ token, ...options }: TmdbOptions): Catalogu
       const filters = { 'vote_count.gte': 200, 'vote_average.gte': 6.5 };
       return discoverTitles(requireTmdbType(type), genre, filters, priority);
     },
+
+    getCanonicalGenre: (type, genre) => getCanonicalTmdbGenre(requireTmdbType(type), genre),
 
     async findTitle(externalId, priority) {
       const reply = await findByExternalId(externalId, priority);
