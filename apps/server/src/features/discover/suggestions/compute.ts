@@ -40,15 +40,17 @@ export async function computeMemberSuggestions(
   sources: SuggestionSources,
   member: Pick<Member, 'id' | 'timeZone'>,
 ): Promise<ComputedSuggestion[]> {
-  // In sequence, so that the scheduled job leaves the connection pool to requests.
-  const library = await readLibrarySummary(db, selectOwnEntries(db, member.id));
-  const friendLikes = await readFriendLikes(db, member.id);
-  const dismissedKeys = await readTitleKeys(db, 'dismissed_suggestions', member.id);
+  const [friendLikes, library, dismissedKeys, previousKeys] = await Promise.all([
+    readFriendLikes(db, member.id),
+    readLibrarySummary(db, selectOwnEntries(db, member.id)),
+    readTitleKeys(db, 'dismissed_suggestions', member.id),
+    readTitleKeys(db, 'suggestions', member.id),
+  ]);
   const request = {
     likedTitles: library.likedTitles,
     friendLikes,
     excludedKeys: new Set([...library.statusesByKey.keys(), ...dismissedKeys]),
-    previousKeys: await readTitleKeys(db, 'suggestions', member.id),
+    previousKeys,
     types: TITLE_TYPES,
     today: getLocalDate(getNow(), member.timeZone),
   };

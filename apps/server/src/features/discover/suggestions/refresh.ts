@@ -1,6 +1,7 @@
 import type { TitleKey } from '@tracker/core/catalogue';
 import { HOUR_MS } from '@tracker/core/common';
 import type { Suggestion, SuggestionSources } from '@tracker/core/discover';
+import { chunk } from 'es-toolkit';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Member } from '../../../platform/http/router.ts';
@@ -15,11 +16,13 @@ import { fetchTitleDetailsJob, type Catalogue } from '../../catalogue/index.ts';
 import { BACKGROUND_JOB_PRIORITY } from '../job-priority.ts';
 import { computeMemberSuggestions } from './compute.ts';
 import { createSuggestionSources } from './sources.ts';
-import { readSuggestions, replaceSuggestions } from './store.ts';
+import { readSuggestions, replaceSuggestions, type ComputedSuggestion } from './store.ts';
 
 const REFRESH_INTERVAL_MS = 12 * HOUR_MS;
 /** Small, so that one job neither holds a worker for long nor delays a shutdown. */
 const MEMBER_BATCH_SIZE = 100;
+/** Members per transaction. Small, because a member's own refresh waits for that transaction. */
+const WRITE_BATCH_SIZE = 20;
 /** Below the app's own timeout of 10 s. */
 const REQUEST_CATALOGUE_TIMEOUT_MS = 6000;
 const JOB_CATALOGUE_TIMEOUT_MS = 15_000;
@@ -39,10 +42,13 @@ async function recomputeSuggestions(
   members: RefreshedMember[],
 ): Promise<void> {
   const keysWithoutRuntime = new Set<TitleKey>();
-  for (const member of members) {
-    const suggestions = await computeMemberSuggestions(platform, sources, member);
-    await replaceSuggestions(platform, member.id, suggestions);
-    for (const { title } of suggestions) {
+  for (const memberBatch of chunk(members, WRITE_BATCH_SIZE)) {
+    const suggestionsByUserId = new Map<string, ComputedSuggestion[]>();
+    for (const member of memberBatch) {
+      suggestionsByUserId.set(member.id, await computeMemberSuggestions(platform, sources, member));
+    }
+    await replaceSuggestions(platform, suggestionsByUserId);
+    for (const { title } of [...suggestionsByUserId.values()].flat()) {
       if (title.type !== 'book' && title.runtime_min === null) keysWithoutRuntime.add(title.id);
     }
   }

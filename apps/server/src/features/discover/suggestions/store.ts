@@ -61,8 +61,14 @@ export async function readTitleKeys(
   return rows.map((row) => row.title_key);
 }
 
-export async function hasStoredSuggestions(db: Database, userId: string): Promise<boolean> {
-  return (await readTitleKeys(db, 'suggestions', userId)).length > 0;
+async function hasStoredSuggestions(db: Database, userIds: string[]): Promise<boolean> {
+  const row = await db
+    .selectFrom('suggestions')
+    .select('user_id')
+    .where(sql<boolean>`user_id = any(${userIds})`)
+    .limit(1)
+    .executeTakeFirst();
+  return row !== undefined;
 }
 
 /** Returns those of `userIds` that exist, and blocks their deletion until the transaction ends. */
@@ -70,58 +76,64 @@ async function lockExistingMembers(transaction: Database, userIds: string[]): Pr
   const rows = await transaction
     .selectFrom('profiles')
     .select('id')
-    .where('id', 'in', uniq(userIds))
+    .where(sql<boolean>`id = any(${uniq(userIds)})`)
     .forKeyShare()
     .execute();
   return new Set(rows.map((row) => row.id));
+}
+
+/** The scheduled job and a refresh can replace one member's rows at the same time. */
+async function lockSuggestions(transaction: Database, userIds: string[]): Promise<void> {
+  // Transactions that lock in the same order cannot deadlock.
+  const lockNames = userIds.map((userId) => `suggestions:${userId}`).sort();
+  await sql`
+    select pg_advisory_xact_lock(hashtextextended(name, 0)) from unnest(${lockNames}::text[]) as name
+  `.execute(transaction);
 }
 
 /** The rows travel as one JSON parameter, so the statement can be prepared. */
 async function replaceRows<Table extends 'suggestions' | 'suggestion_friends'>(
   transaction: Database,
   tableName: Table,
-  userId: string,
+  userIds: string[],
   rows: Tables[Table][],
 ): Promise<void> {
   const table = sql.table(tableName);
   const insertion = sql`
     insert into ${table}
     select * from json_populate_recordset(null::${table}, ${JSON.stringify(rows)})`;
-  await sql`delete from ${table} where user_id = ${userId}`.execute(transaction);
+  await sql`delete from ${table} where user_id = any(${userIds})`.execute(transaction);
   await executePrepared(transaction, insertion.compile(transaction));
 }
 
+/** One transaction for all members. A member or friend who has been deleted is skipped. */
 export async function replaceSuggestions(
   { db, getNow }: Platform,
-  userId: string,
-  suggestions: ComputedSuggestion[],
+  suggestionsByUserId: Map<string, ComputedSuggestion[]>,
 ): Promise<void> {
-  if (suggestions.length === 0 && !(await hasStoredSuggestions(db, userId))) return;
+  const userIds = [...suggestionsByUserId.keys()];
   const computedAt = new Date(getNow());
-  const rows = suggestions.map(({ title, score, reason, genre }, position) => ({
-    user_id: userId,
-    title_key: title.id,
-    position,
-    score,
-    reason,
-    genre,
-    computed_at: computedAt,
-  }));
-  await db.transaction().execute(async (transaction) => {
-    const friendIds = suggestions.flatMap((suggestion) => suggestion.friendIds);
-    const existingIds = await lockExistingMembers(transaction, [userId, ...friendIds]);
-    if (!existingIds.has(userId)) return;
-    const friendRows = suggestions
-      .flatMap(({ title, friendIds }) =>
-        friendIds.map((id) => ({ user_id: userId, title_key: title.id, friend_id: id })),
-      )
-      .filter((row) => existingIds.has(row.friend_id));
+  const rows: Tables['suggestions'][] = [];
+  const friendRows: Tables['suggestion_friends'][] = [];
+  for (const [userId, suggestions] of suggestionsByUserId) {
+    for (const [position, { title, score, reason, genre, friendIds }] of suggestions.entries()) {
+      const rowKey = { user_id: userId, title_key: title.id };
+      rows.push({ ...rowKey, position, score, reason, genre, computed_at: computedAt });
+      friendRows.push(...friendIds.map((friendId) => ({ ...rowKey, friend_id: friendId })));
+    }
+  }
+  if (rows.length === 0 && !(await hasStoredSuggestions(db, userIds))) return;
 
-    // The scheduled job and a refresh can replace one member's rows at the same time.
-    const lockName = `suggestions:${userId}`;
-    await sql`select pg_advisory_xact_lock(hashtextextended(${lockName}, 0))`.execute(transaction);
-    await replaceRows(transaction, 'suggestions', userId, rows);
-    await replaceRows(transaction, 'suggestion_friends', userId, friendRows);
+  await db.transaction().execute(async (transaction) => {
+    const friendIds = friendRows.map((row) => row.friend_id);
+    const existingIds = await lockExistingMembers(transaction, [...userIds, ...friendIds]);
+    const keptRows = rows.filter((row) => existingIds.has(row.user_id));
+    const keptFriendRows = friendRows.filter(
+      (row) => existingIds.has(row.user_id) && existingIds.has(row.friend_id),
+    );
+    await lockSuggestions(transaction, userIds);
+    await replaceRows(transaction, 'suggestions', userIds, keptRows);
+    await replaceRows(transaction, 'suggestion_friends', userIds, keptFriendRows);
   });
 }
 
