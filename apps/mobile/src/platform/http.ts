@@ -1,4 +1,4 @@
-import { ofetch, type FetchOptions } from 'ofetch';
+import { ofetch, type FetchOptions, type ResponseType } from 'ofetch';
 
 const DEFAULT_TIMEOUT_MS = 10_000;
 
@@ -9,7 +9,7 @@ export class NetworkError extends Error {
 
 export interface HttpRequest extends Pick<
   FetchOptions,
-  'method' | 'headers' | 'query' | 'body' | 'redirect' | 'cache' | 'credentials'
+  'method' | 'headers' | 'query' | 'body' | 'redirect' | 'cache' | 'credentials' | 'responseType'
 > {
   signal?: AbortSignal;
   timeoutMs?: number;
@@ -17,7 +17,7 @@ export interface HttpRequest extends Pick<
 
 export interface HttpReply {
   status: number;
-  /** Parsed JSON, or text when the reply is not JSON. */
+  /** Parsed JSON, or text when the reply is not JSON or `responseType` is `text`. */
   body: unknown;
 }
 
@@ -31,7 +31,7 @@ export async function sendHttpRequest(url: string, request: HttpRequest = {}): P
   signal?.addEventListener('abort', abortRequest);
   if (signal?.aborted) abortRequest();
   try {
-    const response = await ofetch.raw<unknown>(url, {
+    const response = await ofetch.raw<unknown, ResponseType>(url, {
       ...fetchOptions,
       signal: controller.signal,
       retry: false,

@@ -1,6 +1,7 @@
 import { delay } from 'es-toolkit';
 import type { z } from 'zod';
 import { sendHttpRequest, type HttpReply, type HttpRequest } from '../../../platform/http.ts';
+import { parseJson } from './json-text.ts';
 import { hasErrorReason, MediaServerError, type ServerErrorReason } from './server-error.ts';
 
 const RETRY_DELAY_MS = 500;
@@ -13,10 +14,12 @@ export type QueryParameters = Record<string, string | number | boolean>;
 
 export interface ServerRequest extends Omit<
   HttpRequest,
-  'query' | 'headers' | 'redirect' | 'cache' | 'credentials'
+  'query' | 'headers' | 'redirect' | 'cache' | 'credentials' | 'responseType'
 > {
   headers?: Record<string, string>;
   query?: QueryParameters;
+  /** Defaults to `parseJson`. */
+  parseBody?: (text: string) => unknown;
 }
 
 /** Percent-encodes every reserved character, which ofetch's own query encoding does not. */
@@ -26,22 +29,13 @@ export function encodeParameters(parameters: QueryParameters): string {
     .join('&');
 }
 
-/** PHP panels label their JSON as text/html, and it then arrives as a string. */
-function parseJsonText(body: unknown): unknown {
-  try {
-    return typeof body === 'string' ? JSON.parse(body) : body;
-  } catch {
-    return undefined;
-  }
-}
-
 /**
  * Never follows a redirect, which would resend the credential to a host that was not checked.
  * Bypasses the HTTP cache, which would write it to disk and could answer for another server.
  * Refuses cookies, since a phone would keep a sign-in's session cookie outside the keychain.
  */
 export async function sendServerRequest(url: string, request: ServerRequest): Promise<HttpReply> {
-  const { query, ...options } = request;
+  const { query, parseBody = parseJson, ...options } = request;
   try {
     const fullUrl = query ? `${url}?${encodeParameters(query)}` : url;
     const { status, body } = await sendHttpRequest(fullUrl, {
@@ -50,8 +44,10 @@ export async function sendServerRequest(url: string, request: ServerRequest): Pr
       redirect: 'manual',
       cache: 'no-store',
       credentials: 'omit',
+      // PHP panels label their JSON as text/html, so the label is ignored.
+      responseType: 'text',
     });
-    return { status, body: parseJsonText(body) };
+    return { status, body: typeof body === 'string' ? await parseBody(body) : undefined };
   } catch {
     throw new MediaServerError('unreachable');
   }

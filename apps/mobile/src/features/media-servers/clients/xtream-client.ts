@@ -8,6 +8,7 @@ import {
 } from '@tracker/core/media-servers';
 import { chunk, isPlainObject } from 'es-toolkit';
 import { z } from 'zod';
+import { parseJsonInChunks } from './json-text.ts';
 import { PAGE_SIZE } from './paging.ts';
 import type { CredentialOf, ServerClient } from './server-client.ts';
 import { MediaServerError } from './server-error.ts';
@@ -62,9 +63,8 @@ export function createXtreamClient(
 
   async function fetchRows(type: ServerItemType): Promise<unknown[]> {
     const query = { username, password, action: LIST_ACTIONS[type] };
-    const reply = await retryWhenUnavailable(() =>
-      fetchJson(url, listSchema, { query, signal, timeoutMs: LIST_TIMEOUT_MS }),
-    );
+    const request = { query, signal, timeoutMs: LIST_TIMEOUT_MS, parseBody: parseJsonInChunks };
+    const reply = await retryWhenUnavailable(() => fetchJson(url, listSchema, request));
     if (Array.isArray(reply)) return reply;
     assertActiveAccount(reply);
     throw new MediaServerError('unexpected_reply');
