@@ -1,8 +1,10 @@
 import type { Friend } from '@tracker/core/account';
 import type { TitleKey, TitleSummary } from '@tracker/core/catalogue';
 import { uniq } from 'es-toolkit';
+import { sql } from 'kysely';
 import { selectFriends } from '../../platform/access.ts';
 import type { Database } from '../../platform/database/connection.ts';
+import { executePrepared } from '../../platform/database/prepared.ts';
 import { readTitleSummaries } from '../catalogue/index.ts';
 
 /** Leaves out a row whose title is not cached yet, which can happen during a catalogue outage. */
@@ -25,11 +27,11 @@ export async function attachFriends<Row extends { friend_id: string }>(
   rows: Row[],
 ): Promise<(Row & { friend: Friend })[]> {
   if (rows.length === 0) return [];
-  const friends = await db
+  const query = db
     .selectFrom(selectFriends(db, viewerId).as('friends'))
     .select(['id', 'handle', 'avatar_url', 'display_name'])
-    .where('id', 'in', uniq(rows.map((row) => row.friend_id)))
-    .execute();
+    .where(sql<boolean>`id = any(${uniq(rows.map((row) => row.friend_id))})`);
+  const friends = await executePrepared(db, query.compile());
   return rows.flatMap((row) => {
     const friend = friends.find(({ id }) => id === row.friend_id);
     return friend ? [{ ...row, friend }] : [];

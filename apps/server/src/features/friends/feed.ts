@@ -8,6 +8,7 @@ import {
 } from '../../platform/access.ts';
 import type { Database } from '../../platform/database/connection.ts';
 import { isBeforeCursor } from '../../platform/database/page-cursor.ts';
+import { executePrepared } from '../../platform/database/prepared.ts';
 import { convertToReview } from './friend-entries.ts';
 import { attachFriends, attachTitles } from './attach-details.ts';
 
@@ -39,8 +40,9 @@ function readPageRows(
     .select([CARD_ID.as('id'), 'user_id as friend_id'])
     .orderBy('occurred_at', 'desc')
     .orderBy('id', 'desc')
-    .limit(PAGE_SIZE + 1);
-  return (friendIds ? query.where('user_id', 'in', friendIds) : query).execute();
+    .limit(sql.lit(PAGE_SIZE + 1));
+  const isListedFriend = sql<boolean>`user_id = any(${friendIds})`;
+  return executePrepared(db, (friendIds ? query.where(isListedFriend) : query).compile());
 }
 
 /**
@@ -52,14 +54,14 @@ async function readFeedRows(
   viewerId: string,
   condition: Expression<boolean>,
 ): Promise<ActivityRow[]> {
-  const sample = await db
+  const sampleQuery = db
     .selectFrom(
       selectFriendActivityTimes(db, viewerId, condition, SAMPLE_COUNT_PER_FRIEND).as('times'),
     )
     .selectAll()
     .orderBy('occurred_at', 'desc')
-    .limit(SAMPLE_SIZE)
-    .execute();
+    .limit(sql.lit(SAMPLE_SIZE));
+  const sample = await executePrepared(db, sampleQuery.compile());
   const periodStart = sample[SAMPLE_SIZE - 1]?.occurred_at;
   if (periodStart) {
     const isInPeriod = sql<boolean>`${condition} and activities.occurred_at > ${periodStart}`;

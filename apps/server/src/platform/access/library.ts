@@ -67,7 +67,7 @@ export function selectFriendActivities(
         .orderBy('occurred_at', 'desc')
         .orderBy('activities.title_key', 'desc')
         .orderBy('local_date', 'desc')
-        .limit(countPerFriend)
+        .limit(sql.lit(countPerFriend))
         .as('latest'),
     )
     .select('friends.id as user_id')
@@ -92,7 +92,7 @@ export function selectFriendActivityTimes(
         .whereRef('activities.user_id', '=', 'friends.id')
         .where(condition)
         .orderBy('occurred_at', 'desc')
-        .limit(countPerFriend)
+        .limit(sql.lit(countPerFriend))
         .as('latest'),
     )
     .select(['friends.id as user_id', 'occurred_at']);
