@@ -104,16 +104,14 @@ export async function insertItems(
 ): Promise<void> {
   if (entries.length === 0) return;
   const context = JSON.stringify(createImportContext(importRow, getNow()));
+  // One JSON parameter is much cheaper to build and to plan than five parameters an item.
+  const rows = entries.map(([item_key, item]) => ({ item_key, item, row_count: item.row_count }));
   const insertedRows = await db
     .insertInto('import_items')
-    .values(
-      entries.map(([itemKey, item]) => ({
-        import_id: importRow.id,
-        item_key: itemKey,
-        item: JSON.stringify(item),
-        context,
-        row_count: item.row_count,
-      })),
+    .columns(['import_id', 'context', 'item_key', 'item', 'row_count'])
+    .expression(
+      sql`select ${importRow.id}, ${context}, item_key, item, row_count
+        from json_populate_recordset(null::import_items, ${JSON.stringify(rows)})`,
     )
     .onConflict((conflict) => conflict.columns(['import_id', 'item_key']).doNothing())
     .returning(sql<number>`octet_length(item::text)`.as('byte_count'))
