@@ -1,6 +1,6 @@
 import { beforeEach, describe, expect, jest, test } from '@jest/globals';
 import { screen, waitFor } from '@testing-library/react-native';
-import { createExportDocument, createExportRoute } from '@tracker/core/transfer';
+import { createExportEnvelope, createExportRoute } from '@tracker/core/transfer';
 import { File } from 'expo-file-system';
 import { unzipSync } from 'fflate';
 import { Share } from 'react-native';
@@ -18,15 +18,14 @@ function getSharedFile() {
 describe('file sharing', () => {
   async function requestExport() {
     startBackend();
-    const document = createExportDocument({
+    const envelope = createExportEnvelope({
       profile: PROFILE,
       memberRecord: {},
-      records: [],
-      titles: new Map(),
+      libraryKeys: new Set(),
       accountData: {},
       now: START_TIME,
     });
-    addHandlers(handleRoute(createExportRoute, () => document));
+    addHandlers(handleRoute(createExportRoute, () => ({ ...envelope, titles: [] })));
     launchAppAsMember('/settings');
     await pressControl('button', /^Export/);
   }

@@ -9,9 +9,12 @@ export {
 } from './apply/undo-import.ts';
 export { createExportArchive } from './export/export-archive.ts';
 export {
-  createExportDocument,
+  createExportedTitles,
+  createExportEnvelope,
   exportDocumentSchema,
+  exportedTitleSchema,
   type ExportDocument,
+  type ExportRow,
 } from './export/export-document.ts';
 export { ImportError } from './files/import-error.ts';
 export { assertPickedSize, type PickedFile } from './files/picked-files.ts';
@@ -26,7 +29,7 @@ export {
 } from './import-item.ts';
 export * from './import-record.ts';
 export { summarizeImport, type ImportSummary } from './import-summary.ts';
-export type { MemberValues } from './library-values.ts';
+export { getTitleValues, type MemberValues } from './library-values.ts';
 export { IMPORT_LIMITS, MEGABYTE, UPLOAD_LIMITS } from './limits.ts';
 export { findBookMatch, getSurname, parseBookTitle } from './match/book-match.ts';
 export * from './match/screen-match.ts';

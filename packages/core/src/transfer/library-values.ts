@@ -66,9 +66,11 @@ export const memberValuesSchema = z.object({
 export type MemberValues = z.infer<typeof memberValuesSchema>;
 
 function getCellValues<Value>(cells: CellMap<Value> = {}): Record<string, Value> {
-  return Object.fromEntries(
-    Object.entries(cells).flatMap(([key, { value }]) => (value === null ? [] : [[key, value]])),
-  );
+  const values: Record<string, Value> = {};
+  for (const [key, { value }] of Object.entries(cells)) {
+    if (value !== null) values[key] = value;
+  }
+  return values;
 }
 
 export function getTitleValues(record: TitleRecord): TitleValues {

@@ -2,6 +2,7 @@ import { getTitleType } from '@tracker/core/catalogue';
 import {
   combineMemberCells,
   combineTitleCells,
+  getStatus,
   isInLibrary,
   MIN_MEMBER_STAMP,
   STATUSES,
@@ -13,15 +14,17 @@ import {
   applyImportItem,
   applyMemberValues,
   createExportArchive,
-  createExportDocument,
+  createExportedTitles,
+  createExportEnvelope,
   exportDocumentSchema,
+  getTitleValues,
+  type ExportRow,
 } from '@tracker/core/transfer';
 import { mapValues, range } from 'es-toolkit';
 import fc from 'fast-check';
 import { strFromU8, unzipSync } from 'fflate';
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';
-import { getTitleValues } from '../../../../packages/core/src/transfer/library-values.ts';
 import { readFiles } from './fixtures.ts';
 import { CONTEXT, createViewing, FILM, importTitle, LIST_ID, SERIES } from './library-fixtures.ts';
 
@@ -44,16 +47,29 @@ const PROFILE = {
   streaming_services: [],
 };
 
+function createRow(record: TitleRecord): ExportRow {
+  const title = [FILM, SERIES, BOOK].find(({ id }) => id === record.title_key);
+  return {
+    title_key: record.title_key,
+    title: title?.title ?? null,
+    year: title?.year ?? null,
+    authors: title?.authors ?? null,
+    imdb_id: null,
+    isbn: title === BOOK ? BOOK.isbn : null,
+    status: isInLibrary(record) ? getStatus(record, title?.schedule ?? [], CONTEXT.today) : null,
+    values: getTitleValues(record),
+  };
+}
+
 function createDocument(records: TitleRecord[], memberRecord: MemberRecord = {}) {
-  const titles = new Map([FILM, SERIES, BOOK].map((title) => [title.id, title]));
-  return createExportDocument({
+  const envelope = createExportEnvelope({
     profile: PROFILE,
     memberRecord,
-    records,
-    titles,
+    libraryKeys: new Set(records.filter(isInLibrary).map((record) => record.title_key)),
     accountData: { friends: [] },
     now: Date.parse(CONTEXT.today),
   });
+  return { ...envelope, titles: createExportedTitles(records.map(createRow)) };
 }
 
 async function exportFiles(records: TitleRecord[], memberRecord?: MemberRecord) {

@@ -1,4 +1,4 @@
-import { isInLibrary, type MemberRecord, type TitleRecord } from '@tracker/core/library';
+import { isInLibrary, setStatus, type MemberRecord, type TitleRecord } from '@tracker/core/library';
 import {
   listReceivedRecommendationsRoute,
   setRecommendationDismissedRoute,
@@ -9,17 +9,18 @@ import {
   createImportItem,
   readImportFiles,
 } from '@tracker/core/transfer';
+import { range } from 'es-toolkit';
 import fc from 'fast-check';
 import { strFromU8, unzipSync } from 'fflate';
 import { afterAll, expect, test } from 'vitest';
-import { SAMPLE_KEYS } from '../../../../dev/sample-catalogue/index.ts';
+import { createSeason, SAMPLE_KEYS } from '../../../../dev/sample-catalogue/index.ts';
 import {
   getMemberValues,
   getTitleValues,
 } from '../../../../packages/core/src/transfer/library-values.ts';
-import { createFriendship } from '../../../support/friends.ts';
+import { cacheTitles, createFriendship } from '../../../support/friends.ts';
 import { runImport } from '../../../support/imports.ts';
-import { pullLibrary, pushPatches } from '../../../support/library.ts';
+import { editTitle, pullLibrary, pushPatches } from '../../../support/library.ts';
 import { saveLink } from '../../../support/media-servers.ts';
 import type { TestMember } from '../../../support/members.ts';
 import { recommendTitle } from '../../../support/notifications.ts';
@@ -130,4 +131,27 @@ test("an imported book's ISBN reaches the Goodreads file, also from a second acc
 
   const files = unzipSync((await fetchArchive(secondMember)).bytes);
   expect(strFromU8(files['goodreads/books.csv'])).toContain(`Dune,Frank Herbert,${isbn},`);
+});
+
+test('a library of several batches is exported whole', async () => {
+  const member = await server.createMember();
+  const titleKeys = range(450).map((index) => `film:${9_000_000 + index}`);
+  const added_at = { value: Date.now(), stamp: Date.now() };
+  await pushPatches(
+    member,
+    titleKeys.map((title_key) => ({ title: { title_key, added_at } })),
+  );
+  const { titles } = await member.api.callRoute(createExportRoute, {});
+  expect(titles.map(({ title_key }) => title_key).sort()).toEqual(titleKeys);
+});
+
+test('a series has its derived status, not the chosen one', async () => {
+  const member = await server.createMember();
+  const schedule = [createSeason(1, '2020-01-01', 2)];
+  const series = server.tmdb.addTitle({ id: 'series:9000000', title: 'Harbour', schedule });
+  await cacheTitles(member, [series.id]);
+  await editTitle(member, series, (context) => setStatus(context, 'done'));
+  expect((await member.api.callRoute(createExportRoute, {})).titles).toMatchObject([
+    { title: 'Harbour', status: 'done', values: { status: { choice: 'in_progress' } } },
+  ]);
 });

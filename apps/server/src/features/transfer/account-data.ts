@@ -1,6 +1,7 @@
 import type { ExportDocument } from '@tracker/core/transfer';
 import type { AliasableExpression } from 'kysely';
 import {
+  createNotFoundError,
   selectBlockedMembers,
   selectFriends,
   selectReceivedRecommendations,
@@ -29,7 +30,7 @@ export async function readAccountData(
     .leftJoin('avatars', 'avatars.user_id', 'accounts.id')
     .select(['email', 'created_at', 'jpeg'])
     .where('id', '=', userId)
-    .executeTakeFirstOrThrow();
+    .executeTakeFirstOrThrow(() => createNotFoundError());
   return {
     account,
     avatar_jpeg_base64: jpeg?.toString('base64') ?? null,

@@ -1,14 +1,28 @@
 import type { TitleKey } from '@tracker/core/catalogue';
 import { HOUR_MS } from '@tracker/core/common';
-import { createExportDocument, type ExportDocument } from '@tracker/core/transfer';
-import { sql } from 'kysely';
+import {
+  createExportedTitles,
+  createExportEnvelope,
+  exportDocumentSchema,
+  exportedTitleSchema,
+  type ExportDocument,
+} from '@tracker/core/transfer';
+import { chunk, once } from 'es-toolkit';
+import pLimit from 'p-limit';
+import { z } from 'zod';
 import { createNotFoundError } from '../../platform/access.ts';
 import type { Database } from '../../platform/database/connection.ts';
 import type { Platform } from '../../platform/platform.ts';
 import { consumeRateLimit, type RateLimit } from '../../platform/rate-limit.ts';
 import { findProfile } from '../account/index.ts';
-import { readLibrary } from '../library/index.ts';
+import { listRecordKeys, readLibrary } from '../library/index.ts';
 import { readAccountData } from './account-data.ts';
+import { readExportRows, readImportedIsbns } from './export-rows.ts';
+
+/** Other requests run between batches. */
+const TITLE_BATCH_SIZE = 100;
+/** PostgreSQL reads the next batches while Node serializes one. */
+const BATCH_CONCURRENCY = 3;
 
 const EXPORT_RATE_LIMIT: RateLimit = {
   name: 'create_export',
@@ -17,43 +31,52 @@ const EXPORT_RATE_LIMIT: RateLimit = {
   message: 'Too many exports. Try again in an hour',
 };
 
-/** The catalogue holds works, which have no ISBN. An imported book has that of the member's edition. */
-async function readImportedIsbns(
+const getCompiledTitleSchema = once(() => z.compile(exportedTitleSchema));
+
+/** Records are independent of each other, so the batches need no common snapshot. */
+async function serializeTitles(
   db: Database,
   userId: string,
-): Promise<Map<TitleKey | null, string>> {
-  const isbn = sql<string>`item #>> '{ids,isbns,0}'`;
-  const rows = await db
-    .selectFrom('imports')
-    .innerJoin('import_items', 'import_items.import_id', 'imports.id')
-    .select(['title_key', isbn.as('isbn')])
-    .where('user_id', '=', userId)
-    .where('title_key', 'like', 'book:%')
-    .where(isbn, 'is not', null)
-    .orderBy('import_items.id')
-    .execute();
-  return new Map(rows.map((row) => [row.title_key, row.isbn]));
+): Promise<{ titlesJson: string; libraryKeys: Set<TitleKey> }> {
+  const [recordKeys, isbnsByKey] = await Promise.all([
+    listRecordKeys(db, userId),
+    readImportedIsbns(db, userId),
+  ]);
+  const libraryKeys = new Set<TitleKey>();
+
+  async function serializeBatch(titleKeys: TitleKey[]): Promise<string[]> {
+    const rows = await readExportRows(db, userId, titleKeys, isbnsByKey);
+    for (const row of rows) if (row.values.is_in_library) libraryKeys.add(row.title_key);
+    const titleSchema = getCompiledTitleSchema();
+    return createExportedTitles(rows).map((title) => JSON.stringify(titleSchema.parse(title)));
+  }
+
+  const keyBatches = chunk(recordKeys, TITLE_BATCH_SIZE);
+  const jsonBatches = await pLimit(BATCH_CONCURRENCY).map(keyBatches, serializeBatch);
+  return { titlesJson: `[${jsonBatches.flat().join()}]`, libraryKeys };
 }
 
-export async function createExport(platform: Platform, userId: string): Promise<ExportDocument> {
-  const { db } = platform;
+function serializeDocument(envelope: Omit<ExportDocument, 'titles'>, titlesJson: string): string {
+  const fields = Object.entries(exportDocumentSchema.parse({ ...envelope, titles: [] })).map(
+    ([name, value]) => `"${name}":${name === 'titles' ? titlesJson : JSON.stringify(value)}`,
+  );
+  return `{${fields.join()}}`;
+}
+
+/**
+ * A validated ExportDocument as JSON. The router's serializer would validate and serialize a large
+ * library in one step, and block every other request meanwhile.
+ */
+export async function createExportJson(platform: Platform, userId: string): Promise<string> {
+  const { db, getNow } = platform;
   await consumeRateLimit(platform, EXPORT_RATE_LIMIT, userId);
-  const profile = await findProfile(db, userId);
+  const [{ titlesJson, libraryKeys }, { memberRecord }, profile, accountData] = await Promise.all([
+    serializeTitles(db, userId),
+    readLibrary(db, userId, []),
+    findProfile(db, userId),
+    readAccountData(platform, userId),
+  ]);
   if (!profile) throw createNotFoundError();
-  const library = await readLibrary(db, userId);
-  const titles = await db
-    .selectFrom('titles')
-    .select(['key', 'title', 'year', 'authors', 'schedule', 'imdb_id'])
-    .where(sql<boolean>`key = any(${library.records.map((record) => record.title_key)})`)
-    .execute();
-  const isbnsByKey = await readImportedIsbns(db, userId);
-  return createExportDocument({
-    ...library,
-    profile,
-    titles: new Map(
-      titles.map((title) => [title.key, { ...title, isbn: isbnsByKey.get(title.key) }]),
-    ),
-    accountData: await readAccountData(platform, userId),
-    now: platform.getNow(),
-  });
+  const input = { profile, memberRecord, libraryKeys, accountData, now: getNow() };
+  return serializeDocument(createExportEnvelope(input), titlesJson);
 }

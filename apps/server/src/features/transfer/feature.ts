@@ -11,11 +11,12 @@ import {
   undoImportRoute,
   uploadImportItemsRoute,
   uploadWatchedItemsRoute,
+  type ExportDocument,
 } from '@tracker/core/transfer';
 import type { Router } from '../../platform/http/router.ts';
 import type { Feature, Platform } from '../../platform/platform.ts';
 import type { Catalogue } from '../catalogue/index.ts';
-import { createExport } from './export.ts';
+import { createExportJson } from './export.ts';
 import { createBatchHandler } from './job/batch.ts';
 import { createRecoveryHandler } from './job/scheduling.ts';
 import { getImportReport, listImports } from './reports.ts';
@@ -75,7 +76,12 @@ export function createTransferFeature(platform: Platform, catalogue: Catalogue):
     registerRoutes(router) {
       registerImportRoutes(router, platform);
       registerWatchedStateRoutes(router, platform);
-      router.addRoute(createExportRoute, ({ member }) => createExport(platform, member.id));
+      router.addRoute(createExportRoute, async ({ member, reply }) => {
+        const json = await createExportJson(platform, member.id);
+        reply.type('application/json');
+        // Fastify sends a string without serializing it again.
+        return json as unknown as ExportDocument;
+      });
     },
     jobHandlers: [createBatchHandler(platform, catalogue), createRecoveryHandler(platform)],
   };

@@ -1,16 +1,8 @@
 import { isEqual } from 'es-toolkit';
 import { z } from 'zod';
 import { profileSchema, type Profile } from '../../account/index.ts';
-import { titleKeySchema, type TitleKey, type TrackedTitle } from '../../catalogue/index.ts';
-import { getLocalDate } from '../../common/index.ts';
-import {
-  getStatus,
-  getTopTen,
-  isInLibrary,
-  statusSchema,
-  type MemberRecord,
-  type TitleRecord,
-} from '../../library/index.ts';
+import { titleKeySchema, type TitleKey } from '../../catalogue/index.ts';
+import { getTopTen, statusSchema, type MemberRecord } from '../../library/index.ts';
 import {
   getMemberValues,
   getTitleValues,
@@ -52,35 +44,39 @@ export const exportDocumentSchema = z.object({
 });
 export type ExportDocument = z.infer<typeof exportDocumentSchema>;
 
-type ExportableTitle = Pick<TrackedTitle, 'title' | 'year' | 'authors' | 'schedule'> &
-  Partial<Pick<ExportedTitle, 'imdb_id' | 'isbn'>>;
+/** The catalogue's fields are null for a title that is not cached. */
+export interface ExportRow extends Omit<ExportedTitle, 'title' | 'authors'> {
+  title: string | null;
+  authors: string[] | null;
+}
 
-export interface ExportInput {
+interface ExportEnvelopeInput {
   profile: Profile;
   memberRecord: MemberRecord;
-  records: TitleRecord[];
-  titles: ReadonlyMap<TitleKey, ExportableTitle>;
+  libraryKeys: ReadonlySet<TitleKey>;
   accountData: ExportDocument['account_data'];
   now: number;
 }
 
-function hasValues(record: TitleRecord): boolean {
-  return (
-    isInLibrary(record) ||
-    !isEqual(getTitleValues(record), getTitleValues({ title_key: record.title_key }))
-  );
+function hasValues({ title_key, values }: ExportRow): boolean {
+  return values.is_in_library || !isEqual(values, getTitleValues({ title_key }));
 }
 
-export function createExportDocument({
+/** Leaves out a row that holds no value. */
+export function createExportedTitles(rows: ExportRow[]): ExportedTitle[] {
+  return rows
+    .filter(hasValues)
+    .map((row) => ({ ...row, title: row.title ?? '', authors: row.authors ?? [] }));
+}
+
+/** The document without its titles, which are created in batches. */
+export function createExportEnvelope({
   profile,
   memberRecord,
-  records,
-  titles,
+  libraryKeys,
   accountData,
   now,
-}: ExportInput): ExportDocument {
-  const today = getLocalDate(now, profile.time_zone);
-  const libraryKeys = new Set(records.filter(isInLibrary).map(({ title_key }) => title_key));
+}: ExportEnvelopeInput): Omit<ExportDocument, 'titles'> {
   return {
     format: EXPORT_FORMAT,
     version: EXPORT_VERSION,
@@ -90,19 +86,6 @@ export function createExportDocument({
       ...getMemberValues(memberRecord),
       top_ten: getTopTen(memberRecord, (titleKey) => libraryKeys.has(titleKey)),
     },
-    titles: records.filter(hasValues).map((record) => {
-      const title = titles.get(record.title_key);
-      return {
-        title_key: record.title_key,
-        title: title?.title ?? '',
-        year: title?.year ?? null,
-        authors: title?.authors ?? [],
-        imdb_id: title?.imdb_id ?? null,
-        isbn: title?.isbn ?? null,
-        status: isInLibrary(record) ? getStatus(record, title?.schedule ?? [], today) : null,
-        values: getTitleValues(record),
-      };
-    }),
     account_data: accountData,
   };
 }
