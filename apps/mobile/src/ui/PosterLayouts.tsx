@@ -1,5 +1,6 @@
 import { Fragment, useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { usePosterScale } from './font-scale.ts';
 import { getGridLayout, GRID_GAP } from './grid-layout.ts';
 import { useScreenLayout } from './screen-context.ts';
 import { ScreenList } from './ScreenList.tsx';
@@ -37,12 +38,13 @@ export function PosterRow<Item>({
   getKey,
   renderItem,
 }: PosterCollectionProps<Item>): ReactElement {
-  const visibleCount = Math.ceil(useScreenLayout().contentWidth / sizes.posterCard);
+  const posterWidth = sizes.posterCard * usePosterScale();
+  const visibleCount = Math.ceil(useScreenLayout().contentWidth / posterWidth);
   const renderedCount = useDeferredValue(Infinity, visibleCount);
   return (
     <HorizontalScroller>
       {items.slice(0, renderedCount).map((item) => (
-        <Fragment key={getKey(item)}>{renderItem(item, sizes.posterCard)}</Fragment>
+        <Fragment key={getKey(item)}>{renderItem(item, posterWidth)}</Fragment>
       ))}
     </HorizontalScroller>
   );
@@ -55,7 +57,8 @@ export function PosterGrid<Item>({
   renderItem,
   header,
 }: PosterCollectionProps<Item> & { header?: ReactNode }): ReactElement {
-  const { columnCount, posterWidth } = getGridLayout(useScreenLayout().contentWidth);
+  const { contentWidth } = useScreenLayout();
+  const { columnCount, posterWidth } = getGridLayout(contentWidth, usePosterScale());
   return (
     <ScreenList
       data={items}

@@ -44,6 +44,7 @@ export function ScreenHeader({
             role={isHeading ? 'heading' : undefined}
             variant={variant === 'tab' ? 'display' : 'title'}
             numberOfLines={2}
+            isLineCountFixed
             maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
           >
             {title}

@@ -68,6 +68,7 @@ function SheetPanel({
               aria-level={2}
               variant="title"
               numberOfLines={3}
+              isLineCountFixed
               maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
               style={styles.title}
             >

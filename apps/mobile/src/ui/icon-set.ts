@@ -74,7 +74,6 @@ import UserCheck from 'lucide-react-native/icons/user-check';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import X from 'lucide-react-native/icons/x';
 
 export const ICONS = {
@@ -153,7 +152,6 @@ export const ICONS = {
   'user-minus': UserMinus,
   'user-plus': UserPlus,
   users: Users,
-  'wifi-off': WifiOff,
   x: X,
 };
 

@@ -2,7 +2,7 @@ import type { TitleSummary } from '@tracker/core/catalogue';
 import { chunk } from 'es-toolkit';
 import { router } from 'expo-router';
 import { useDeferredValue, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   Carousel,
   type CarouselPanGesture,
@@ -17,6 +17,7 @@ import {
   spacing,
   Text,
   Touchable,
+  useFontScale,
 } from '../../ui/index.ts';
 import { getTitleHref } from '../library/index.ts';
 
@@ -48,7 +49,7 @@ export function TopTenCarousel({
   const [currentPageIndex, setCurrentPageIndex] = useState(0);
   // The other pages are rendered after the first paint.
   const renderedPageCount = useDeferredValue(Infinity, 1);
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
 
   const pages = chunk(
     titles.map((title, index) => ({ title, position: index + 1 })),
@@ -101,7 +102,7 @@ export function TopTenCarousel({
                       <Badge label={`#${position}`} isSticker />
                     </View>
                   </Poster>
-                  <Text variant="label" numberOfLines={2}>
+                  <Text variant="label" numberOfLines={2} isLineCountFixed>
                     {title.title}
                   </Text>
                 </Touchable>

@@ -1,7 +1,14 @@
 import type { TitleSummary } from '@tracker/core/catalogue';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Icon, joinDetails, Row, Text, TITLE_TYPE_DISPLAY } from '../../../ui/index.ts';
+import {
+  Icon,
+  joinDetails,
+  Row,
+  Text,
+  TITLE_TYPE_DISPLAY,
+  useIsTextLarge,
+} from '../../../ui/index.ts';
 
 /** The type with its icon, the year, and one further `detail`. */
 export function TitleFacts({
@@ -12,8 +19,9 @@ export function TitleFacts({
   detail?: string;
 }): ReactElement {
   const { icon, label } = TITLE_TYPE_DISPLAY[title.type];
+  const isTextLarge = useIsTextLarge();
   return (
-    <Row gap="xs" align="flex-start">
+    <Row gap="xs" align={isTextLarge ? 'center' : 'flex-start'}>
       <Icon name={icon} size={16} color={title.type} />
       <Text variant="caption" color="textMuted" style={styles.text}>
         {joinDetails([label, title.year, detail])}
