@@ -15,6 +15,8 @@ const USER_ID = '00000000-0000-4000-8000-000000000001';
 const ROWS_BEFORE_MIGRATION = `
   insert into accounts (id, email) values ('${USER_ID}', 'reader@example.org');
   insert into profiles (id, handle, display_name, region) values ('${USER_ID}', 'reader', 'Reader', 'FR');
+  insert into libraries (user_id, version, member_record_version, record_count)
+    values ('${USER_ID}', 2, 2, 1);
   insert into entries (user_id, title_key, version, title_version, updated_at, added_at, added_at_stamp, status)
     values ('${USER_ID}', 'book:OL1W', 1, 1, now(), to_timestamp(2), 5, 'watchlist');
   insert into viewings values ('${USER_ID}', 'book:OL1W', 'a', false, '2020-02-29', 8, 'Good', 5, null);
