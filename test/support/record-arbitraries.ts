@@ -37,6 +37,7 @@ export const titleRecords: fc.Arbitrary<TitleRecord> = fc.record(
   {
     title_key: fc.constant('series:1'),
     removed_at: stamps,
+    add_undone_at: stamps,
     added_at: createCells(timestamps),
     status: createCells(
       createObjects({ choice: fc.constantFrom(...STATUSES), finished_at: fc.option(timestamps) }),

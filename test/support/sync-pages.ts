@@ -55,6 +55,7 @@ export function packPage(
   const columns: RecordColumns = {
     title_key: records.map((record) => record.title_key),
     removed_at: records.map((record) => record.removed_at ?? null),
+    add_undone_at: records.map((record) => record.add_undone_at ?? null),
     ...Object.fromEntries([...cellColumns, ...cellMapColumns]),
   };
   return { records: packRecordColumns(columns), titles: packTitles(titles) };

@@ -2,7 +2,7 @@ import { isUndefined, omitBy } from 'es-toolkit';
 import { z } from 'zod';
 import { titleKeySchema } from '../catalogue/index.ts';
 import { createTextSchema, localDateSchema, timestampSchema } from '../common/index.ts';
-import { combineCellMaps, createCellSchema, type CellCombiner } from './cell.ts';
+import { combineCellMaps, createCellSchema, type Cell, type CellCombiner } from './cell.ts';
 import { episodeKeySchema } from './episode.ts';
 import { listIdSchema } from './member-record.ts';
 
@@ -59,6 +59,8 @@ export const titleRecordSchema = z.object({
   title_key: titleKeySchema,
   /** The stamp of the latest removal. */
   removed_at: timestampSchema.min(1).optional(),
+  /** The stamp of the latest undo of an add. Unlike a removal, it drops only `added_at`. */
+  add_undone_at: timestampSchema.min(1).optional(),
   /** Present exactly when the title is in the library. */
   added_at: createCellSchema(timestampSchema).optional(),
   status: createCellSchema(statusValueSchema).optional(),
@@ -78,8 +80,14 @@ export const titleRecordSchema = z.object({
 });
 export type TitleRecord = z.infer<typeof titleRecordSchema>;
 
+/** The fields of a record that hold a cell or a map of cells. */
+export type TitleCellField = Exclude<
+  keyof TitleRecord,
+  'title_key' | 'removed_at' | 'add_undone_at'
+>;
+
 /**
- * Combines two records cell by cell, without `removed_at`.
+ * Combines two records cell by cell, without `removed_at` and `add_undone_at`.
  * `combinePersistent` applies to the cells that outlive a removal.
  */
 export function combineTitleCells(
@@ -99,10 +107,25 @@ export function combineTitleCells(
     viewings: combineCellMaps(left.viewings, right.viewings, combine),
     is_private: combinePersistent(left.is_private, right.is_private),
     list_positions: combineCellMaps(left.list_positions, right.list_positions, combinePersistent),
-  } satisfies Record<Exclude<keyof TitleRecord, 'title_key' | 'removed_at'>, unknown>;
+  } satisfies Record<TitleCellField, unknown>;
   return { title_key: left.title_key, ...omitBy(cells, isUndefined) };
 }
 
 export function isInLibrary(record: TitleRecord | undefined): boolean {
   return record?.added_at !== undefined;
+}
+
+/** The cells with a value that only an entry in the library can have. */
+export function listEntryCells(record: TitleRecord): Cell<unknown>[] {
+  const { status, rating, comment, reading_progress, marks = {}, viewings = {} } = record;
+  return [
+    status,
+    rating,
+    comment,
+    reading_progress,
+    ...Object.values(marks),
+    ...Object.values(viewings),
+  ]
+    .filter((cell) => cell !== undefined)
+    .filter((cell) => cell.value !== null);
 }

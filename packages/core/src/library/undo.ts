@@ -24,7 +24,7 @@ function createCellReverter(stamp: number): CellCombiner {
   return (previous, patched) => patched && { value: previous?.value ?? null, stamp };
 }
 
-/** Whether a removal of `record` would delete a value that `patch` did not write. */
+/** Whether the entry of `record` has a value that `patch` did not write. */
 function hasOtherValues(record: TitleRecord, patch: TitleRecord): boolean {
   const otherCells = combineTitleCells(record, patch, pickOtherValue, omitCell);
   return Object.keys(omit(otherCells, ['title_key'])).length > 0;
@@ -41,11 +41,11 @@ function revertTitlePatch(
     const restoreCell: CellCombiner = (cell) => cell && { value: cell.value, stamp };
     return combineTitleCells(previous, patch, restoreCell, revertCell);
   }
-  if (isInLibrary(patch) && !isInLibrary(previous) && !hasOtherValues(current, patch)) {
-    return { ...combineTitleCells(previous, patch, omitCell, revertCell), removed_at: stamp };
-  }
   const unchangedCells = omit(combineTitleCells(patch, current, pickEqualValue), ['added_at']);
-  return combineTitleCells(previous, unchangedCells, revertCell);
+  const revertedCells = combineTitleCells(previous, unchangedCells, revertCell);
+  const isAddUndone =
+    isInLibrary(patch) && !isInLibrary(previous) && !hasOtherValues(current, patch);
+  return isAddUndone ? { ...revertedCells, add_undone_at: stamp } : revertedCells;
 }
 
 /**

@@ -40,6 +40,7 @@ export interface RecordColumns extends Record<
 > {
   title_key: TitleKey[];
   removed_at: (number | null)[];
+  add_undone_at: (number | null)[];
   marks: CellColumns<string> | null;
 }
 
@@ -70,6 +71,7 @@ function createMapFieldSchema(field: CellMapField): z.ZodType<CellColumns<unknow
 export const packedRecordColumnsSchema = z.object({
   title_key: z.array(titleKeySchema),
   removed_at: z.array(timestampSchema.nullable()),
+  add_undone_at: z.array(timestampSchema.nullable()),
   added_at: createFieldSchema('added_at'),
   status: createFieldSchema('status'),
   rating: createFieldSchema('rating'),
@@ -132,7 +134,7 @@ export function packRecordColumns({ marks, ...otherColumns }: RecordColumns): Pa
   return columns as PackedRecordColumns;
 }
 
-type UntypedRecord = Pick<TitleRecord, 'title_key' | 'removed_at'> &
+type UntypedRecord = Omit<TitleRecord, CellField | CellMapField> &
   Partial<Record<CellField, Cell<unknown>> & Record<CellMapField, CellMap<unknown>>>;
 
 export function unpackRecordColumns({
@@ -144,8 +146,12 @@ export function unpackRecordColumns({
     marks: marks && { ...marks, values: unpackDates(marks.values) },
   };
   const records = columns.title_key.map((title_key, index): UntypedRecord => {
-    const removed_at = columns.removed_at[index];
-    return removed_at ? { title_key, removed_at } : { title_key };
+    const record: UntypedRecord = { title_key };
+    const removedAt = columns.removed_at[index];
+    const addUndoneAt = columns.add_undone_at[index];
+    if (removedAt) record.removed_at = removedAt;
+    if (addUndoneAt) record.add_undone_at = addUndoneAt;
+    return record;
   });
 
   const latestStamps: number[] = [];

@@ -12,7 +12,7 @@ export const DEVICE_STAMP_TOLERANCE_MS = MINUTE_MS;
 /** The server refuses a stamp further ahead than this. The margin covers skew between servers. */
 export const SERVER_STAMP_TOLERANCE_MS = 5 * MINUTE_MS;
 
-/** Calls `mapCell` with each cell of `patch` as its first argument. Omits `removed_at`. */
+/** Calls `mapCell` with each cell of `patch` as its first argument. The result has only cells. */
 function mapCells({ title, member }: Patch, mapCell: CellCombiner): Patch {
   return {
     title: title && combineTitleCells(title, { title_key: title.title_key }, mapCell),
@@ -22,7 +22,7 @@ function mapCells({ title, member }: Patch, mapCell: CellCombiner): Patch {
 
 /** Zero when `patch` is empty. */
 export function getHighestStamp(patch: Patch): number {
-  let highestStamp = patch.title?.removed_at ?? 0;
+  let highestStamp = Math.max(patch.title?.removed_at ?? 0, patch.title?.add_undone_at ?? 0);
   mapCells(patch, (cell) => {
     highestStamp = Math.max(highestStamp, cell?.stamp ?? 0);
     return undefined;
@@ -37,8 +37,7 @@ export function createStamp(now: number, records: Patch): number {
 
 export function restampPatch(patch: Patch, stamp: number): Patch {
   const { title, member } = mapCells(patch, (cell) => cell && { ...cell, stamp });
-  return {
-    title: title && patch.title?.removed_at ? { ...title, removed_at: stamp } : title,
-    member,
-  };
+  if (title && patch.title?.removed_at) title.removed_at = stamp;
+  if (title && patch.title?.add_undone_at) title.add_undone_at = stamp;
+  return { title, member };
 }

@@ -19,6 +19,7 @@ import {
   viewingSchema,
   type CellMap,
   type MemberRecord,
+  type TitleCellField,
   type TitleRecord,
 } from '../library/index.ts';
 import { IMPORT_LIMITS } from './limits.ts';
@@ -50,10 +51,7 @@ export const titleValuesSchema = z.object({
   viewings: createBoundedMapSchema(viewingIdSchema, viewingSchema, IMPORT_LIMITS.viewingsPerTitle),
   is_private: z.boolean().nullable(),
   list_positions: createBoundedMapSchema(listIdSchema, z.number(), IMPORT_LIMITS.listCount),
-} satisfies Record<
-  Exclude<keyof TitleRecord, 'title_key' | 'removed_at'> | 'is_in_library',
-  unknown
->);
+} satisfies Record<TitleCellField | 'is_in_library', unknown>);
 export type TitleValues = z.infer<typeof titleValuesSchema>;
 
 /** Every value of a `MemberRecord`. An import sends it once, beside its items. */

@@ -107,4 +107,23 @@ describe('undoing a sent add', () => {
     await phone.reconnect();
     expect(await pullEntry(FILM)).toBeUndefined();
   });
+
+  test('keeps a comment that the device has not pulled', async () => {
+    tablet.editTitle(FILM, (context) => setComment(context, COMMENT));
+    const undoAdd = await addWithLostReply();
+    await tablet.reconnect();
+    undoAdd();
+    await phone.reconnect();
+    expect((await pullEntry(FILM))?.record.comment?.value).toEqual(COMMENT);
+  });
+
+  test('keeps an earlier mark that another device sends afterwards', async () => {
+    tablet.editTitle(SERIES, (context) => markEpisode(context, { season: 1, episode: 1 }));
+    const undoAdd = phone.editTitle(SERIES, addToLibrary);
+    await phone.reconnect();
+    undoAdd();
+    await phone.syncNow();
+    await tablet.reconnect();
+    expect((await pullEntry(SERIES))?.record.marks).toHaveProperty(['1:1']);
+  });
 });

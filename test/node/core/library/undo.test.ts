@@ -24,6 +24,21 @@ test('undoing the first add takes the title out of the library', () => {
   expect(isInLibrary(library.getRecord(film))).toBe(false);
 });
 
+test('a title can be added again after its add was undone', () => {
+  const library = createTestLibrary();
+  const undoAdd = library.runAction(film, addToLibrary);
+  undoAdd();
+  library.runAction(film, addToLibrary);
+  expect(isInLibrary(library.getRecord(film))).toBe(true);
+});
+
+test('undoing the rating that added a title takes it out of the library', () => {
+  const library = createTestLibrary();
+  const undoRating = library.runAction(film, setRating, 8);
+  undoRating();
+  expect(isInLibrary(library.getRecord(film))).toBe(false);
+});
+
 test('undoing the first add keeps an entry that was edited since', () => {
   const library = createTestLibrary();
   const undoRating = library.runAction(film, setRating, 8);

@@ -48,6 +48,7 @@ export function createEntryColumns(
     title_key: record.title_key,
     updated_at: new Date(getUpdatedAt(record)),
     removed_stamp: record.removed_at ?? null,
+    add_undone_stamp: record.add_undone_at ?? null,
     added_at: added_at ? new Date(added_at.value ?? 0) : null,
     is_added_at_unknown: added_at?.value === null,
     added_at_stamp: added_at?.stamp ?? null,

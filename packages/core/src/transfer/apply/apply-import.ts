@@ -3,6 +3,7 @@ import {
   isInLibrary,
   UNKNOWN_DATE,
   type MemberRecord,
+  type TitleCellField,
   type TitleRecord,
 } from '../../library/index.ts';
 import type { ImportItem } from '../import-item.ts';
@@ -21,7 +22,7 @@ export interface AppliedItem {
   unnumberedEpisodeCount: number;
 }
 
-type TitleCells = Omit<TitleRecord, 'title_key' | 'removed_at'>;
+type TitleCells = Pick<TitleRecord, TitleCellField>;
 
 const combineStatuses: ValueCombiner<NonNullable<TitleValues['status']>> = (stored, added) => {
   if (stored.choice !== added.choice)
@@ -40,8 +41,10 @@ function fillEntryCells(
   values: TitleValues,
   source: number,
 ): TitleCells {
+  // A removal outranks every import stamp, so the merge would drop these cells.
+  if (record.removed_at) return {};
   const isNewEntry = values.is_in_library && !isInLibrary(record);
-  return {
+  const cells = {
     added_at: isNewEntry ? createImportedCell(values.added_at, source) : undefined,
     status: fillCell(record.status, values.status, source, combineStatuses),
     rating: fillCell(record.rating, values.rating, source),
@@ -54,6 +57,8 @@ function fillEntryCells(
       isOwnExport: item.exported_values !== undefined,
     }),
   };
+  // An undone add outranks the imported `added_at`, so the entry needs a status to return.
+  return isNewEntry && record.add_undone_at && !cells.status ? {} : cells;
 }
 
 /** The patch for one matched item. It only fills cells that the member has not set or cleared. */
@@ -66,8 +71,7 @@ export function applyImportItem(
   const { source, areNewEntriesPrivate } = context;
   const values = item.exported_values ?? createItemValues(item, target, context);
 
-  // A removal outranks every import stamp, so the merge would drop these cells.
-  const entryCells = record.removed_at ? {} : fillEntryCells(item, record, values, source);
+  const entryCells = fillEntryCells(item, record, values, source);
   const isPrivate = areNewEntriesPrivate && entryCells.added_at ? true : values.is_private;
   const listPositions = Object.entries(values.list_positions).filter(
     ([listId]) => memberRecord.lists?.[listId]?.value !== null,

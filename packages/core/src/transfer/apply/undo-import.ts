@@ -3,9 +3,9 @@ import {
   combineMemberCells,
   combineTitleCells,
   isInLibrary,
+  listEntryCells,
   mergeMemberRecords,
   mergeTitleRecords,
-  type Cell,
   type CellCombiner,
   type MemberRecord,
   type TitleRecord,
@@ -31,20 +31,6 @@ export interface RemainingMemberValues {
 function createSourceFilter(removedSources: number[]): CellCombiner {
   return (cell) =>
     cell?.source !== undefined && removedSources.includes(cell.source) ? undefined : cell;
-}
-
-/** A cell with a value that only an entry in the library can have. */
-function findEntryCell(record: TitleRecord): Cell<unknown> | undefined {
-  const { status, rating, comment, reading_progress, marks = {}, viewings = {} } = record;
-  const cells = [
-    status,
-    rating,
-    comment,
-    reading_progress,
-    ...Object.values(marks),
-    ...Object.values(viewings),
-  ];
-  return cells.find((cell) => cell !== undefined && cell.value !== null);
 }
 
 /**
@@ -74,8 +60,10 @@ export function undoTitleImport(
 ): TitleRecord {
   const storedRecord = target.record;
   const removedSources = [source, ...remainingItems.map(({ context }) => context.source)];
-  let record = combineTitleCells(storedRecord, storedRecord, createSourceFilter(removedSources));
-  if (storedRecord.removed_at) record.removed_at = storedRecord.removed_at;
+  let record = mergeTitleRecords(
+    combineTitleCells(storedRecord, storedRecord, createSourceFilter(removedSources)),
+    pick(storedRecord, ['title_key', 'removed_at', 'add_undone_at']),
+  );
   // Without their markers, the other imports would restore notes that the member has deleted.
   const noteMarkers = Object.entries(storedRecord.viewings ?? {}).filter(
     ([, cell]) => isNoteMarker(cell) && cell.source !== source,
@@ -89,7 +77,7 @@ export function undoTitleImport(
     if (titlePatch) record = mergeTitleRecords(record, titlePatch);
   }
 
-  const entryCell = record.added_at ?? findEntryCell(record);
+  const entryCell = record.added_at ?? listEntryCells(record)[0];
   if (!entryCell) return record;
   // The entry stays, so it needs added_at and must not become visible to friends.
   const entrySource = entryCell.source ?? source;

@@ -24,6 +24,7 @@ interface EntryRow extends TitleRow, EntryCellColumns {
   inserted_at: Generated<Date>;
   updated_at: Date;
   removed_stamp: number | null;
+  add_undone_stamp: number | null;
   /** Null when the title is not in the library. */
   added_at: Date | null;
   is_added_at_unknown: boolean;
