@@ -1,6 +1,14 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useIsFocused } from 'expo-router';
-import { Activity, useEffect, useRef, useState, type ReactElement, type Ref } from 'react';
+import {
+  Activity,
+  useDeferredValue,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
 import { Platform, View } from 'react-native';
 import { useScreenLayout } from './screen-context.ts';
 
@@ -39,11 +47,14 @@ export function ScreenList<Item>({
   // as zero high and mount all of them, so its effects are suspended until the screen returns.
   const isHidden = !useIsFocused() && Platform.OS === 'web';
   const heldListProps = useHeldProps(listProps, isHidden);
+  // Off-screen rows follow the first paint, unless their heights decide the initial scroll offset.
+  const initialDrawDistance = listProps.initialScrollIndex ? DRAW_DISTANCE : 0;
+  const drawDistance = useDeferredValue(DRAW_DISTANCE, initialDrawDistance);
   return (
     <View style={{ flex: 1, marginHorizontal: -paddingHorizontal }}>
       <Activity mode={isHidden ? 'hidden' : 'visible'}>
         <FlashList
-          drawDistance={DRAW_DISTANCE}
+          drawDistance={drawDistance}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
           maintainVisibleContentPosition={{ disabled: true }}

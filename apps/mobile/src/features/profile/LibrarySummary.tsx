@@ -1,4 +1,5 @@
 import { describeActivity } from '@tracker/core/friends';
+import type { LibraryEntry } from '@tracker/core/library';
 import {
   countFinishedTitles,
   listRatedTitles,
@@ -7,7 +8,7 @@ import {
 } from '@tracker/core/profile';
 import { upperFirst } from 'es-toolkit';
 import { router } from 'expo-router';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, type ReactElement, type ReactNode } from 'react';
 import { formatCount, Notice, Section } from '../../ui/index.ts';
 import { useProfile } from '../account/index.ts';
 import { useLibraryEntries, useTopTen } from '../sync/index.ts';
@@ -37,15 +38,30 @@ function getActivityCaption({ kind, episodeCount, lastEpisode, title }: TitleAct
   );
 }
 
+/** It starts off screen, so it is sorted and rendered after the first paint. */
+function RecentRatings({ entries }: { entries: LibraryEntry[] }): ReactElement | null {
+  const deferredEntries = useDeferredValue(entries, []);
+  const ratings = useMemo(() => listRatedTitles(deferredEntries), [deferredEntries]);
+  if (ratings.length === 0) return null;
+  return (
+    <Section
+      title="Ratings"
+      subtitle={formatCount(ratings.length, 'title')}
+      action={ALL_RATINGS_ACTION}
+    >
+      <RatingsRow ratings={ratings.slice(0, RATING_CARD_COUNT)} />
+    </Section>
+  );
+}
+
 /** Computed from the library on the device, so it works offline. `links` follow the Top 10. */
 export function LibrarySummary({ links }: { links: ReactNode }): ReactElement {
   const { time_zone: timeZone } = useProfile();
   const topTen = useTopTen();
   const entries = useLibraryEntries();
-  const { counts, ratings, activities } = useMemo(
+  const { counts, activities } = useMemo(
     () => ({
       counts: countFinishedTitles(entries),
-      ratings: listRatedTitles(entries),
       activities: listRecentActivity(entries, timeZone, ACTIVITY_ROW_COUNT),
     }),
     [entries, timeZone],
@@ -78,15 +94,7 @@ export function LibrarySummary({ links }: { links: ReactNode }): ReactElement {
           />
         ))}
       </Section>
-      {ratings.length > 0 && (
-        <Section
-          title="Ratings"
-          subtitle={formatCount(ratings.length, 'title')}
-          action={ALL_RATINGS_ACTION}
-        >
-          <RatingsRow ratings={ratings.slice(0, RATING_CARD_COUNT)} />
-        </Section>
-      )}
+      <RecentRatings entries={entries} />
     </>
   );
 }
