@@ -6,7 +6,7 @@ export interface ContinueWatchingEntry extends LibraryEntry {
   progress: SeriesProgress & { nextEpisode: EpisodeNumber };
 }
 
-function canContinueWatching(entry: LibraryEntry): entry is ContinueWatchingEntry {
+export function canContinueWatching(entry: LibraryEntry): entry is ContinueWatchingEntry {
   return entry.status === 'in_progress' && Boolean(entry.progress?.nextEpisode);
 }
 

@@ -28,7 +28,8 @@ export function CurrentlyReading(): ReactElement | null {
   return (
     <Section title="Currently reading">
       <ProgressShelf
-        entries={entries}
+        items={entries}
+        getKey={({ title }) => title.id}
         renderCard={(entry, width) => (
           <ProgressCard
             title={entry.title}

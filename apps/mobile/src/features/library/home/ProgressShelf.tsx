@@ -1,4 +1,3 @@
-import type { LibraryEntry } from '@tracker/core/library';
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { sizes, spacing, useScreenLayout } from '../../../ui/index.ts';
@@ -6,9 +5,10 @@ import { sizes, spacing, useScreenLayout } from '../../../ui/index.ts';
 const MAX_CARD_WIDTH = 324;
 const NEXT_CARD_PEEK = spacing.lg;
 
-interface ProgressShelfProps<Entry> {
-  entries: Entry[];
-  renderCard: (entry: Entry, width: number) => ReactElement;
+interface ProgressShelfProps<Item> {
+  items: Item[];
+  getKey: (item: Item) => string;
+  renderCard: (item: Item, width: number) => ReactElement;
 }
 
 function CardSeparator(): ReactElement {
@@ -16,20 +16,21 @@ function CardSeparator(): ReactElement {
 }
 
 /** A virtualised row of ProgressCards that scrolls sideways. */
-export function ProgressShelf<Entry extends LibraryEntry>({
-  entries,
+export function ProgressShelf<Item>({
+  items,
+  getKey,
   renderCard,
-}: ProgressShelfProps<Entry>): ReactElement {
+}: ProgressShelfProps<Item>): ReactElement {
   const { contentWidth } = useScreenLayout();
   const cardWidth =
-    entries.length === 1
+    items.length === 1
       ? Math.min(contentWidth, sizes.dialog)
       : Math.min(contentWidth - NEXT_CARD_PEEK, MAX_CARD_WIDTH);
   return (
     <FlatList
       horizontal
-      data={entries}
-      keyExtractor={({ title }) => title.id}
+      data={items}
+      keyExtractor={getKey}
       initialNumToRender={Math.ceil(contentWidth / cardWidth)}
       windowSize={5}
       ItemSeparatorComponent={CardSeparator}
