@@ -107,6 +107,20 @@ describe('the content', () => {
     },
   );
 
+  test.each(['2025-12-25', '2026-06-01', '2027-01-02'])(
+    'on 2026-01-05 holds an old series that returns on %s',
+    async (airDate) => {
+      server.setNow(Date.parse('2026-01-05T12:00:00Z'));
+      const series = server.tmdb.addTitle({
+        id: `series:${nextSourceId++}`,
+        title: 'Harbour',
+        schedule: [createSeason(1, '2020-01-01', 1), createSeason(2, airDate, 1)],
+      });
+      const { url } = await createSubscriber(series);
+      expect(await readEvents(url)).toMatchObject([{ start: airDate }]);
+    },
+  );
+
   test('names a coming episode', async () => {
     const { url } = await createSubscriber(addSeries());
     expect(await readEvents(url)).toMatchObject([

@@ -5,9 +5,9 @@ import {
   type DateRange,
 } from '@tracker/core/calendar';
 import type { EpisodeDetails, TitleKey } from '@tracker/core/catalogue';
-import { addDays, getLocalDate } from '@tracker/core/common';
-import { memoize, uniq, withTimeout } from 'es-toolkit';
-import { sql, type NotNull } from 'kysely';
+import { addDays, getLocalDate, getYear } from '@tracker/core/common';
+import { memoize, range, uniq, withTimeout } from 'es-toolkit';
+import { sql, type Expression, type NotNull } from 'kysely';
 import type { Database } from '../../platform/database/connection.ts';
 import { readRowsAsJson } from '../../platform/database/json-rows.ts';
 import type { Platform } from '../../platform/platform.ts';
@@ -26,6 +26,12 @@ export interface FeedEvent extends CalendarEvent {
   episodeName?: string;
 }
 
+/** A condition on `titles` that skips long-ended series without parsing their schedules. */
+function hasAirDateInYearsOf({ start, end }: DateRange): Expression<boolean> {
+  const patterns = range(getYear(start), getYear(end) + 1).map((year) => `%${year}-%`);
+  return sql`titles.schedule::text like any(${patterns})`;
+}
+
 async function readCalendarEvents(
   db: Database,
   userId: string,
@@ -39,9 +45,9 @@ async function readCalendarEvents(
     .where('entries.user_id', '=', userId)
     .where('entries.status', 'is not', null)
     .where((where) =>
-      where('titles.type', '=', 'series')
-        .or('titles.release_date', '>=', dateRange.start)
-        .or(sql<boolean>`titles.key = any(${Object.keys(regionalDates)})`),
+      where('titles.release_date', '>=', dateRange.start)
+        .or(hasAirDateInYearsOf(dateRange))
+        .or(sql<boolean>`entries.title_key = any(${Object.keys(regionalDates)})`),
     )
     .$narrowType<{ status: NotNull }>();
   const rows = await readRowsAsJson(db, query);
