@@ -1,11 +1,11 @@
-import { addToTopTen } from '@tracker/core/library';
+import { addToLibrary, addToTopTen } from '@tracker/core/library';
 import { SAMPLE_KEYS } from '../../dev/sample-catalogue/index.ts';
 import { pullLibrary } from '../support/library.ts';
 import { expect, test } from './support/fixtures.ts';
 import { createMemberWithLibrary } from './support/member-library.ts';
 import { openAppAs } from './support/sign-in.ts';
 
-const { duneBook, duneFilm } = SAMPLE_KEYS;
+const { duneBook, duneFilm, twoSeasonSeries } = SAMPLE_KEYS;
 
 test('Done on a series whose schedule is not on the device fetches the schedule', async ({
   page,
@@ -38,4 +38,16 @@ test('a new device cannot overwrite a Top 10 that it has not received', async ({
   await expect
     .poll(async () => (await pullLibrary(member)).memberRecord.top_ten?.value)
     .toEqual([duneBook, duneFilm]);
+});
+
+test('a first sync that brings no marks keeps the chosen season', async ({ page, backend }) => {
+  const member = await createMemberWithLibrary(backend, [[twoSeasonSeries, addToLibrary]]);
+  await page.route('**/sync', (route) => route.abort());
+  await openAppAs(page, member, '/title/series/85720/episodes');
+  await page.getByRole('button', { name: 'change season' }).click();
+  await page.getByRole('radio', { name: 'Season 2' }).click();
+
+  await page.unroute('**/sync');
+  await expect(page.getByRole('main').getByText('Watchlist')).toBeVisible();
+  await expect(page.getByRole('checkbox', { name: 'S2E1' })).toBeVisible();
 });

@@ -109,6 +109,15 @@ function SeasonBrowser({
   );
 }
 
+/** False until the first sync is complete. Later marks do not change it. */
+function useHadMarksAtFirstSync(titleKey: TitleKey): boolean {
+  const isFirstSyncComplete = useIsFirstSyncComplete();
+  const hasMarks = useTitleRecord(titleKey, ({ marks }) => marks !== undefined);
+  const [hadMarks, setHadMarks] = useState<boolean>();
+  if (isFirstSyncComplete && hadMarks === undefined) setHadMarks(hasMarks);
+  return hadMarks ?? false;
+}
+
 interface EpisodesScreenProps {
   titleKey: TitleKey;
   areUnwatchedNamesHidden?: boolean;
@@ -118,7 +127,7 @@ export function EpisodesScreen({
   titleKey,
   areUnwatchedNamesHidden = false,
 }: EpisodesScreenProps): ReactElement {
-  const isFirstSyncComplete = useIsFirstSyncComplete();
+  const hadMarksAtFirstSync = useHadMarksAtFirstSync(titleKey);
   return (
     <TitleLoader titleKey={titleKey} skeleton={SKELETON}>
       {(title) =>
@@ -126,7 +135,7 @@ export function EpisodesScreen({
           <Screen title={title.title} backHref={getTitleHref(title.id)} isScrollable={false}>
             {/* The key picks the current season again when the marks or the schedule arrive. */}
             <SeasonBrowser
-              key={`${isFirstSyncComplete}:${title.schedule.length}`}
+              key={`${hadMarksAtFirstSync}:${title.schedule.length}`}
               title={title}
               areUnwatchedNamesHidden={areUnwatchedNamesHidden}
             />
