@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { Keyboard, Platform, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { Button } from './Button.tsx';
@@ -36,6 +37,8 @@ const TOAST_CONFIG: ToastConfig = {
     isVisible && <ToastCard {...props} />,
 };
 
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
+
 /** Zero on iOS, where the toast library avoids the keyboard itself. Excludes the bottom inset. */
 function useAndroidKeyboardHeight(): number {
   const [height, setHeight] = useState(0);
@@ -54,6 +57,7 @@ function useAndroidKeyboardHeight(): number {
 export function ToastHost({ position }: { position: 'top' | 'bottom' }): ReactElement {
   const insets = useSafeAreaInsets();
   const inverseTheme = useInverseTheme();
+  const isMotionReduced = useReducedMotion();
   // An edge-to-edge window does not shrink for the keyboard.
   const coveredHeight = Math.max(sizes.tabBar, useAndroidKeyboardHeight());
   // A toast raised just before its modal closes moves to the host below.
@@ -65,6 +69,7 @@ export function ToastHost({ position }: { position: 'top' | 'bottom' }): ReactEl
         // The default type keeps an empty button off screen, which screen readers stop at.
         type={TOAST_TYPE}
         position={position}
+        animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
         topOffset={insets.top + spacing.lg}
         bottomOffset={insets.bottom + coveredHeight + spacing.xl}
       />
