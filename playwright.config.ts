@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { getChromiumLaunchOptions } from './test/support/chromium.ts';
+import { getHeadlessShellLaunchOptions } from './test/support/chromium.ts';
 import { TEST_WORKER_COUNT } from './test/support/worker-count.ts';
 
 /** Above the app's longest sync retry delay (30 s) plus its request timeout (10 s). */
@@ -19,10 +19,12 @@ export default defineConfig({
     locale: 'en-GB',
     timezoneId: 'UTC',
     colorScheme: 'dark',
+    // Each fade delays the next step. Tests of focus, gestures and the roulette's reel enable motion.
+    reducedMotion: 'reduce',
     // Its installation costs a second of CPU, and ends at a different step in each run.
     serviceWorkers: 'block',
     actionTimeout: STEP_TIMEOUT_MS,
     screenshot: 'only-on-failure',
-    launchOptions: getChromiumLaunchOptions(),
+    launchOptions: getHeadlessShellLaunchOptions(),
   },
 });

@@ -83,7 +83,6 @@ test('Home and the roulette work while the catalogues are down', async ({ page, 
   await backend.db.deleteFrom('catalogue_replies').execute();
   const restorers = [backend.tmdb.failRequests(503), backend.openLibrary.failRequests(503)];
   try {
-    await page.emulateMedia({ reducedMotion: 'reduce' });
     await openAppAs(page, member, '/');
     await expect(getSection(page, 'Continue watching')).toContainText('S1E2');
     await expect(getSection(page, 'Suggestions')).toContainText('Dune: Part Two');

@@ -5,7 +5,7 @@ import { openAppAs } from './support/sign-in.ts';
 
 const MAX_TAB_PRESS_COUNT = 60;
 
-test.use({ hasTouch: false });
+test.use({ hasTouch: false, reducedMotion: 'no-preference' });
 
 function isFocused(control: Locator) {
   return control.evaluate((element) => element === document.activeElement);

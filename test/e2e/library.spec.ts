@@ -102,6 +102,8 @@ test.describe('Title Detail', () => {
 });
 
 test.describe('Library', () => {
+  test.use({ reducedMotion: 'no-preference' });
+
   const getEntryLinks = (page: Page) => page.getByRole('link', { name: /, (Film|Book), / });
 
   test.beforeEach(async ({ page, backend }) => {

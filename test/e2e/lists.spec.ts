@@ -70,6 +70,7 @@ test('a list is created from a title and filled from the library while offline',
 
 test('a list is reordered by number, by button and by drag', async ({ page, backend }) => {
   const member = await createListOwner(backend);
+  await page.emulateMedia({ reducedMotion: 'no-preference' });
   await openAppAs(page, member, `/lists/${LIST_ID}`);
   await page.getByRole('button', { name: 'Options for Dune' }).click();
   await page.getByRole('button', { name: 'Move to a number' }).click();

@@ -48,6 +48,7 @@ test('check 5: an eleventh title replaces the chosen position of the Top 10', as
 test('the Top 10 is reordered by button, by drag and by removal', async ({ page, backend }) => {
   const { member, titleKeys } = await createMemberWithTopTen(backend, 3);
   const [keyA, keyB, keyC] = titleKeys;
+  await page.emulateMedia({ reducedMotion: 'no-preference' });
   await openAppAs(page, member, '/profile/top-ten');
 
   await page.getByRole('button', { name: 'Move Film C up' }).click();

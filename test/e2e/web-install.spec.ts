@@ -1,6 +1,8 @@
+import { getChromiumLaunchOptions } from '../support/chromium.ts';
 import { expect, test } from './support/fixtures.ts';
 
-test.use({ serviceWorkers: 'allow' });
+// The headless shell does not check installability.
+test.use({ serviceWorkers: 'allow', launchOptions: getChromiumLaunchOptions() });
 
 test('Chromium finds the web build installable on a home screen', async ({ page, context }) => {
   await page.goto('/');

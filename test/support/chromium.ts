@@ -15,23 +15,28 @@ const DISABLED_FEATURES = [
   'ThirdPartyStoragePartitioning',
 ];
 
-function findChromium() {
+function findChromium(executableNames: string[]) {
   if (process.env.CHROMIUM_PATH) return process.env.CHROMIUM_PATH;
   const directories = (process.env.PATH ?? '').split(delimiter);
-  const executablePath = EXECUTABLE_NAMES.flatMap((name) =>
-    directories.map((directory) => join(directory, name)),
-  ).find((candidate) => existsSync(candidate));
+  const executablePath = executableNames
+    .flatMap((name) => directories.map((directory) => join(directory, name)))
+    .find((candidate) => existsSync(candidate));
   if (!executablePath) throw new Error('Chromium is not on PATH: install it or set CHROMIUM_PATH');
   return executablePath;
 }
 
-export function getChromiumLaunchOptions() {
+export function getChromiumLaunchOptions(executableNames = EXECUTABLE_NAMES) {
   return {
-    executablePath: findChromium(),
+    executablePath: findChromium(executableNames),
     args: [
       // No other host resolves, so poster URLs and other outside addresses are never contacted.
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
       `--disable-features=${DISABLED_FEATURES.join()}`,
     ],
   };
+}
+
+/** Prefers Chromium's headless shell, which builds no browser window for each profile. */
+export function getHeadlessShellLaunchOptions() {
+  return getChromiumLaunchOptions(['chromium-headless-shell', ...EXECUTABLE_NAMES]);
 }
