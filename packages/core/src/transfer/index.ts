@@ -29,7 +29,7 @@ export {
 } from './import-item.ts';
 export * from './import-record.ts';
 export { summarizeImport, type ImportSummary } from './import-summary.ts';
-export { getTitleValues, type MemberValues } from './library-values.ts';
+export type { MemberValues } from './library-values.ts';
 export { IMPORT_LIMITS, MEGABYTE, UPLOAD_LIMITS } from './limits.ts';
 export { findBookMatch, getSurname, parseBookTitle } from './match/book-match.ts';
 export * from './match/screen-match.ts';

@@ -5,7 +5,6 @@ import {
   commentSchema,
   episodeKeySchema,
   getListsById,
-  isInLibrary,
   listIdSchema,
   listSchema,
   MAX_PAGE_COUNT,
@@ -20,7 +19,6 @@ import {
   type CellMap,
   type MemberRecord,
   type TitleCellField,
-  type TitleRecord,
 } from '../library/index.ts';
 import { IMPORT_LIMITS } from './limits.ts';
 
@@ -69,22 +67,6 @@ function getCellValues<Value>(cells: CellMap<Value> = {}): Record<string, Value>
     if (value !== null) values[key] = value;
   }
   return values;
-}
-
-export function getTitleValues(record: TitleRecord): TitleValues {
-  return {
-    is_in_library: isInLibrary(record),
-    added_at: record.added_at?.value ?? null,
-    status: record.status?.value ?? null,
-    rating: record.rating?.value ?? null,
-    comment: record.comment?.value ?? null,
-    reading_progress: record.reading_progress?.value ?? null,
-    page_count: record.page_count?.value ?? null,
-    marks: getCellValues(record.marks),
-    viewings: getCellValues(record.viewings),
-    is_private: record.is_private?.value ?? null,
-    list_positions: getCellValues(record.list_positions),
-  };
 }
 
 export function getMemberValues(memberRecord: MemberRecord): MemberValues {

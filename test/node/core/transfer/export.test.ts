@@ -17,7 +17,6 @@ import {
   createExportedTitles,
   createExportEnvelope,
   exportDocumentSchema,
-  getTitleValues,
   type ExportRow,
 } from '@tracker/core/transfer';
 import { mapValues, range } from 'es-toolkit';
@@ -25,6 +24,7 @@ import fc from 'fast-check';
 import { strFromU8, unzipSync } from 'fflate';
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';
+import { getTitleValues } from '../../../support/title-values.ts';
 import { readFiles } from './fixtures.ts';
 import { CONTEXT, createViewing, FILM, importTitle, LIST_ID, SERIES } from './library-fixtures.ts';
 

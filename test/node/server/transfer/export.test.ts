@@ -14,10 +14,7 @@ import fc from 'fast-check';
 import { strFromU8, unzipSync } from 'fflate';
 import { afterAll, expect, test } from 'vitest';
 import { createSeason, SAMPLE_KEYS } from '../../../../dev/sample-catalogue/index.ts';
-import {
-  getMemberValues,
-  getTitleValues,
-} from '../../../../packages/core/src/transfer/library-values.ts';
+import { getMemberValues } from '../../../../packages/core/src/transfer/library-values.ts';
 import { cacheTitles, createFriendship } from '../../../support/friends.ts';
 import { runImport } from '../../../support/imports.ts';
 import { editTitle, pullLibrary, pushPatches } from '../../../support/library.ts';
@@ -26,6 +23,7 @@ import type { TestMember } from '../../../support/members.ts';
 import { recommendTitle } from '../../../support/notifications.ts';
 import { memberRecords, titleRecords } from '../../../support/record-arbitraries.ts';
 import { startTestServer } from '../../../support/test-server.ts';
+import { getTitleValues } from '../../../support/title-values.ts';
 
 const server = await startTestServer();
 afterAll(() => server.stop());

@@ -55,6 +55,17 @@ export const TITLE_RECORD_SQL = `(select row_to_json(record) from (
     ${PACKED_CELLS.join()}, ${PACKED_CELL_MAPS.join()}
 ) as record)`;
 
+const CELL_VALUES = CELLS.map(([field, { value }]) => `${value} as ${field}`);
+const CELL_MAP_VALUES = Object.entries(CELL_MAPS).map(
+  ([field, { table, key, value }]) => `(select coalesce(json_object_agg(${key}, ${value}), '{}')
+    from ${table} ${OF_ENTRY} and ${value} is not null) as ${field}`,
+);
+
+/** An expression for the TitleValues of the enclosing query's `entries` row. */
+export const TITLE_VALUES_SQL = `(select row_to_json(title_values) from (
+  select added_at is not null as is_in_library, ${CELL_VALUES.join()}, ${CELL_MAP_VALUES.join()}
+) as title_values)`;
+
 /** The aggregates of one SELECT see rows in the same order, so their arrays line up. */
 function selectCellColumns(aggregates: string, rows: string): string {
   return `(select row_to_json(cells) from (

@@ -1,9 +1,9 @@
 import type { TitleKey } from '@tracker/core/catalogue';
-import { getTitleValues, type ExportRow } from '@tracker/core/transfer';
+import type { ExportRow } from '@tracker/core/transfer';
 import { sql } from 'kysely';
 import type { Database } from '../../platform/database/connection.ts';
 import { readRowsAsJson } from '../../platform/database/json-rows.ts';
-import { readLibrary } from '../library/index.ts';
+import { TITLE_VALUES_SQL } from '../library/index.ts';
 
 type IsbnsByKey = ReadonlyMap<TitleKey | null, string>;
 
@@ -33,6 +33,7 @@ export async function readExportRows(
   const entry = db
     .selectFrom('entries')
     .select(['title_key', 'status'])
+    .select(sql.raw<ExportRow['values']>(TITLE_VALUES_SQL).as('values'))
     .where(sql<boolean>`user_id = (select ${userId}::uuid) and title_key = batch_key`)
     .limit(sql.lit(1));
   const query = db
@@ -42,11 +43,5 @@ export async function readExportRows(
     .selectAll('entry')
     .select(['title', 'year', 'authors', 'imdb_id']);
   const rows = await readRowsAsJson(db, query);
-  const { records } = await readLibrary(db, userId, titleKeys);
-  const recordsByKey = new Map(records.map((record) => [record.title_key, record]));
-  return rows.map(({ title_key, title, year, authors, imdb_id, status }) => {
-    const values = getTitleValues(recordsByKey.get(title_key) ?? { title_key });
-    const isbn = isbnsByKey.get(title_key) ?? null;
-    return { title_key, title, year, authors, imdb_id, isbn, status, values };
-  });
+  return rows.map((row) => ({ isbn: isbnsByKey.get(row.title_key) ?? null, ...row }));
 }

@@ -20,7 +20,7 @@ import { readAccountData } from './account-data.ts';
 import { readExportRows, readImportedIsbns } from './export-rows.ts';
 
 /** Other requests run between batches. */
-const TITLE_BATCH_SIZE = 100;
+const TITLE_BATCH_SIZE = 200;
 /** PostgreSQL reads the next batches while Node serializes one. */
 const BATCH_CONCURRENCY = 3;
 

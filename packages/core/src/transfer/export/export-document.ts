@@ -5,9 +5,9 @@ import { titleKeySchema, type TitleKey } from '../../catalogue/index.ts';
 import { getTopTen, statusSchema, type MemberRecord } from '../../library/index.ts';
 import {
   getMemberValues,
-  getTitleValues,
   memberValuesSchema,
   titleValuesSchema,
+  type TitleValues,
 } from '../library-values.ts';
 
 export const EXPORT_FORMAT = 'movie-book-tracker';
@@ -58,8 +58,22 @@ interface ExportEnvelopeInput {
   now: number;
 }
 
-function hasValues({ title_key, values }: ExportRow): boolean {
-  return values.is_in_library || !isEqual(values, getTitleValues({ title_key }));
+const EMPTY_TITLE_VALUES: TitleValues = {
+  is_in_library: false,
+  added_at: null,
+  status: null,
+  rating: null,
+  comment: null,
+  reading_progress: null,
+  page_count: null,
+  marks: {},
+  viewings: {},
+  is_private: null,
+  list_positions: {},
+};
+
+function hasValues({ values }: ExportRow): boolean {
+  return values.is_in_library || !isEqual(values, EMPTY_TITLE_VALUES);
 }
 
 /** Leaves out a row that holds no value. */
