@@ -116,7 +116,7 @@ export function isInLibrary(record: TitleRecord | undefined): boolean {
 }
 
 /** The cells with a value that only an entry in the library can have. */
-export function listEntryCells(record: TitleRecord): Cell<unknown>[] {
+export function listEntryCells(record: Pick<TitleRecord, TitleCellField>): Cell<unknown>[] {
   const { status, rating, comment, reading_progress, marks = {}, viewings = {} } = record;
   return [
     status,

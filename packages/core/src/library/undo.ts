@@ -1,6 +1,5 @@
-import type { Patch } from '../sync/index.ts';
 import { isEqual, omit } from 'es-toolkit';
-import type {} from './action.ts';
+import type { Patch } from '../sync/index.ts';
 import type { CellCombiner } from './cell.ts';
 import { combineMemberCells, type MemberRecord } from './member-record.ts';
 import { combineTitleCells, isInLibrary, type TitleRecord } from './title-record.ts';

@@ -1,6 +1,7 @@
 import { isUndefined, omitBy } from 'es-toolkit';
 import {
   isInLibrary,
+  listEntryCells,
   UNKNOWN_DATE,
   type MemberRecord,
   type TitleCellField,
@@ -24,6 +25,8 @@ export interface AppliedItem {
 
 type TitleCells = Pick<TitleRecord, TitleCellField>;
 
+const WATCHLIST_STATUS: TitleValues['status'] = { choice: 'watchlist', finished_at: null };
+
 const combineStatuses: ValueCombiner<NonNullable<TitleValues['status']>> = (stored, added) => {
   if (stored.choice !== added.choice)
     return isFurtherStatus(added.choice, stored.choice) ? added : stored;
@@ -44,9 +47,12 @@ function fillEntryCells(
   // A removal outranks every import stamp, so the merge would drop these cells.
   if (record.removed_at) return {};
   const isNewEntry = values.is_in_library && !isInLibrary(record);
+  // An undone add outranks the imported `added_at`, so the entry needs another cell to return.
+  const needsEntryCell = isNewEntry && record.add_undone_at !== undefined;
+  const status = values.status ?? (needsEntryCell ? WATCHLIST_STATUS : null);
   const cells = {
     added_at: isNewEntry ? createImportedCell(values.added_at, source) : undefined,
-    status: fillCell(record.status, values.status, source, combineStatuses),
+    status: fillCell(record.status, status, source, combineStatuses),
     rating: fillCell(record.rating, values.rating, source),
     comment: fillCell(record.comment, values.comment, source),
     reading_progress: fillCell(record.reading_progress, values.reading_progress, source),
@@ -57,8 +63,7 @@ function fillEntryCells(
       isOwnExport: item.exported_values !== undefined,
     }),
   };
-  // An undone add outranks the imported `added_at`, so the entry needs a status to return.
-  return isNewEntry && record.add_undone_at && !cells.status ? {} : cells;
+  return needsEntryCell && listEntryCells(cells).length === 0 ? {} : cells;
 }
 
 /** The patch for one matched item. It only fills cells that the member has not set or cleared. */
