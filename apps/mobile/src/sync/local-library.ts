@@ -7,6 +7,7 @@ import {
   type Patch,
   type UnpackedSyncReply,
 } from '@tracker/core/sync';
+import { compact } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { takeBatch } from './batch.ts';
 import { Clock } from './clock.ts';
@@ -122,23 +123,38 @@ export class LocalLibrary {
   /** Call it after a reply. It corrects the unsent edits that a fast device clock has stamped. */
   async restampEditsAhead(): Promise<void> {
     const { clock, replica, outbox } = this;
-    const unsentEdits = outbox.listEdits().filter((edit) => !edit.is_sent);
-    if (unsentEdits.length === 0) return;
-    await this.runStorageOperation('readEdits', () => outbox.reloadEdits(unsentEdits));
+    if (outbox.size === 0) return;
+    await this.reloadUnsentEdits(outbox.listEdits());
 
-    let previousStamp = 0;
+    let lastSendableStamp = 0;
+    // An edit that stays ahead delays only the later edits of its own records.
+    const stampsByRecord = new Map<string, number>();
     for (const edit of outbox.listEdits()) {
+      const { title, member } = edit.patch;
+      const recordKeys = compact([title?.title_key, member && 'member']);
       let { stamp } = edit;
       if (!edit.is_sent && clock.isAhead(stamp)) {
+        const recordStamps = recordKeys.map((key) => stampsByRecord.get(key) ?? 0);
+        const previousStamp = Math.max(lastSendableStamp, ...recordStamps);
         stamp = createStamp(Math.max(clock.getNow(), previousStamp + 1), {
-          title: edit.patch.title && replica.getRecord(edit.patch.title.title_key),
-          member: replica.memberRecord,
+          title: title && replica.getRecord(title.title_key),
+          member: member && replica.memberRecord,
         });
         outbox.setEdit({ ...edit, stamp, patch: restampPatch(edit.patch, stamp) });
       }
-      previousStamp = stamp;
+      for (const key of recordKeys) stampsByRecord.set(key, stamp);
+      if (!clock.isAhead(stamp)) lastSendableStamp = stamp;
     }
-    this.publishTitles(listTitleKeys([...unsentEdits, ...outbox.listEdits()]));
+    this.publishTitles(listTitleKeys(outbox.listEdits()));
+  }
+
+  async reloadUnsentEdits(edits: QueuedEdit[]): Promise<void> {
+    const unsentEdits = edits.filter((edit) => !edit.is_sent);
+    if (unsentEdits.length === 0) return;
+    await this.runStorageOperation('readEdits', async () => {
+      const deletedEdits = await this.outbox.reloadEdits(unsentEdits);
+      if (deletedEdits.length > 0) this.publishTitles(listTitleKeys(deletedEdits));
+    });
   }
 
   saveEdits(): Promise<void> {

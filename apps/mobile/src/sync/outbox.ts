@@ -69,10 +69,14 @@ export class Outbox {
     this.settledKeys.add(key);
   }
 
-  /** Removes an edit from memory at once. If storage fails, `deleteSettledEdits` tries again. */
-  deleteEdit(key: string): Promise<void> {
+  /**
+   * Removes an edit from memory at once, and saves unsaved edits in the space that this frees. If
+   * the deletion fails, `deleteSettledEdits` tries again.
+   */
+  async deleteEdit(key: string): Promise<void> {
     this.settleEdit(key);
-    return this.storage.deleteValues([key]);
+    await this.storage.deleteValues([key]);
+    await this.saveEdits();
   }
 
   /** Adds and returns the stored edits that are not in memory: a past run's, or another tab's. */
@@ -103,14 +107,18 @@ export class Outbox {
     for (const key of keys) this.settledKeys.delete(key);
   }
 
-  /** Reads `edits` from storage again, since another tab may have restamped, sent or undone them. */
-  async reloadEdits(edits: QueuedEdit[]): Promise<void> {
+  /**
+   * Reads `edits` from storage again, since another tab may have restamped, sent or undone them.
+   * Returns those that have been deleted.
+   */
+  async reloadEdits(edits: QueuedEdit[]): Promise<QueuedEdit[]> {
     for (const edit of edits) {
       if (this.unsavedEdits.has(edit)) continue;
       const storedEdit = await this.readEdit(edit.key);
       if (storedEdit && this.edits.has(edit.key)) this.edits.set(edit.key, storedEdit);
       else this.forgetEdit(edit.key);
     }
+    return edits.filter(({ key }) => !this.edits.has(key));
   }
 
   private async readEdit(key: string): Promise<QueuedEdit | undefined> {

@@ -49,9 +49,13 @@ export class Synchronizer {
     const { library } = this;
     this.isRunQueued = false;
     try {
+      await library.reloadUnsentEdits(library.listSendableEdits());
       await library.loadStoredEdits('outbox');
-      // A request that will probably fail carries no edit, so that Undo can still withdraw them.
-      if (!this.hasNetwork) await this.exchangeEdits([]);
+      if (!this.hasNetwork) {
+        await library.saveEdits();
+        // A request that will probably fail carries no edit, so that Undo can still withdraw them.
+        await this.exchangeEdits([]);
+      }
       let reply: UnpackedSyncReply;
       do {
         this.throwIfStopped();

@@ -1,5 +1,5 @@
 import { HOUR_MS } from '@tracker/core/common';
-import { addToLibrary, setRating } from '@tracker/core/library';
+import { addToLibrary, addToTopTen, setRating } from '@tracker/core/library';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import { pullLibrary } from '../../../support/library.ts';
 import type { TestMember } from '../../../support/members.ts';
@@ -69,6 +69,28 @@ describe("after the server's clock steps back", () => {
     await phone.syncNow();
 
     expect([...(await pullLibrary(member)).records.keys()]).toEqual([BOOK.id]);
+  });
+
+  test('a Top 10 edit with a future stamp delays no later edit of another title', async () => {
+    server.advanceClock(-HOUR_MS);
+    phone.editTitle(FILM, addToTopTen);
+    await phone.syncNow();
+    phone.editTitle(BOOK, addToLibrary);
+    await phone.syncNow();
+
+    expect([...(await pullLibrary(member)).records.keys()]).toEqual([BOOK.id]);
+  });
+
+  test('an edit with a future stamp loses to a later edit of its title', async () => {
+    server.advanceClock(-HOUR_MS);
+    phone.editTitle(FILM, (context) => setRating(context, 3));
+    await phone.syncNow();
+    phone.editTitle(FILM, (context) => setRating(context, 2));
+    await phone.syncNow();
+    server.advanceClock(HOUR_MS);
+    await phone.syncNow();
+
+    expect((await readServerRating())?.value).toBe(2);
   });
 
   test('a record that a restore has lost is offered until the server accepts it', async () => {

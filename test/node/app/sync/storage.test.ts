@@ -107,15 +107,19 @@ test('failing storage is reported, and the edit is sent from memory', async () =
   expect((await pullLibrary(member)).records.size).toBe(1);
 });
 
-test('an edit that could not be saved is saved once storage recovers, while still offline', async () => {
-  device.onWrite = failWrite;
-  device.editTitle(FILM, addToLibrary);
-  await device.attemptSync();
-  device.onWrite = noop;
-  await device.attemptSync();
-  expect(device.getState().hasStorageFailed).toBe(false);
-  expect((await openSameStorage()).getState().unsentEditCount).toBe(1);
-});
+test.each([true, false])(
+  'an unsaved edit is saved once storage recovers, while offline with hasNetwork %s',
+  async (hasNetwork) => {
+    device.setHasNetwork(hasNetwork);
+    device.onWrite = failWrite;
+    device.editTitle(FILM, addToLibrary);
+    await device.attemptSync();
+    device.onWrite = noop;
+    await device.attemptSync();
+    expect(device.getState().hasStorageFailed).toBe(false);
+    expect((await openSameStorage()).getState().unsentEditCount).toBe(1);
+  },
+);
 
 test('full storage evicts cached records to save an edit', async () => {
   device.editTitle(BOOK, addToLibrary);

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import {
   addToLibrary,
   markEpisode,
@@ -82,6 +83,36 @@ describe('undoing an unsent edit', () => {
     const undoAdd = phone.editTitle(FILM, addToLibrary);
     undoAdd();
     expect((await restartPhone()).getState().unsentEditCount).toBe(0);
+  });
+
+  test('leaves nothing to send in a second tab that had loaded it', async () => {
+    const secondTab = await openDevice(member, { storedValues: phone.storedValues });
+    await secondTab.syncNow();
+    secondTab.network = OFFLINE;
+    secondTab.setHasNetwork(false);
+    const undoAdd = phone.editTitle(FILM, addToLibrary);
+    await secondTab.attemptSync();
+
+    undoAdd();
+    secondTab.setHasNetwork(true);
+    await secondTab.reconnect();
+
+    expect(await pullEntry(FILM)).toBeUndefined();
+    expect(secondTab.getState().entries.size).toBe(0);
+  });
+
+  test('keeps the warning that another edit could not be saved', async () => {
+    phone.onWrite = (value) => {
+      if (value !== '') throw new Error('The storage is full');
+    };
+    phone.editTitle(SERIES, addToLibrary);
+    const undoAdd = phone.editTitle(FILM, addToLibrary);
+    await phone.attemptSync();
+
+    undoAdd();
+    await setImmediate();
+
+    expect(phone.getState().hasStorageFailed).toBe(true);
   });
 
   test('keeps the title that a later unsent edit shows after a restart', async () => {
