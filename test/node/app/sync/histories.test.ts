@@ -1,3 +1,5 @@
+import type { Patch } from '@tracker/core/sync';
+import { without } from 'es-toolkit';
 import fc from 'fast-check';
 import { afterAll, expect, test } from 'vitest';
 import { readLibrary } from '../../../../apps/server/src/features/library/index.ts';
@@ -30,6 +32,8 @@ interface Phone {
   app: TestDevice;
   clock: { errorMs: number };
   knownTaps: Set<ModelTap>;
+  /** Absent after an Undo or a crash. */
+  undoable?: { tap: ModelTap; undoEdit: () => void };
 }
 
 interface Simulation {
@@ -50,19 +54,39 @@ function getDisplayedValues({ app }: Phone) {
   return flattenRecords([...records.values(), memberRecord]);
 }
 
-function runTap(simulation: Simulation, phone: Phone, { title, action, amount }: Tap) {
-  let edit = {};
-  phone.app.editTitle(TITLES[title], (context) => (edit = ACTIONS[action](context, amount)));
-  const tap = createModelTap(edit, phone.knownTaps);
+function recordTap(simulation: Simulation, phone: Phone, patch: Patch) {
+  const tap = createModelTap(patch, phone.knownTaps);
   simulation.taps.push(tap);
   phone.knownTaps.add(tap);
 
   const displayedValues = getDisplayedValues(phone);
   for (const path of [...displayedValues.keys(), ...tap.valuesByPath.keys()]) {
-    for (const value of listAllowedValues([tap], path)) {
+    for (const value of listAllowedValues([tap], path, displayedValues)) {
       expect(displayedValues.get(path) ?? null, `${path} right after its tap`).toEqual(value);
     }
   }
+  return tap;
+}
+
+function runTap(simulation: Simulation, phone: Phone, { title, action, amount }: Tap) {
+  let patch = {};
+  const undoEdit = phone.app.editTitle(
+    TITLES[title],
+    (context) => (patch = ACTIONS[action](context, amount)),
+  );
+  phone.undoable = { tap: recordTap(simulation, phone, patch), undoEdit };
+}
+
+/** A withdrawn tap leaves the model, so the server may hold none of its values. */
+function undoLastTap(simulation: Simulation, phone: Phone) {
+  const { app, undoable } = phone;
+  if (!undoable) return;
+  phone.undoable = undefined;
+  const previousKeys = new Set(app.storedValues.keys());
+  undoable.undoEdit();
+  const [, storedEdit] = [...app.storedValues].find(([key]) => !previousKeys.has(key)) ?? [];
+  if (storedEdit) recordTap(simulation, phone, JSON.parse(storedEdit).value.patch);
+  else simulation.taps = without(simulation.taps, undoable.tap);
 }
 
 /** `getNetwork` chooses the network behaviour of each request by its index. */
@@ -106,6 +130,7 @@ async function crashDuringSync(simulation: Simulation, phone: Phone, writeCount:
   };
   await runSync(simulation, phone, () => ONLINE);
   phone.app = await openApp(simulation.member, clock, app.storedValues);
+  phone.undoable = undefined;
 }
 
 async function runStep(simulation: Simulation, phone: Phone, step: Step) {
@@ -120,6 +145,16 @@ async function runStep(simulation: Simulation, phone: Phone, step: Step) {
         if (index === 0) runTap(simulation, phone, step.tap);
         return ONLINE;
       });
+    case 'undo':
+      undoLastTap(simulation, phone);
+      return phone.app.attemptSync();
+    case 'undoDuringSync':
+      return runSync(simulation, phone, (index) => {
+        if (index === step.requestIndex) undoLastTap(simulation, phone);
+        return ONLINE;
+      });
+    case 'reportNetwork':
+      return phone.app.setHasNetwork(step.hasNetwork);
     case 'loseRequest':
     case 'loseReply': {
       const faultyNetwork = step.kind === 'loseRequest' ? OFFLINE : LOSING_REPLIES;
@@ -184,9 +219,8 @@ test(
       }
       const writtenPaths = simulation.taps.flatMap((tap) => [...tap.valuesByPath.keys()]);
       for (const path of new Set([...writtenPaths, ...serverValues.keys()])) {
-        expect(listAllowedValues(simulation.taps, path), path).toContainEqual(
-          serverValues.get(path) ?? null,
-        );
+        const allowedValues = listAllowedValues(simulation.taps, path, serverValues);
+        expect(allowedValues, path).toContainEqual(serverValues.get(path) ?? null);
       }
     });
     await fc.assert(property, { numRuns: HISTORY_COUNT });
