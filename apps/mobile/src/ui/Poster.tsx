@@ -1,5 +1,4 @@
 import type { TitleSummary } from '@tracker/core/catalogue';
-import { LinearGradient } from 'expo-linear-gradient';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import {
@@ -13,6 +12,7 @@ import { Glyph } from './Icon.tsx';
 import { TITLE_TYPE_DISPLAY } from './title-types.ts';
 import { COVER_INK, radii, sizes } from './tokens.ts';
 import { fonts } from './typography.ts';
+import { VerticalGradient } from './VerticalGradient.tsx';
 
 interface PosterProps {
   title: Pick<TitleSummary, 'id' | 'type' | 'title' | 'poster_url'>;
@@ -36,7 +36,7 @@ const Artwork = memo(function Artwork({
   const padding = Math.round(width / 10);
   const fontSize = isThumbnail ? width / 3 : getCoverFontSize(title.title, width - 2 * padding);
   return (
-    <LinearGradient
+    <VerticalGradient
       aria-hidden
       colors={getCoverGradient(title.id)}
       style={[styles.artwork, { padding, borderRadius: isThumbnail ? radii.sm : radii.md }]}
@@ -55,7 +55,7 @@ const Artwork = memo(function Artwork({
         {isThumbnail ? getCoverInitials(title.title) : title.title}
       </Text>
       <CoverImage url={title.poster_url} />
-    </LinearGradient>
+    </VerticalGradient>
   );
 });
 
