@@ -5,6 +5,7 @@ import { pressButton } from './support/controls.ts';
 import { expect, test } from './support/fixtures.ts';
 import { createMemberWithLibrary } from './support/member-library.ts';
 import { openAppAs } from './support/sign-in.ts';
+import { keepToastsVisible } from './support/timers.ts';
 
 const DRAG_STEP_COUNT = 8;
 
@@ -47,6 +48,7 @@ test.beforeEach(async ({ page, backend }) => {
 test('a finger drag along the stars is one edit, to the rating at its release', async ({
   page,
 }) => {
+  await keepToastsVisible(page);
   await dragFinger(page, await getHalfStarCenter(page, 2), await getHalfStarCenter(page, 9));
   await expect(getSlider(page)).toHaveAttribute('aria-valuenow', '9');
 

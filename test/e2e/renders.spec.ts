@@ -42,6 +42,8 @@ test('a mark on Home renders its own card and no other', async ({ page }) => {
 
 test.describe('a tick on Episodes', () => {
   test.beforeEach(async ({ page }) => {
+    // Home renders its cards only while it has the focus.
+    await expect(page.getByRole('link', { name: 'Shadow and Bone, Next' })).toBeVisible();
     await page.getByRole('tab', { name: 'Library' }).click();
     await page.getByRole('link', { name: 'Shadow and Bone, Series' }).click();
     await page.getByRole('button', { name: 'Episodes' }).click();
