@@ -213,6 +213,19 @@ describe('the scheduled job', () => {
     expect(calls).toEqual(uniq(calls));
   });
 
+  test('skips a member whose computation fails', async () => {
+    const member = await createRater([duneFilm]);
+    const failingMember = await createRater([duneFilm]);
+    await server.db
+      .updateTable('profiles')
+      .set({ time_zone: 'Unknown/Zone' })
+      .where('id', '=', failingMember.id)
+      .execute();
+    await server.runJob('refresh_suggestions');
+    const rows = await server.db.selectFrom('suggestions').select('user_id').distinct().execute();
+    expect(rows).toEqual([{ user_id: member.id }]);
+  });
+
   test('reaches the members past its first batch', async () => {
     const rater = await createRater([casablanca]);
     const members = await Promise.all(range(105).map(() => server.createMember()));

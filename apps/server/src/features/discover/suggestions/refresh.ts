@@ -36,16 +36,23 @@ const refreshSuggestionsJob: JobDefinition<{ after_id: string }> = {
   payloadSchema: z.object({ after_id: z.guid().default(NIL_UUID) }),
 };
 
+/** A member whose computation fails keeps their suggestions. Returns the errors of those members. */
 async function recomputeSuggestions(
   platform: Platform,
   sources: SuggestionSources,
   members: RefreshedMember[],
-): Promise<void> {
+): Promise<unknown[]> {
+  const errors: unknown[] = [];
   const keysWithoutRuntime = new Set<TitleKey>();
   for (const memberBatch of chunk(members, WRITE_BATCH_SIZE)) {
     const suggestionsByUserId = new Map<string, ComputedSuggestion[]>();
     for (const member of memberBatch) {
-      suggestionsByUserId.set(member.id, await computeMemberSuggestions(platform, sources, member));
+      try {
+        const suggestions = await computeMemberSuggestions(platform, sources, member);
+        suggestionsByUserId.set(member.id, suggestions);
+      } catch (error) {
+        errors.push(error);
+      }
     }
     await replaceSuggestions(platform, suggestionsByUserId);
     for (const { title } of [...suggestionsByUserId.values()].flat()) {
@@ -53,11 +60,13 @@ async function recomputeSuggestions(
     }
   }
   // A catalogue list has no runtimes, and the roulette's runtime limit needs them.
-  if (keysWithoutRuntime.size === 0) return;
-  const payload = { title_keys: [...keysWithoutRuntime] };
-  await enqueueJob(platform.db, fetchTitleDetailsJob, payload, {
-    priority: BACKGROUND_JOB_PRIORITY,
-  });
+  if (keysWithoutRuntime.size > 0) {
+    const payload = { title_keys: [...keysWithoutRuntime] };
+    await enqueueJob(platform.db, fetchTitleDetailsJob, payload, {
+      priority: BACKGROUND_JOB_PRIORITY,
+    });
+  }
+  return errors;
 }
 
 function listDueMembers({ db, getNow }: Platform, afterId: string): Promise<RefreshedMember[]> {
@@ -82,16 +91,19 @@ export async function refreshSuggestions(
   member: RefreshedMember,
 ): Promise<Suggestion[]> {
   const sources = createSuggestionSources(platform.db, catalogue, REQUEST_CATALOGUE_TIMEOUT_MS);
-  await recomputeSuggestions(platform, sources, [member]);
+  const errors = await recomputeSuggestions(platform, sources, [member]);
+  if (errors.length > 0) throw errors[0];
   return readSuggestions(platform.db, member.id);
 }
 
 export function createRefreshHandler(platform: Platform, catalogue: Catalogue): JobHandler {
-  const { db } = platform;
+  const { db, logger } = platform;
   const handler = createJobHandler(refreshSuggestionsJob, async ({ after_id }) => {
     const members = await listDueMembers(platform, after_id);
     const sources = createSuggestionSources(db, catalogue, JOB_CATALOGUE_TIMEOUT_MS);
-    await recomputeSuggestions(platform, sources, members);
+    for (const error of await recomputeSuggestions(platform, sources, members)) {
+      logger.warn({ err: error }, "Computing a member's suggestions failed");
+    }
 
     const lastMember = members[MEMBER_BATCH_SIZE - 1];
     if (!lastMember) return;
