@@ -21,13 +21,17 @@ import { useServices } from '../../platform/services.ts';
 // A deep link opens above the tabs, so Back has a destination.
 export const unstable_settings = { anchor: '(tabs)' };
 
+// By default iOS 26 goes back at a swipe from anywhere, which competes with a drag along the rating
+// stars or the Top 10. The swipe from the edge remains.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 function MemberStack(): ReactElement {
   const profile = useProfile();
   return (
     <SyncProvider userId={profile.id} timeZone={profile.time_zone}>
       <MediaServersProvider userId={profile.id} syncWatchedState={uploadWatchedState}>
         <FriendDataRefresher />
-        <Stack screenOptions={{ headerShown: false }} screenLayout={renderSyncedScreen}>
+        <Stack screenOptions={SCREEN_OPTIONS} screenLayout={renderSyncedScreen}>
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="roulette" options={{ animation: 'slide_from_bottom' }} />
         </Stack>
