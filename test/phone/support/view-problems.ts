@@ -36,12 +36,19 @@ function listStyleProblems({ props }: HostNode) {
     .map(([name, value]) => `The style ${name}: ${value} exists only in a browser`);
 }
 
+/** React Native's own components translate `aria-hidden`. The native view of an Expo module does not. */
+function isAriaHiddenIgnored({ type, props }: HostNode) {
+  const isExpoView = type.startsWith('ViewManagerAdapter_');
+  return isExpoView && props['aria-hidden'] === true && props.accessibilityElementsHidden !== true;
+}
+
 function listNodeProblems(node: HostNode | string, ancestors: HostNode[]): string[] {
   if (typeof node === 'string') {
     return ancestors.at(-1)?.type === 'Text' ? [] : [`The string "${node}" is outside a Text`];
   }
   const problems = listStyleProblems(node);
   if (isControl(node) && getName(node) === '') problems.push('A control has no accessible name');
+  if (isAriaHiddenIgnored(node)) problems.push(`${node.type} ignores aria-hidden`);
   // VoiceOver treats an accessible view as one element, and cannot reach its children.
   if (isControl(node) && ancestors.some(({ props }) => props.accessible === true)) {
     problems.push(`The control "${getName(node)}" is inside another accessible view`);

@@ -15,7 +15,17 @@ export function VerticalGradient({
   style,
   ...viewProps
 }: VerticalGradientProps): ReactElement {
-  if (Platform.OS !== 'web') return <LinearGradient {...viewProps} colors={colors} style={style} />;
+  if (Platform.OS !== 'web') {
+    return (
+      <LinearGradient
+        {...viewProps}
+        // On iOS the props go straight to a native view, which ignores `aria-hidden`.
+        accessibilityElementsHidden={viewProps['aria-hidden']}
+        colors={colors}
+        style={style}
+      />
+    );
+  }
   const gradientStyle = { backgroundImage: `linear-gradient(${colors.join()})` } as ViewStyle;
   return <View {...viewProps} style={[style, gradientStyle]} />;
 }
