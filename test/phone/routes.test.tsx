@@ -13,6 +13,7 @@ import { readdirSync } from 'node:fs';
 import { Pressable, View } from 'react-native';
 import { APP_DIRECTORY, launchApp, saveSession } from './support/app.tsx';
 import { startBackend } from './support/backend.ts';
+import { setFontScale } from './support/device.ts';
 import {
   BOOK,
   FILM,
@@ -86,19 +87,33 @@ function prepareAccount(routeName: string) {
   backend.editTitle(BOOK, (context) => setStatus(context, 'in_progress'));
 }
 
+async function loadRoute(routeName: string) {
+  const [url, expectedText] = ROUTE_CASES[routeName];
+  prepareAccount(routeName);
+  const app = launchApp(url);
+  await screen.findAllByText(expectedText);
+  await waitFor(() => expect(screen.queryAllByLabelText('Loading').length).toBe(0));
+  return app;
+}
+
 test('every file in the app directory has a case', () => {
   expect(Object.keys(ROUTE_CASES).sort()).toEqual(listRouteNames().sort());
 });
 
-test.each(Object.entries(ROUTE_CASES))('%s renders', async (routeName, [url, expectedText]) => {
-  prepareAccount(routeName);
+test.each(Object.keys(ROUTE_CASES))('%s renders', async (routeName) => {
+  const app = await loadRoute(routeName);
 
-  const app = launchApp(url);
-
-  await screen.findAllByText(expectedText);
-  await waitFor(() => expect(screen.queryAllByLabelText('Loading').length).toBe(0));
   expect(app.getSegments().join('/')).toBe(routeName.replace(/\/index$/, ''));
   expect(screen.queryAllByText(/^(Retry|Try again)$/).length).toBe(0);
+  expect(listViewProblems()).toEqual([]);
+});
+
+test('a title renders with large text', async () => {
+  setFontScale(2);
+
+  await loadRoute('(member)/title/[type]/[id]/index');
+
+  expect(screen.getByRole('radio', { name: 'Watchlist' })).toHaveStyle({ width: '100%' });
   expect(listViewProblems()).toEqual([]);
 });
 

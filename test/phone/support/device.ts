@@ -5,7 +5,7 @@ import type * as ImagePicker from 'expo-image-picker';
 import type * as Notifications from 'expo-notifications';
 import type * as SecureStore from 'expo-secure-store';
 import type * as Sharing from 'expo-sharing';
-import { AppState, Linking } from 'react-native';
+import { AppState, Dimensions, Linking } from 'react-native';
 
 const MAX_SECRET_BYTES = 2048;
 export const PUSH_TOKEN = 'ExponentPushToken[phone]';
@@ -89,7 +89,13 @@ function validateKey(key: string) {
 }
 
 /** A new installation: empty keychain, no permission asked yet, and every prompt accepted. */
+export function setFontScale(fontScale: number) {
+  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale } });
+}
+
 export function resetDevice() {
+  // React Native's preset reports a font scale of 2, in a window as wide as a tablet's.
+  setFontScale(1);
   secrets.clear();
   channels.clear();
   responseListeners.clear();
