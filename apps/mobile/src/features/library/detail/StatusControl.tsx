@@ -40,7 +40,6 @@ const StatusButton = memo(function StatusButton({
   const foreground = isSelected ? 'onAccent' : 'text';
   return (
     <Touchable
-      key={status}
       role="radio"
       aria-label={label}
       aria-checked={isSelected}
