@@ -37,6 +37,8 @@ const TOAST_CONFIG: ToastConfig = {
     isVisible && <ToastCard {...props} />,
 };
 
+/** The library's default spring is still moving when the member's next tap arrives. */
+const SLIDE_ANIMATION = { type: 'timing', duration: 150 } as const;
 const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 
 /** Zero on iOS, where the toast library avoids the keyboard itself. Excludes the bottom inset. */
@@ -69,7 +71,7 @@ export function ToastHost({ position }: { position: 'top' | 'bottom' }): ReactEl
         // The default type keeps an empty button off screen, which screen readers stop at.
         type={TOAST_TYPE}
         position={position}
-        animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
+        animationConfig={isMotionReduced ? NO_ANIMATION : SLIDE_ANIMATION}
         topOffset={insets.top + spacing.lg}
         bottomOffset={insets.bottom + coveredHeight + spacing.xl}
       />
