@@ -6,9 +6,10 @@ import { createDevicePushProvider } from '../../../../apps/mobile/src/platform/e
 const { device, sdk } = vi.hoisted(() => ({
   device: { OS: 'android', isExpoGo: false, projectId: '' },
   sdk: {
-    AndroidImportance: { DEFAULT: 5 },
+    AndroidImportance: { NONE: 2, DEFAULT: 5 },
     setNotificationHandler: vi.fn(),
     setNotificationChannelAsync: vi.fn(),
+    deleteNotificationChannelAsync: vi.fn(),
     getPermissionsAsync: vi.fn(),
     requestPermissionsAsync: vi.fn(async () => ({ status: 'granted' })),
     getExpoPushTokenAsync: vi.fn(async ({ projectId }) => ({
@@ -58,9 +59,12 @@ test("Android's channels exist before the prompt", async () => {
   expect(sdk.setNotificationChannelAsync).toHaveBeenCalledBefore(sdk.requestPermissionsAsync);
 });
 
-test('a phone that was never prompted gets a channel for each kind with its token', async () => {
+test('a phone that was never prompted gets all its channels with its token', async () => {
   await createDevicePushProvider().getDeviceToken();
-  expect(sdk.setNotificationChannelAsync.mock.calls.map(([id]) => id)).toEqual(NOTIFICATION_KINDS);
+  expect(sdk.setNotificationChannelAsync.mock.calls.map(([id]) => id)).toEqual([
+    'signed_out',
+    ...NOTIFICATION_KINDS,
+  ]);
 });
 
 test("the token belongs to the build's EAS project", async () => {

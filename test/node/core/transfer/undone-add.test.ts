@@ -8,8 +8,9 @@ import {
   createUndoPatch,
   type TitleAction,
 } from '@tracker/core/library';
-import { getTitleValues, undoTitleImport } from '@tracker/core/transfer';
+import { undoTitleImport } from '@tracker/core/transfer';
 import { describe, expect, test } from 'vitest';
+import { getTitleValues } from '../../../support/title-values.ts';
 import { CONTEXT, editRecord, FILM, importTitle, SERIES } from './library-fixtures.ts';
 
 /** The record after `action` has added `title`, has been sent, and has been undone. */
